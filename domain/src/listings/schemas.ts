@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+import { memberSummarySchema } from '../accounts/schemas';
+import { idSchema, timestampSchema } from '../api/fields';
+import { auctionFieldsSchema } from '../auctions/schemas';
+import { amountSchema } from '../money/amount';
+import { categorySchema, deliverySchema, listingStatusSchema } from './kinds';
+import { pinSchema } from './pin';
+
+const commonFields = z.object({
+  id: idSchema,
+  storeId: idSchema,
+  storeName: z.string(),
+  seller: memberSummarySchema,
+  title: z.string(),
+  description: z.string(),
+  photoUrls: z.array(z.string()),
+  category: categorySchema,
+  currency: z.string(),
+  /** Sale listings only. */
+  price: amountSchema.nullable(),
+  quantity: z.int(),
+  status: listingStatusSchema,
+  deliveryOptions: z.array(deliverySchema),
+  location: pinSchema.nullable(),
+  /** Whether `location` is the seller's own pin rather than the public one. */
+  locationIsExact: z.boolean(),
+  /** Hidden by reports or a moderator. */
+  underReview: z.boolean(),
+  createdAt: timestampSchema,
+});
+
+const auctionListingSchema = commonFields.extend({
+  type: z.literal('auction'),
+  startBid: amountSchema,
+  auctionDays: z.int(),
+  yardSaleId: idSchema.nullable(),
+  ...auctionFieldsSchema.shape,
+});
+export type AuctionListing = z.output<typeof auctionListingSchema>;
+
+export const listingSchema = z.discriminatedUnion('type', [
+  commonFields.extend({ type: z.enum(['sale', 'trade', 'free']) }),
+  auctionListingSchema,
+]);
+export type Listing = z.output<typeof listingSchema>;
