@@ -1,0 +1,51 @@
+// Stand-ins for the modules whose native halves don't exist under Jest.
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
+
+jest.mock('@rnmapbox/maps', () => {
+  const parts = ['MapView', 'Camera', 'ShapeSource', 'CircleLayer', 'FillLayer', 'LineLayer', 'SymbolLayer'];
+  const maps = { setAccessToken: jest.fn(), ...Object.fromEntries(parts.map((name) => [name, name])) };
+  return { __esModule: true, default: maps, ...maps };
+});
+
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    getItemAsync: async (key) => items.get(key) ?? null,
+    setItemAsync: async (key, value) => void items.set(key, value),
+    deleteItemAsync: async (key) => void items.delete(key),
+  };
+});
+
+jest.mock('expo-network', () => {
+  const online = { isConnected: true, isInternetReachable: true };
+  return {
+    getNetworkStateAsync: jest.fn(async () => online),
+    useNetworkState: jest.fn(() => online),
+    addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
+  };
+});
+
+jest.mock('expo-video', () => {
+  const player = {
+    play: jest.fn(),
+    pause: jest.fn(),
+    release: jest.fn(),
+    addListener: jest.fn(() => ({ remove: jest.fn() })),
+  };
+  return { VideoView: 'VideoView', useVideoPlayer: () => player, createVideoPlayer: () => player };
+});

@@ -1,0 +1,22 @@
+import nativewind from 'nativewind/preset';
+import type { Config } from 'tailwindcss';
+import { palettes } from './src/theme/palettes';
+
+const colors = Object.fromEntries(
+  Object.keys(palettes.dark).map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`]),
+);
+
+export default {
+  content: ['./App.tsx', './src/**/*.{ts,tsx}'],
+  presets: [nativewind],
+  darkMode: 'class',
+  theme: {
+    extend: {
+      colors,
+      borderColor: { DEFAULT: 'rgb(var(--divider))' },
+      fontFamily: {
+        sans: process.env.NATIVEWIND_OS === 'web' ? ['Inter', 'system-ui', 'sans-serif'] : ['Inter'],
+      },
+    },
+  },
+} satisfies Config;
