@@ -1,0 +1,17 @@
+import { useEffect } from 'react';
+
+import { signInLost } from '@/api/tokenRefresh';
+import { keepFresh } from '@/realtime/keepFresh';
+import { watchReachability } from '@/realtime/reachability';
+import { useAppDispatch, useAppSelector } from '@/redux/hooks';
+import { endSession } from '@/redux/signInAndOut';
+
+/** Ties the app to the server: connection state, the socket and the end of a sign-in. Used once, at the root. */
+export function useServerLink(): void {
+  const dispatch = useAppDispatch();
+  const memberId = useAppSelector((state) => state.session.me?.id);
+
+  useEffect(() => watchReachability(), []);
+  useEffect(() => signInLost.listen(endSession), []);
+  useEffect(() => (memberId ? keepFresh(dispatch) : undefined), [dispatch, memberId]);
+}

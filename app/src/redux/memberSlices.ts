@@ -1,0 +1,6 @@
+import { sessionReducer } from './sessionSlice';
+
+/** State that belongs to the signed-in member: kept across restarts, hidden from others, cleared at sign-out. */
+export const memberSlices = {
+  session: sessionReducer,
+};
