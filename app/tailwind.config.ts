@@ -1,5 +1,6 @@
 import nativewind from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
+import { COLUMN_WIDTH } from './src/theme/layout';
 import { palettes } from './src/theme/palettes';
 
 const colors = Object.fromEntries(
@@ -13,6 +14,7 @@ export default {
   theme: {
     extend: {
       colors,
+      maxWidth: { column: `${COLUMN_WIDTH}px` },
       borderColor: { DEFAULT: 'rgb(var(--divider))' },
       fontFamily: {
         sans: process.env.NATIVEWIND_OS === 'web' ? ['Inter', 'system-ui', 'sans-serif'] : ['Inter'],

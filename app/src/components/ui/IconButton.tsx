@@ -1,0 +1,46 @@
+import { cva } from 'class-variance-authority';
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import { classes } from '@/lib/classes';
+import { CountBadge } from './CountBadge';
+import { Icon, type IconColor, type IconName } from './Icon';
+
+const discClasses = cva('h-11 w-11 items-center justify-center rounded-full active:opacity-60', {
+  variants: { variant: { plain: '', filled: 'bg-chip', primary: 'bg-button', overlay: 'bg-black/60' } },
+});
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  /** `overlay` is for buttons on a photo, a video or a map. */
+  variant?: 'plain' | 'filled' | 'primary' | 'overlay';
+  color?: IconColor;
+  unread?: number;
+  disabled?: boolean;
+  className?: string;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'plain',
+  color = variant === 'primary' || variant === 'overlay' ? 'white' : 'primary',
+  unread = 0,
+  disabled = false,
+  className,
+}: Props): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={unread > 0 ? `${label}, ${unread} unread` : label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={classes(discClasses({ variant }), disabled && 'opacity-40', className)}
+    >
+      <Icon name={icon} color={color} />
+      <CountBadge count={unread} className="absolute right-0 top-0" />
+    </Pressable>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { classes } from '@/lib/classes';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** An avatar or a picture. */
+  leading?: ReactNode;
+  /** Takes the chevron's place. It lies outside the pressable area, so it may hold buttons. */
+  trailing?: ReactNode;
+  /** More lines under the subtitle. */
+  children?: ReactNode;
+  onPress?: () => void;
+  destructive?: boolean;
+  className?: string;
+}
+
+const BODY = 'min-h-14 flex-1 flex-row items-center gap-3 py-3';
+
+export function Row({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  children,
+  onPress,
+  destructive,
+  className,
+}: Props): ReactElement {
+  const body = (
+    <>
+      {icon && <Icon name={icon} color={destructive ? 'danger' : 'secondary'} />}
+      {leading}
+      <View className="flex-1 gap-0.5">
+        <Text variant="strong" tone={destructive ? 'danger' : 'primary'} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" tone="secondary" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {onPress && trailing === undefined && <Icon name="chevron-right" color="secondary" />}
+    </>
+  );
+  return (
+    <View className={classes('flex-row items-center gap-2 px-4', className)}>
+      {onPress ? (
+        <Pressable role="button" onPress={() => onPress()} className={classes(BODY, 'active:opacity-60')}>
+          {body}
+        </Pressable>
+      ) : (
+        <View className={BODY}>{body}</View>
+      )}
+      {trailing ? <View className="flex-row items-center gap-2">{trailing}</View> : null}
+    </View>
+  );
+}

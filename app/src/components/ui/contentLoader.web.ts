@@ -1,0 +1,2 @@
+export { default as ContentLoader } from 'react-content-loader';
+export const Rect = 'rect';
