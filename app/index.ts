@@ -1,6 +1,10 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
-import './global.css';
+import { startCrashReports } from '@/platform/crashReports';
+import { registerFonts } from '@/theme/fonts';
 import { App } from './App';
+import './global.css';
 
+startCrashReports();
+registerFonts();
 registerRootComponent(App);

@@ -25,11 +25,23 @@ jest.mock('@rnmapbox/maps', () => {
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {
+    getItem: (key) => items.get(key) ?? null,
+    setItem: (key, value) => void items.set(key, value),
     getItemAsync: async (key) => items.get(key) ?? null,
     setItemAsync: async (key, value) => void items.set(key, value),
     deleteItemAsync: async (key) => void items.delete(key),
   };
 });
+
+jest.mock('expo-crypto', () => {
+  const { webcrypto, randomUUID } = require('node:crypto');
+  return { getRandomValues: (bytes) => webcrypto.getRandomValues(bytes), randomUUID };
+});
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: () => 'socialcommerce://',
+}));
 
 jest.mock('expo-network', () => {
   const online = { isConnected: true, isInternetReachable: true };

@@ -36,7 +36,7 @@ export type RootStackParamList = {
   Chat: ById;
   NewMessage: undefined;
   Notifications: undefined;
-  NotificationPreferences: undefined;
+  NotificationChoices: undefined;
 
   Composer: { groupId?: string } | undefined;
   Post: ById;

@@ -1,0 +1,33 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { tabRoutes } from './routes';
+import { TabBarItem } from './TabBarItem';
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  function open(name: string): void {
+    // Lists listen for this, and scroll to the top when their own tab is pressed again.
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
+  return (
+    <View
+      role="tablist"
+      aria-label="Main"
+      className="flex-row border-t border-divider bg-page"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      {tabRoutes.map(({ name, useUnreadCount }) => (
+        <TabBarItem
+          key={name}
+          name={name}
+          selected={state.routes[state.index]?.name === name}
+          useUnreadCount={useUnreadCount}
+          onPress={() => open(name)}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+// One line for each tab's `TabRoute`, exported under the tab's name.
+export {};
