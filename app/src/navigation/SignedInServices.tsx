@@ -1,11 +1,14 @@
 import type { ComponentType, ReactElement } from 'react';
 import * as services from './services';
 
+// Metro gives a module with no exports a `default` of its own.
+const listed = Object.entries<ComponentType>(services).filter(([name]) => name !== 'default');
+
 /** Mounted once navigation is ready, so a service may use `navigationRef` at once. */
 export function SignedInServices(): ReactElement {
   return (
     <>
-      {Object.entries<ComponentType>(services).map(([name, Service]) => (
+      {listed.map(([name, Service]) => (
         <Service key={name} />
       ))}
     </>
