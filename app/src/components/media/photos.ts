@@ -69,3 +69,12 @@ export function discardPhotos(photos: (Photo | null)[]): void {
 export function useUploadState(photo: Photo): UploadState | undefined {
   return useSyncExternalStore(changed.listen, () => states.get(photoKey(photo)));
 }
+
+/** Why the first of these photos that failed did so. */
+export function useUploadFailure(photos: Photo[]): string | undefined {
+  return useSyncExternalStore(
+    changed.listen,
+    () =>
+      photos.map((photo) => states.get(photoKey(photo))).find((state) => state?.stage === 'failed')?.message,
+  );
+}
