@@ -17,6 +17,7 @@ const dark = {
   'success-soft': '#04231A',
   warning: '#F59E0B',
   'warning-soft': '#2B1B03',
+  star: '#F59E0B',
 };
 
 export type ColorName = keyof typeof dark;
@@ -42,6 +43,7 @@ const light: Palette = {
   'success-soft': '#D1FAE5',
   warning: '#92400E',
   'warning-soft': '#FEF3C7',
+  star: '#D97706',
 };
 
 /** Each key is also a Tailwind colour: `bg-page`, `text-secondary`, `border-divider`. */

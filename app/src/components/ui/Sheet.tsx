@@ -54,6 +54,9 @@ export function Sheet({ open, onClose, title, className, children }: Props): Rea
               animationConfigs={SLIDE}
               topInset={insets.top + 24}
               enablePanDownToClose
+              // Room for over-drag hangs below the window, and a browser scrolls into it to show a focused field.
+              enableOverDrag={false}
+              overDragResistanceFactor={0}
               // With a mouse, dragging over the content selects text.
               enableContentPanningGesture={Platform.OS !== 'web'}
               keyboardBlurBehavior="restore"

@@ -27,7 +27,7 @@ export function StarRating({ value, onChange, size = onChange ? 36 : 16 }: Props
         className="flex-row"
       >
         {STARS.map((star) => (
-          <Icon key={star} name={starIcon(value - star + 1)} size={size} color="warning" />
+          <Icon key={star} name={starIcon(value - star + 1)} size={size} color="star" />
         ))}
       </View>
     );
@@ -43,7 +43,7 @@ export function StarRating({ value, onChange, size = onChange ? 36 : 16 }: Props
           onPress={() => onChange(star)}
           className="h-12 w-12 items-center justify-center active:opacity-60"
         >
-          <Icon name={starIcon(value - star + 1)} size={size} color="warning" />
+          <Icon name={starIcon(value - star + 1)} size={size} color="star" />
         </Pressable>
       ))}
     </View>
