@@ -58,7 +58,7 @@ export async function pickPhotos(source: PhotoSource, limit: number): Promise<Pi
   });
   const picked: PickedPhotos = { files: [] };
   // A browser's picker ignores the limit.
-  if (assets.length > limit) picked.problem = `There is room for ${limit} more, so the rest were left out.`;
+  if (assets.length > limit) picked.problem = `There was room for only ${limit} of those.`;
   // One at a time: a decoded photo takes tens of megabytes.
   for (const asset of assets.slice(0, limit)) {
     try {

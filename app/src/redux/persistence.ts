@@ -34,7 +34,11 @@ export const cachePersistence: Config & { stateReconciler: false } = {
   storage: memberStorage,
   whitelist: ['queries'],
   throttle: 1000,
-  transforms: [createTransform<Record<string, CacheEntry>, Record<string, CacheEntry>>(cacheSnapshot, null)],
+  transforms: [
+    createTransform<Record<string, CacheEntry>, Record<string, CacheEntry>>(cacheSnapshot, null, {
+      whitelist: ['queries'],
+    }),
+  ],
   // RTK Query merges the saved answers in by itself.
   stateReconciler: false,
   // Answers saved by another release may have another shape.

@@ -1,4 +1,4 @@
-import { combineReducers, type Reducer } from '@reduxjs/toolkit';
+import { combineReducers, type Reducer, type StateFromReducersMapObject } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 
 import { api } from '@/api/cache';
@@ -12,17 +12,21 @@ function persisted<State>(config: typeof memberPersistence, reducer: Reducer<Sta
   return persistReducer(config as never, reducer as Reducer) as Reducer;
 }
 
-const combined = combineReducers({
-  api: persisted(cachePersistence, api.reducer),
-  appearance: persisted(appearancePersistence, appearanceReducer),
-  ...memberSlices,
-});
+const slices = { api: api.reducer, appearance: appearanceReducer, ...memberSlices };
 
-export type RootState = ReturnType<typeof combined>;
+export type RootState = StateFromReducersMapObject<typeof slices>;
 
-export const rootReducer = persisted<RootState>(memberPersistence, (state, action) =>
-  combined(
-    state && signedOut.match(action) ? { api: state.api, appearance: state.appearance } : state,
-    action,
-  ),
-);
+/** The cache, the theme and the member's own state are saved in a row each. */
+export function createRootReducer(): Reducer<RootState> {
+  const combined = combineReducers({
+    ...slices,
+    api: persisted(cachePersistence, slices.api),
+    appearance: persisted(appearancePersistence, slices.appearance),
+  });
+  return persisted<RootState>(memberPersistence, (state, action) =>
+    combined(
+      state && signedOut.match(action) ? { api: state.api, appearance: state.appearance } : state,
+      action,
+    ),
+  );
+}

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configureStore, Tuple } from '@reduxjs/toolkit';
 import type { Me } from '@social-commerce/domain/accounts/schemas';
 import { waitFor } from '@testing-library/react-native';
+import { persistStore } from 'redux-persist';
 
 import { api } from '@/api/cache';
 import { http } from '@/api/http';
@@ -9,6 +11,7 @@ import { readCredentials } from '@/platform/credentialStore';
 import { discardAllFiles } from '@/platform/keptFiles';
 
 import { cacheSnapshot } from './cacheSnapshot';
+import { createRootReducer } from './rootReducer';
 import { beginSession, endSession, signOut } from './signInAndOut';
 import { persistor, store } from './store';
 
@@ -74,6 +77,19 @@ test('signing out leaves no token, cache, draft or file', async () => {
   expect(cachedMe()).toBeUndefined();
   expect(draft()).toBe('');
   expect(discardAllFiles).toHaveBeenCalledTimes(1);
+});
+
+test('after a restart, the member, their draft and the cache are there before any request', async () => {
+  await leaveDraftAndCache('eve');
+
+  const restarted = configureStore({ reducer: createRootReducer(), middleware: () => new Tuple() });
+  await new Promise<void>((resolve) => persistStore(restarted, null, resolve));
+
+  expect(restarted.getState()).toMatchObject({
+    session: { me: { id: 'eve' } },
+    draft: { text: 'Half a thought' },
+  });
+  expect(meApi.endpoints.me.select()(restarted.getState()).data).toEqual({ id: 'eve' });
 });
 
 test('a stale answer that no screen shows stays readable for offline use', async () => {

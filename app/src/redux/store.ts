@@ -4,10 +4,10 @@ import { persistStore } from 'redux-persist';
 import { api } from '@/api/cache';
 
 import { keepUnusedAnswers } from './keepUnusedAnswers';
-import { rootReducer } from './rootReducer';
+import { createRootReducer } from './rootReducer';
 
 export const store = configureStore({
-  reducer: rootReducer,
+  reducer: createRootReducer(),
   // Both checks walk the whole cache on every action, which makes a development build crawl.
   middleware: (defaults) =>
     defaults({ serializableCheck: false, immutableCheck: false }).concat(keepUnusedAnswers, api.middleware),
