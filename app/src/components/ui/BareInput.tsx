@@ -24,7 +24,7 @@ export function BareInput({ className, ...props }: InputProps): ReactElement {
       textAlignVertical={props.multiline ? 'top' : 'center'}
       {...props}
       className={classes(
-        'min-h-11 min-w-0 font-sans text-[16px] font-medium text-primary web:outline-none web:placeholder:text-secondary',
+        'min-h-11 min-w-0 font-sans text-[16px] font-medium text-primary web:outline-none web:placeholder-shown:text-secondary',
         className,
       )}
     />
