@@ -1,4 +1,3 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { MAX_VIDEO_SECONDS } from '@social-commerce/domain/media/schemas';
@@ -7,6 +6,7 @@ import { refusal } from '@/api/errors';
 import type { KeptFile } from '@/api/keptFile';
 
 import { keepFile } from './keptFiles';
+import { resizedJpeg } from './resizing';
 
 const LONGEST_SIDE = 1600;
 const JPEG_QUALITY = 0.82;
@@ -17,21 +17,6 @@ export interface PickedPhotos {
   files: KeptFile[];
   /** Says which of the chosen photos were left out, and why. */
   problem?: string;
-}
-
-/** Saving as JPEG also converts HEIC, and drops the place where the photo was taken. */
-async function keepResized(uri: string): Promise<KeptFile> {
-  const context = ImageManipulator.manipulate(uri);
-  let image = await context.renderAsync();
-  if (Math.max(image.width, image.height) > LONGEST_SIDE) {
-    const size = image.width > image.height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE };
-    image.release();
-    image = await context.resize(size).renderAsync();
-  }
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  image.release();
-  context.release();
-  return keepFile(saved.uri, 'image/jpeg');
 }
 
 async function launch(
@@ -62,7 +47,9 @@ export async function pickPhotos(source: PhotoSource, limit: number): Promise<Pi
   // One at a time: a decoded photo takes tens of megabytes.
   for (const asset of assets.slice(0, limit)) {
     try {
-      picked.files.push(await keepResized(asset.uri));
+      picked.files.push(
+        await keepFile(await resizedJpeg(asset.uri, LONGEST_SIDE, JPEG_QUALITY), 'image/jpeg'),
+      );
     } catch {
       picked.problem = `${asset.fileName ?? 'A photo'} can't be read or stored here. Try a JPEG or PNG.`;
     }

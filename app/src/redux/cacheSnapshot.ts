@@ -5,6 +5,8 @@ const MAX_CHARACTERS = 500_000;
 
 export interface CacheEntry {
   status: string;
+  endpointName?: string;
+  originalArgs?: unknown;
   data?: unknown;
   error?: unknown;
   fulfilledTimeStamp?: number;
@@ -28,7 +30,15 @@ export function cacheSnapshot(queries: Record<string, CacheEntry>): Record<strin
   const snapshot: Record<string, CacheEntry> = {};
   let room = MAX_CHARACTERS;
   for (const [key, entry] of newestFirst) {
-    const kept = { ...entry, status: 'fulfilled', error: undefined, data: firstPageOnly(entry.data) };
+    // The rest of an entry counts this run's requests, and would mislead the next run.
+    const { endpointName, originalArgs, fulfilledTimeStamp, data } = entry;
+    const kept = {
+      status: 'fulfilled',
+      endpointName,
+      originalArgs,
+      fulfilledTimeStamp,
+      data: firstPageOnly(data),
+    };
     const size = key.length + JSON.stringify(kept).length;
     if (size > room) continue;
     snapshot[key] = kept;

@@ -83,7 +83,9 @@ test('after a restart, the member, their draft and the cache are there before an
   await leaveDraftAndCache('eve');
 
   const restarted = configureStore({ reducer: createRootReducer(), middleware: () => new Tuple() });
-  await new Promise<void>((resolve) => persistStore(restarted, null, resolve));
+  const restoring = persistStore(restarted);
+  await waitFor(() => expect(restoring.getState().bootstrapped).toBe(true));
+  await restoring.flush();
 
   expect(restarted.getState()).toMatchObject({
     session: { me: { id: 'eve' } },

@@ -40,7 +40,7 @@ export function PhotosField({ label, max, value, onChange, hint, error }: Props)
   return (
     <FieldFrame
       label={label}
-      hint={hint}
+      hint={picking ? 'Adding photos…' : hint}
       error={error ?? problem}
       counter={{ used: value.length, limit: max }}
     >
