@@ -15,6 +15,8 @@ import { createRootReducer } from './rootReducer';
 import { beginSession, endSession, signOut } from './signInAndOut';
 import { persistor, store } from './store';
 
+// The cache's write throttle would otherwise outlive the tests.
+jest.useFakeTimers({ advanceTimers: true });
 jest.mock('@/platform/keptFiles', () => ({ discardAllFiles: jest.fn() }));
 jest.mock('./memberSlices', () => ({
   memberSlices: {
