@@ -35,6 +35,8 @@ export function successStatus(endpoint: Endpoint): number {
 }
 
 export function pathOf(endpoint: Endpoint, params: Record<string, unknown> = {}): string {
-  const filled = endpoint.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(String(params[name])));
+  const filled = endpoint.path.replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent(String(params[name])),
+  );
   return API_PREFIX + filled;
 }

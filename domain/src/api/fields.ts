@@ -28,7 +28,10 @@ export function requiredText(maxCharacters: number, whenEmpty: string): z.ZodStr
 
 function withTextChecks(schema: z.ZodString, maxCharacters: number): z.ZodString {
   return schema
-    .refine((text) => !UNSTORABLE.test(text), "This has a character that can't be saved. Remove it and try again.")
+    .refine(
+      (text) => !UNSTORABLE.test(text),
+      "This has a character that can't be saved. Remove it and try again.",
+    )
     .refine((text) => characterCount(text) <= maxCharacters, `Use at most ${maxCharacters} characters.`)
     .meta({ maxLength: maxCharacters });
 }

@@ -26,7 +26,10 @@ export type Category = z.output<typeof categorySchema>;
 
 export const ADULT_CATEGORIES: readonly Category[] = ['alcohol', 'blades'];
 
-export const listingTypeSchema = z.enum(['sale', 'trade', 'auction', 'free'], 'Choose sale, trade, auction or free.');
+export const listingTypeSchema = z.enum(
+  ['sale', 'trade', 'auction', 'free'],
+  'Choose sale, trade, auction or free.',
+);
 export type ListingType = z.output<typeof listingTypeSchema>;
 
 export const listingStatusSchema = z.enum(['active', 'sold_out', 'ended', 'removed']);

@@ -11,7 +11,11 @@ export const longitudeSchema = z
   .min(-180, LONGITUDE_PROBLEM)
   .max(180, LONGITUDE_PROBLEM);
 
-export const pinSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema, label: plainText(80).default('') });
+export const pinSchema = z.object({
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+  label: plainText(80).default(''),
+});
 export type Pin = z.output<typeof pinSchema>;
 
 /** Three decimals are about 100 m. */

@@ -1,0 +1,37 @@
+import type { CalendarDate } from '@social-commerce/domain/age/calendar';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+
+import type { Viewer } from './viewer';
+
+export type Condition = RawBuilder<boolean>;
+
+/** A member's id: a value, or a column given as `sql.ref('posts.author_id')`. */
+export type MemberId = string | Expression<unknown>;
+
+export function eitherBlocks(one: MemberId, other: MemberId): Condition {
+  return sql`(
+    exists (select from blocks where blocker_id = ${one} and blocked_id = ${other})
+    or exists (select from blocks where blocker_id = ${other} and blocked_id = ${one})
+  )`;
+}
+
+/** Asked as "not inactive", because that index is tiny. */
+export function isActive(member: MemberId): Condition {
+  return sql`not exists (select from users as inactive where inactive.id = ${member} and inactive.status <> 'active')`;
+}
+
+export function isTeenMember(member: MemberId, adultsBornBy: CalendarDate): Condition {
+  return sql`exists (select from users as teen where teen.id = ${member} and teen.birth_date > ${adultsBornBy})`;
+}
+
+export function follows(follower: MemberId, followee: MemberId): Condition {
+  return sql`exists (
+    select from follows as link where link.follower_id = ${follower} and link.followee_id = ${followee} and link.approved
+  )`;
+}
+
+/** The member in `column`, and so all that they made, is active, and neither has blocked the other. */
+export function memberVisible(viewer: Viewer, column: string): Condition {
+  const member = sql.ref(column);
+  return sql`(${isActive(member)} and not ${eitherBlocks(viewer.id, member)})`;
+}

@@ -1,0 +1,17 @@
+import type { CalendarDate } from '@social-commerce/domain/age/calendar';
+import { sql } from 'kysely';
+
+import { eitherBlocks, isActive, isTeenMember, type Condition } from './members';
+
+/** Checked when a notification is written and again when it is read, since blocks and ages change. */
+export function notificationReaches(adultsBornBy: CalendarDate): Condition {
+  const recipient = sql.ref('notifications.user_id');
+  const actor = sql.ref('notifications.actor_id');
+  return sql`(
+    (${actor} is null or (${isActive(actor)} and not ${eitherBlocks(recipient, actor)}))
+    and not (
+      exists (select from listings as goods where goods.id = notifications.listing_id and goods.adults_only)
+      and ${isTeenMember(recipient, adultsBornBy)}
+    )
+  )`;
+}

@@ -1,0 +1,46 @@
+import type { Me, MemberSummary } from '@social-commerce/domain/accounts/schemas';
+import type { CalendarDate } from '@social-commerce/domain/age/calendar';
+import { abilitiesOf, isTeen } from '@social-commerce/domain/age/policy';
+import { sql, type RawBuilder } from 'kysely';
+
+import type { Db } from '../platform/database/tables';
+
+/** Selects the summary of the member whose id is in `column`. It is null where that column is. */
+export function memberSummary<Summary extends MemberSummary | null = MemberSummary>(
+  column: string,
+): RawBuilder<Summary> {
+  return sql`(
+    select json_build_object(
+      'id', person.id, 'handle', person.handle, 'displayName', person.display_name, 'avatarUrl', person.avatar_url
+    )
+    from users as person where person.id = ${sql.ref(column)}
+  )`;
+}
+
+export async function loadMe(db: Db, userId: string, today: CalendarDate): Promise<Me> {
+  const user = await db
+    .selectFrom('users')
+    .leftJoin('stores', 'stores.owner_id', 'users.id')
+    .selectAll('users')
+    .select('stores.id as store_id')
+    .where('users.id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const abilities = abilitiesOf(user.birth_date, today);
+  return {
+    id: user.id,
+    handle: user.handle,
+    displayName: user.display_name,
+    avatarUrl: user.avatar_url,
+    email: user.email,
+    birthDate: user.birth_date,
+    bio: user.bio,
+    status: user.status,
+    pushToken: user.push_token,
+    approveFollowers: user.approve_followers || !abilities.reachStrangers,
+    isModerator: user.is_moderator,
+    isTeen: isTeen(user.birth_date, today),
+    abilities,
+    storeId: user.store_id,
+    createdAt: user.created_at.toISOString(),
+  };
+}

@@ -1,0 +1,77 @@
+import type { CalendarDate } from '@social-commerce/domain/age/calendar';
+import { abilitiesOf, adultsBornBy } from '@social-commerce/domain/age/policy';
+import { LRUCache } from 'lru-cache';
+
+import type { Viewer } from '../access/viewer';
+import { SECOND } from '../platform/clock';
+import { perServer, type Context } from '../platform/context';
+import { PREPARED } from '../platform/database/prepared';
+import { readAccessToken, type AccessClaims, type SignInKey } from './access-token';
+
+const MAX_ENTRIES = 50_000;
+// `access.changed` drops an entry at once. This bounds the harm when a process dies before sending it.
+const TRUST_FOR_MS = 10 * SECOND;
+
+interface Account {
+  today: CalendarDate;
+  /** By sign-in id. */
+  viewers: Promise<Map<string, Viewer>>;
+}
+
+/** Saves each request a signature check and a query. */
+class SignInCache {
+  private readonly claims = new LRUCache<string, AccessClaims>({ max: MAX_ENTRIES });
+  private readonly accounts = new LRUCache<string, Account>({ max: MAX_ENTRIES, ttl: TRUST_FOR_MS });
+
+  constructor(private readonly context: Context) {
+    context.bus.on('access.changed', ({ userId }) => void this.accounts.delete(userId));
+    context.bus.on('resync', () => this.accounts.clear());
+  }
+
+  async viewerOfToken(token: string): Promise<Viewer | null> {
+    let claims = this.claims.get(token);
+    if (!claims) {
+      claims = (await readAccessToken(this.context, token)) ?? undefined;
+      if (claims) this.claims.set(token, claims);
+    }
+    return claims && claims.expiresAtMs > this.context.clock().getTime() ? this.viewerOf(claims) : null;
+  }
+
+  /** Null once the sign-in has ended. */
+  async viewerOf({ userId, signInId }: SignInKey): Promise<Viewer | null> {
+    const today = this.context.localTime(this.context.clock()).date;
+    const known = this.accounts.get(userId);
+    const remembered = known?.today === today ? (await known.viewers).get(signInId) : undefined;
+    if (remembered) return remembered;
+    // An unknown sign-in may have begun a moment ago in another process, so look before refusing.
+    const viewers = this.load(userId, today);
+    this.accounts.set(userId, { today, viewers });
+    viewers.catch(() => this.accounts.delete(userId));
+    return (await viewers).get(signInId) ?? null;
+  }
+
+  private async load(userId: string, today: CalendarDate): Promise<Map<string, Viewer>> {
+    const rows = await this.context.db
+      .selectFrom('users')
+      .innerJoin('sign_ins', 'sign_ins.user_id', 'users.id')
+      .select(['sign_ins.id', 'users.status', 'users.is_moderator', 'users.birth_date'])
+      .where('users.id', '=', userId)
+      .modifyEnd(PREPARED)
+      .execute();
+    const viewers = new Map<string, Viewer>();
+    for (const { id, status, is_moderator, birth_date } of rows) {
+      if (status === 'deleting') continue;
+      viewers.set(id, {
+        id: userId,
+        signInId: id,
+        status,
+        isModerator: is_moderator,
+        abilities: abilitiesOf(birth_date, today),
+        adultsBornBy: adultsBornBy(today),
+      });
+    }
+    return viewers;
+  }
+}
+
+export const signInCache = perServer((context) => new SignInCache(context));

@@ -1,0 +1,79 @@
+import type { MemberSummary } from '@social-commerce/domain/accounts/schemas';
+import type { Pin } from '@social-commerce/domain/listings/pin';
+import type { Listing } from '@social-commerce/domain/listings/schemas';
+import { toAmount, toOptionalAmount } from '@social-commerce/domain/money/amount';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+
+import { listingVisible, seesExactPin } from '../access/listings';
+import type { Viewer } from '../access/viewer';
+import { memberSummary } from '../accounts/queries';
+import { presentAuctionFields } from '../auctions/present';
+import { PREPARED } from '../platform/database/prepared';
+import type { Db, Tables } from '../platform/database/tables';
+import { notFound } from '../platform/http/failure';
+
+export interface ListingRow extends Selectable<Tables['listings']> {
+  store_name: string;
+  seller: MemberSummary;
+  sees_exact_pin: boolean;
+}
+
+/** All that `presentListing` needs. The caller adds `listingVisible` or `listingOnOffer`. */
+export function selectListings(db: Db, viewer: Viewer): SelectQueryBuilder<Tables, 'listings', ListingRow> {
+  return db
+    .selectFrom('listings')
+    .selectAll('listings')
+    .select([
+      sql<string>`(select name from stores where stores.id = listings.store_id)`.as('store_name'),
+      memberSummary('listings.seller_id').as('seller'),
+      seesExactPin(viewer).as('sees_exact_pin'),
+    ]);
+}
+
+function pinOf(row: ListingRow): Pin | null {
+  const lat = row.sees_exact_pin ? row.exact_lat : row.public_lat;
+  const lng = row.sees_exact_pin ? row.exact_lng : row.public_lng;
+  return lat === null || lng === null ? null : { lat, lng, label: row.location_label ?? '' };
+}
+
+export function presentListing(row: ListingRow, viewer: Viewer): Listing {
+  const common = {
+    id: row.id,
+    storeId: row.store_id,
+    storeName: row.store_name,
+    seller: row.seller,
+    title: row.title,
+    description: row.description,
+    photoUrls: row.photo_urls,
+    category: row.category,
+    currency: row.currency,
+    price: toOptionalAmount(row.price),
+    quantity: row.quantity,
+    status: row.status,
+    deliveryOptions: row.delivery_options,
+    location: pinOf(row),
+    locationIsExact: row.sees_exact_pin,
+    underReview: row.hidden,
+    createdAt: row.created_at.toISOString(),
+  };
+  if (row.type !== 'auction') return { ...common, type: row.type };
+  // A check on the table guarantees these for an auction.
+  const auction = row as ListingRow & { start_bid: number; auction_days: number; auction_ends_at: Date };
+  return {
+    ...common,
+    type: 'auction',
+    startBid: toAmount(auction.start_bid),
+    auctionDays: auction.auction_days,
+    yardSaleId: row.yard_sale_id,
+    ...presentAuctionFields(auction, viewer.id),
+  };
+}
+
+export async function loadListing(db: Db, viewer: Viewer, id: string): Promise<Listing> {
+  const row = await selectListings(db, viewer)
+    .where('listings.id', '=', id)
+    .where(listingVisible(viewer))
+    .modifyEnd(PREPARED)
+    .executeTakeFirstOrThrow(() => notFound('listing'));
+  return presentListing(row, viewer);
+}

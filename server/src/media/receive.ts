@@ -1,0 +1,64 @@
+import { randomBytes } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import type { IncomingMessage } from 'node:http';
+import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
+
+import { MAX_UPLOAD_BYTES, type MediaKind } from '@social-commerce/domain/media/schemas';
+
+import type { Context } from '../platform/context';
+import { invalid, tooLarge } from '../platform/http/failure';
+import { cleanImage } from './image';
+import { keysOfUrl, urlOfKey } from './urls';
+
+/** A checked and rewritten file, left under its key in the same folder as the original. */
+export interface CleanFile {
+  key: string;
+  width: number;
+  height: number;
+  durationSec: number | null;
+}
+
+export function checkSize(kind: MediaKind, bytes: number): void {
+  const limit = MAX_UPLOAD_BYTES[kind];
+  if (bytes > limit)
+    throw tooLarge(`${kind === 'image' ? 'A picture' : 'A video'} can be at most ${limit / 2 ** 20} MB.`);
+}
+
+async function* limited(request: IncomingMessage, kind: MediaKind): AsyncGenerator<Buffer> {
+  let bytes = 0;
+  try {
+    // The connection must outlive a refusal, or the client would never read it.
+    for await (const chunk of request.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
+      bytes += chunk.length;
+      checkSize(kind, bytes);
+      yield chunk;
+    }
+  } catch (error) {
+    throw request.errored ? invalid('file', 'The upload was cut off. Send it again.') : error;
+  } finally {
+    request.resume();
+  }
+}
+
+/** Streams a request's body to disk, cleans it, and stores it under a name that can't be guessed. */
+export async function receiveFile(
+  context: Context,
+  kind: MediaKind,
+  request: IncomingMessage,
+): Promise<CleanFile> {
+  checkSize(kind, Number(request.headers['content-length'] ?? 0));
+  const incoming = path.join(context.settings.DATA_DIR, 'incoming');
+  await mkdir(incoming, { recursive: true });
+  const folder = await mkdtemp(incoming + path.sep);
+  try {
+    const original = path.join(folder, 'original');
+    await pipeline(limited(request, kind), createWriteStream(original));
+    const clean = await cleanImage(original, randomBytes(16).toString('hex'));
+    for (const key of keysOfUrl(urlOfKey(clean.key))) await context.media.put(key, path.join(folder, key));
+    return clean;
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
+}

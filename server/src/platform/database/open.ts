@@ -1,0 +1,48 @@
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+import type { Settings } from '../settings';
+import { startEmbeddedDatabase } from './embedded';
+import { migrate } from './migrate';
+import { withPreparedStatements } from './prepared';
+import type { Db, Tables } from './tables';
+
+export interface Database {
+  db: Db;
+  /** Null when the database is embedded. */
+  serverUrl: string | null;
+  close(): Promise<void>;
+}
+
+const types = new pg.TypeOverrides();
+// Counts and sums stay far below 2^53, and a calendar date must not be read as an instant.
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.DATE, String);
+
+/** Opens the database that the settings name, and brings its tables up to date. */
+export async function openDatabase(settings: Settings, log: Logger): Promise<Database> {
+  const url = settings.DATABASE_URL;
+  const serverUrl = url === undefined || url === 'memory' ? null : url;
+  const embedded = serverUrl ? undefined : await startEmbeddedDatabase(url ? null : settings.DATA_DIR);
+  const pool = new pg.Pool({
+    types,
+    ...(embedded?.poolConfig ?? { connectionString: url, max: 10, connectionTimeoutMillis: 10_000 }),
+  });
+  // Without listeners, a dropped connection would end the process. Its query fails by itself.
+  pool.on('error', (error) => log.warn({ err: error }, 'An idle database connection was lost'));
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }) });
+  const close = async (): Promise<void> => {
+    await db.destroy();
+    await embedded?.stop();
+  };
+  try {
+    await migrate(db);
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  return { db, serverUrl, close };
+}

@@ -1,0 +1,32 @@
+import type { Kysely } from 'kysely';
+
+import type { AccountTables } from '../../accounts/tables';
+import type { AuctionTables } from '../../auctions/tables';
+import type { ChatTables } from '../../chat/tables';
+import type { GroupTables } from '../../groups/tables';
+import type { ListingTables } from '../../listings/tables';
+import type { MediaTables } from '../../media/tables';
+import type { NotificationTables } from '../../notifications/tables';
+import type { OrderTables } from '../../orders/tables';
+import type { PeopleTables } from '../../people/tables';
+import type { PostTables } from '../../posts/tables';
+import type { ReelTables } from '../../reels/tables';
+import type { StoreTables } from '../../stores/tables';
+
+export interface Tables
+  extends
+    AccountTables,
+    AuctionTables,
+    ChatTables,
+    GroupTables,
+    ListingTables,
+    MediaTables,
+    NotificationTables,
+    OrderTables,
+    PeopleTables,
+    PostTables,
+    ReelTables,
+    StoreTables {}
+
+/** The pool, or an open transaction. */
+export type Db = Kysely<Tables>;

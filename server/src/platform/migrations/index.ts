@@ -1,0 +1,26 @@
+import accounts from './001-accounts';
+import people from './002-people';
+import uploads from './003-uploads';
+import listings from './004-listings';
+import auctions from './005-auctions';
+import orders from './006-orders';
+import groups from './007-groups';
+import reels from './008-reels';
+import posts from './009-posts';
+import chat from './010-chat';
+import notifications from './011-notifications';
+
+/** Applied in order, once each. A released migration is never edited: add the next number. */
+export const migrations: Record<string, string> = {
+  '001-accounts': accounts,
+  '002-people': people,
+  '003-uploads': uploads,
+  '004-listings': listings,
+  '005-auctions': auctions,
+  '006-orders': orders,
+  '007-groups': groups,
+  '008-reels': reels,
+  '009-posts': posts,
+  '010-chat': chat,
+  '011-notifications': notifications,
+};

@@ -1,0 +1,56 @@
+import path from 'node:path';
+
+import { features } from './features';
+import { systemClock, type Clock } from './platform/clock';
+import { openContext, type Context } from './platform/context';
+import { buildApp } from './platform/http/build-app';
+import type { Route } from './platform/http/route';
+import { createJobRunner } from './platform/jobs';
+import { PACKAGE_FOLDER } from './platform/package-folder';
+import type { Settings } from './platform/settings';
+
+export interface ServerOptions {
+  clock?: Clock;
+  webDir?: string;
+}
+
+export interface RunningServer {
+  url: string;
+  context: Context;
+  routes: Route[];
+  /** Runs every timed job once, now. */
+  runJobs(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export async function startServer(settings: Settings, options: ServerOptions = {}): Promise<RunningServer> {
+  const { clock = systemClock, webDir = path.join(PACKAGE_FOLDER, 'dist/web') } = options;
+  const context = await openContext(settings, clock);
+  const parts = features.map((create) => create(context));
+  const jobs = createJobRunner(
+    parts.flatMap((part) => part.jobs ?? []),
+    context.log,
+  );
+  const app = await buildApp(context, parts, webDir);
+
+  const stop = async (): Promise<void> => {
+    await app.close();
+    await jobs.stop();
+    for (const part of parts) await part.stop?.();
+    await context.close();
+  };
+  try {
+    await jobs.start();
+    const url = await app.listen({ host: settings.HOST, port: settings.PORT });
+    return {
+      url,
+      context,
+      routes: parts.flatMap((part) => part.routes ?? []),
+      runJobs: () => jobs.runAll(),
+      stop,
+    };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
