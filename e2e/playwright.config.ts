@@ -4,6 +4,7 @@ import { findChromium } from './support/chromium';
 
 export default defineConfig({
   testMatch: '**/*.test.ts',
+  globalSetup: '../server/testing/global-setup.ts',
   outputDir: '../test-results',
   forbidOnly: Boolean(process.env.CI),
   workers: 2,

@@ -56,7 +56,7 @@ export const test = base.extend<Fixtures, { running: { file?: string; server?: S
     async ({}, provide): Promise<void> => {
       const running: { server?: Server } = {};
       await provide(running);
-      await running.server?.close();
+      await running.server?.stop();
     },
     { scope: 'worker' },
   ],
@@ -64,7 +64,7 @@ export const test = base.extend<Fixtures, { running: { file?: string; server?: S
   async server({ running }, provide, { file }): Promise<void> {
     if (!existsSync(WEB_DIR)) throw new Error('Build the app first: npm run build:web --workspace app');
     if (!running.server || running.file !== file) {
-      await running.server?.close();
+      await running.server?.stop();
       running.server = await startTestServer({ webDir: WEB_DIR });
       running.file = file;
     }

@@ -9,7 +9,15 @@ import type { Member } from './member';
 export async function listAuction(seller: Member, changes: object = {}) {
   await seller.call(storeEndpoints.save, { body: { name: 'Test store' } });
   const listing = await seller.call(listingEndpoints.create, {
-    body: { type: 'auction', title: 'Mahogany chair', category: 'furniture', deliveryOptions: ['pickup'], startBid: '50', auctionDays: 1, ...changes },
+    body: {
+      type: 'auction',
+      title: 'Mahogany chair',
+      category: 'furniture',
+      deliveryOptions: ['pickup'],
+      startBid: '50',
+      auctionDays: 1,
+      ...changes,
+    },
   });
   return listing as AuctionListing;
 }

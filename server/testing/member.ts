@@ -26,6 +26,7 @@ export function picture(background = 'teal', width = 64, height = 48) {
 export class Member extends Client {
   readonly id: string;
   readonly user: Me;
+  readonly email: string;
   readonly password = PASSWORD;
   refreshToken: string;
   private refreshing?: Promise<boolean>;
@@ -34,6 +35,7 @@ export class Member extends Client {
     super(url);
     this.id = user.id;
     this.user = user;
+    this.email = user.email;
     this.accessToken = accessToken;
     this.refreshToken = refreshToken;
   }

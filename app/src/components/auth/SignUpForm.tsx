@@ -12,8 +12,6 @@ import { Button } from '@/components/ui/Button';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { beginSession } from '@/redux/signInAndOut';
 
-import { PolicyLinks } from './PolicyLinks';
-
 export function SignUpForm({ onUnderAge }: { onUnderAge: () => Promise<void> }): ReactElement {
   const form = useSchemaForm({
     schema: accountEndpoints.signUp.body,
@@ -56,7 +54,6 @@ export function SignUpForm({ onUnderAge }: { onUnderAge: () => Promise<void> }):
       />
       <FormNotice form={form} />
       <Button label="Create account" onPress={form.submit} loading={form.submitting} />
-      <PolicyLinks />
     </>
   );
 }

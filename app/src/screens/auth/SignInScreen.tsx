@@ -18,7 +18,6 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     initialValues: { email: '', password: '' },
     onSubmit: async (body) => beginSession(await call(accountEndpoints.signIn, { body })),
   });
-  const email = form.values.email.trim();
 
   return (
     <Screen scroll className="justify-center">
@@ -35,12 +34,6 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       <FormNotice form={form} />
       <Button label="Sign in" onPress={form.submit} loading={form.submitting} />
       <Button label="Create an account" variant="outline" onPress={() => navigation.navigate('SignUp')} />
-      <Button
-        label="Forgot your password?"
-        variant="ghost"
-        size="sm"
-        onPress={() => navigation.navigate('ResetPassword', email ? { email } : undefined)}
-      />
     </Screen>
   );
 }

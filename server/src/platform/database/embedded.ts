@@ -27,7 +27,9 @@ class WorkerSocket extends Duplex {
     process.nextTick(() => this.emit('connect'));
   }
 
+  // The driver calls these on any socket. They mean nothing for a worker.
   setNoDelay(): void {}
+  ref(): void {}
 
   override _read(): void {}
 
