@@ -51,11 +51,13 @@ export default defineConfig(
       '@typescript-eslint/no-explicit-any': 'off',
     },
   },
+  { files: ['app/jest/*.js'], languageOptions: { globals: { jest: 'readonly' } } },
   forbidImports(
     ['domain/**'],
     ['**/server/**', '**/app/**', '@/*', '@social-commerce/*', 'node:*', 'react*', 'kysely', 'fastify'],
     'The domain does no I/O, and knows neither the server nor the app.',
   ),
+  { files: ['app/jest/*.js'], languageOptions: { globals: { jest: 'readonly' } } },
   forbidImports(
     ['server/**'],
     ['**/app/**', '@/*', '@social-commerce/app'],

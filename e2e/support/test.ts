@@ -52,7 +52,6 @@ async function signedInStorage(
 
 export const test = base.extend<Fixtures, { running: { file?: string; server?: Server } }>({
   running: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide): Promise<void> => {
       const running: { server?: Server } = {};
       await provide(running);
