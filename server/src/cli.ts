@@ -1,8 +1,24 @@
 #!/usr/bin/env node
+import { admin } from './commands/admin';
+import { demo } from './commands/demo';
 import { serve } from './commands/serve';
 import { OperatorError } from './platform/settings';
 
-const commands = new Map<string, (args: string[]) => Promise<void>>([['serve', serve]]);
+const commands = new Map<string, (args: string[]) => Promise<void>>([
+  ['serve', serve],
+  ['demo', demo],
+  ['admin', admin],
+]);
+
+function isPortTaken(error: unknown): error is { port: number } {
+  return error instanceof Error && 'code' in error && error.code === 'EADDRINUSE';
+}
+
+function explain(error: unknown): unknown {
+  if (isPortTaken(error))
+    return `Port ${error.port} is in use. Stop what is using it, or set PORT to another.`;
+  return error instanceof OperatorError ? error.message : error;
+}
 
 const [name = '', ...args] = process.argv.slice(2);
 try {
@@ -10,6 +26,6 @@ try {
   if (!command) throw new OperatorError(`Usage: social-commerce ${[...commands.keys()].join(' | ')}`);
   await command(args);
 } catch (error) {
-  console.error(error instanceof OperatorError ? error.message : error);
+  console.error(explain(error));
   process.exit(1);
 }
