@@ -1,2 +1,2 @@
 // One line for each feature's `FeatureRoutes`: its screens behind sign-in.
-export {};
+export { marketRoutes } from '@/screens/market/routes';

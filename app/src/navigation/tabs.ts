@@ -1,2 +1,2 @@
 // One line for each tab's `TabRoute`, exported under the tab's name.
-export {};
+export { marketTab as Market } from '@/screens/market/routes';
