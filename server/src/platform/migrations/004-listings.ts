@@ -46,5 +46,8 @@ create table listings (
   check ((type = 'auction') = (start_bid is not null and auction_days is not null and auction_ends_at is not null))
 );
 create index on listings (store_id, created_at, id);
-create index on listings (seller_id);
+create index on listings (seller_id, created_at, id);
+create index on listings (created_at, id) where status = 'active';
+create index on listings (category, created_at, id) where status = 'active';
+create index on listings (type, created_at, id) where status = 'active';
 `;

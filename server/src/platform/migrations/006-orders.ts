@@ -19,6 +19,7 @@ create table orders (
   updated_at timestamptz not null
 );
 create index on orders (listing_id, buyer_id);
+create unique index orders_one_win on orders (listing_id) where origin = 'win';
 create index on orders (buyer_id, created_at, id);
 create index on orders (seller_id, created_at, id);
 `;
