@@ -1,5 +1,6 @@
 import { accountsFeature } from './accounts/routes';
 import { listingsFeature } from './listings/routes';
+import { auctionsFeature } from './auctions/routes';
 import { mediaFeature } from './media/routes';
 import { ordersFeature } from './orders/routes';
 import type { Context } from './platform/context';
@@ -15,4 +16,5 @@ export const features: ((context: Context) => Feature)[] = [
   storesFeature,
   listingsFeature,
   ordersFeature,
+  auctionsFeature,
 ];

@@ -1,13 +1,19 @@
 import { sql } from 'kysely';
 
-import { memberVisible, type Condition } from './members';
+import { memberVisible, type Condition, type MemberId } from './members';
 import type { Viewer } from './viewer';
 
-function suitsAge(viewer: Viewer): Condition {
+/** A viewer, or a column of members when one query asks for many. */
+interface Shopper {
+  id: MemberId;
+  abilities: Pick<Viewer['abilities'], 'seeAdultGoods'>;
+}
+
+function suitsAge(viewer: Shopper): Condition {
   return viewer.abilities.seeAdultGoods ? sql`true` : sql`not listings.adults_only`;
 }
 
-function openToViewer(viewer: Viewer): Condition {
+function openToViewer(viewer: Shopper): Condition {
   return sql`not listings.hidden and ${suitsAge(viewer)} and ${memberVisible(viewer, 'listings.seller_id')}`;
 }
 
@@ -17,7 +23,7 @@ export function listingOnOffer(viewer: Viewer): Condition {
 }
 
 /** The viewer may open it, though it may be sold or ended. Its seller also sees it while it is under review. */
-export function listingVisible(viewer: Viewer): Condition {
+export function listingVisible(viewer: Shopper): Condition {
   return sql`(listings.status <> 'removed' and (listings.seller_id = ${viewer.id} or (${openToViewer(viewer)})))`;
 }
 

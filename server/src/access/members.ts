@@ -1,8 +1,6 @@
 import type { CalendarDate } from '@social-commerce/domain/age/calendar';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 
-import type { Viewer } from './viewer';
-
 export type Condition = RawBuilder<boolean>;
 
 /** A member's id: a value, or a column given as `sql.ref('posts.author_id')`. */
@@ -31,7 +29,7 @@ export function follows(follower: MemberId, followee: MemberId): Condition {
 }
 
 /** The member in `column`, and so all that they made, is active, and neither has blocked the other. */
-export function memberVisible(viewer: Viewer, column: string): Condition {
+export function memberVisible(viewer: { id: MemberId }, column: string): Condition {
   const member = sql.ref(column);
   return sql`(${isActive(member)} and not ${eitherBlocks(viewer.id, member)})`;
 }

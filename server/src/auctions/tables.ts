@@ -1,5 +1,15 @@
 import type { Cents } from '@social-commerce/domain/money/amount';
 
 export interface AuctionTables {
-  bids: { id: string; listing_id: string; bidder_id: string; amount: Cents; created_at: Date };
+  /** Accepted bids only. */
+  bids: {
+    id: string;
+    listing_id: string;
+    bidder_id: string;
+    /** The auction's `version` after this bid, which orders its bids across processes. */
+    position: number;
+    amount: Cents;
+    client_id: string | null;
+    created_at: Date;
+  };
 }

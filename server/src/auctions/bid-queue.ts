@@ -1,0 +1,50 @@
+import type { AuctionFields } from '@social-commerce/domain/auctions/schemas';
+
+import { perServer, type Context } from '../platform/context';
+import { Failure } from '../platform/http/failure';
+import { transact } from '../platform/transaction';
+import { commitBids } from './commit-bids';
+import type { Bid } from './judge';
+
+const MAX_BIDS_A_COMMIT = 500;
+
+interface WaitingBid extends Bid {
+  resolve(fields: AuctionFields): void;
+  reject(error: unknown): void;
+}
+
+/** Group commit: the bids that arrive during one transaction share the next. */
+class BidQueue {
+  private readonly waiting: WaitingBid[] = [];
+  private draining = false;
+
+  constructor(private readonly context: Context) {}
+
+  /** Settles only after the commit, so an acknowledged bid is on disk. */
+  place(bid: Omit<Bid, 'receivedAt'>): Promise<AuctionFields> {
+    return new Promise((resolve, reject) => {
+      this.waiting.push({ ...bid, receivedAt: this.context.clock(), resolve, reject });
+      if (!this.draining) void this.drain();
+    });
+  }
+
+  private async drain(): Promise<void> {
+    this.draining = true;
+    while (this.waiting.length > 0) await this.commit(this.waiting.splice(0, MAX_BIDS_A_COMMIT));
+    this.draining = false;
+  }
+
+  private async commit(batch: WaitingBid[]): Promise<void> {
+    try {
+      const answers = await transact(this.context, (tx) => commitBids(tx, batch));
+      answers.forEach((answer, turn) => {
+        if (answer instanceof Failure) batch[turn]?.reject(answer);
+        else batch[turn]?.resolve(answer);
+      });
+    } catch (error) {
+      for (const bid of batch) bid.reject(error);
+    }
+  }
+}
+
+export const bidQueue = perServer((context) => new BidQueue(context));
