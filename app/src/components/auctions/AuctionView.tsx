@@ -41,7 +41,7 @@ export function AuctionView({ listing, refetch }: Props): ReactElement {
 
   const { tone, message, next } = standingOf(auction, {
     isSeller: auction.seller.id === me.id,
-    hasBid: hasLed || auction.viewer.maxAmount !== null,
+    hasBid: hasLed,
     timeIsUp: secondsLeft === 0,
     leaderUnknown,
   });
