@@ -1,2 +1,5 @@
 // One line for each feature's `FeatureRoutes`: its screens behind sign-in.
 export { marketRoutes } from '@/screens/market/routes';
+export { orderRoutes } from '@/screens/orders/routes';
+export { profileRoutes } from '@/screens/profile/routes';
+export { storeRoutes } from '@/screens/stores/routes';

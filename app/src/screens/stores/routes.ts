@@ -1,0 +1,11 @@
+import type { FeatureRoutes } from '@/navigation/types';
+
+import { ListingFormScreen } from './ListingFormScreen';
+import { MyStoreScreen } from './MyStoreScreen';
+import { StoreFormScreen } from './StoreFormScreen';
+
+export const storeRoutes: FeatureRoutes = {
+  MyStore: { component: MyStoreScreen, path: 'my-store' },
+  StoreForm: { component: StoreFormScreen, path: 'my-store/edit', modal: true },
+  ListingForm: { component: ListingFormScreen, path: 'sell', modal: true },
+};
