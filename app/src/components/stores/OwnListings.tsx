@@ -5,7 +5,7 @@ import { PagedList } from '@/components/lists/PagedList';
 import { ListingCard } from '@/components/market/ListingCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 
-const GUTTER = { paddingHorizontal: 10 };
+const GUTTER = { paddingHorizontal: 8 };
 
 export function OwnListings({ header }: { header: ReactElement }): ReactElement {
   return (

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 
 export function StoreSummary({ store, onEdit }: { store: Store; onEdit: () => void }): ReactElement {
   return (
-    <View className="gap-3 px-1.5 py-4">
+    <View className="gap-3 px-2 py-4">
       <View className="flex-row items-center gap-3">
         <Avatar name={store.name} uri={store.logoUrl} size={64} />
         <View className="flex-1">
