@@ -101,6 +101,7 @@ describe('bidding', () => {
       highBidderId: null,
       viewer: { leading: false, maxAmount: null },
     });
+    expect((await bid(ann, id, '90', 'tap')).body.highBid).toBe('70.00');
     expect(await bidsOn(id)).toHaveLength(2);
   });
 

@@ -40,16 +40,14 @@ async function readStandings(tx: Tx, bids: readonly Bid[]): Promise<Standing[]> 
       ), false) as visible,
       exists (
         select from bids
-        where (bids.bidder_id, bids.listing_id, bids.client_id, bids.amount)
-          = (asked.bidder_id, asked.listing_id, asked.client_id, asked.amount)
+        where (bids.bidder_id, bids.listing_id, bids.client_id) = (asked.bidder_id, asked.listing_id, asked.client_id)
       ) as repeated
     from unnest(
       ${bids.map((bid) => bid.listingId)}::uuid[],
       ${bids.map((bid) => bid.bidder.id)}::uuid[],
       ${bids.map((bid) => bid.bidder.abilities.seeAdultGoods)}::boolean[],
-      ${bids.map((bid) => bid.clientId ?? null)}::text[],
-      ${bids.map((bid) => bid.amount)}::integer[]
-    ) with ordinality as asked (listing_id, bidder_id, sees_adult_goods, client_id, amount, turn)
+      ${bids.map((bid) => bid.clientId ?? null)}::text[]
+    ) with ordinality as asked (listing_id, bidder_id, sees_adult_goods, client_id, turn)
     order by asked.turn ${PREPARED}`.execute(tx.db);
   return rows;
 }
@@ -85,7 +83,7 @@ export async function commitBids(tx: Tx, bids: readonly Bid[]): Promise<(Auction
     const before = changed.get(listingId) ?? auctions.get(listingId);
     const standing = standings[turn];
     if (!before || !standing?.visible) return notFound('auction');
-    const request = JSON.stringify([listingId, bidder.id, amount, clientId ?? turn]);
+    const request = JSON.stringify([listingId, bidder.id, clientId ?? turn]);
     if (standing.repeated || accepted.has(request)) return presentAuctionFields(before, bidder.id);
 
     const after = applyBid(before, bid);
