@@ -1,2 +1,0 @@
-// One line for each component that runs in the background while a member is signed in.
-export {};
