@@ -42,6 +42,8 @@ test('at a high bid of 100, 104 is refused with the minimum 105, and 105 is acce
     await expect(annPage.getByText("You've been outbid.")).toBeVisible();
     for (const page of [annPage, benPage])
       await expect(page.getByTestId('high-bid')).toHaveText('BBD 105.00');
+    await annPage.reload();
+    await expect(annPage.getByText("You've been outbid.")).toBeVisible();
     await expectAccessible(annPage);
     await screenshot(annPage, 'auction');
   });

@@ -34,6 +34,7 @@ const auctionListingSchema = commonFields.extend({
   type: z.literal('auction'),
   startBid: amountSchema,
   auctionDays: z.int(),
+  viewerHasBid: z.boolean(),
   yardSaleId: idSchema.nullable(),
   ...auctionFieldsSchema.shape,
 });

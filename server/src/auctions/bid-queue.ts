@@ -16,6 +16,7 @@ interface WaitingBid extends Bid {
 /** Group commit: the bids that arrive during one transaction share the next. */
 class BidQueue {
   private readonly waiting: WaitingBid[] = [];
+  private committing: WaitingBid[] = [];
   private draining = false;
 
   constructor(private readonly context: Context) {}
@@ -28,9 +29,15 @@ class BidQueue {
     });
   }
 
+  /** Every bid that this process received before this time has been decided. */
+  decidedUntil(): Date {
+    return (this.committing[0] ?? this.waiting[0])?.receivedAt ?? this.context.clock();
+  }
+
   private async drain(): Promise<void> {
     this.draining = true;
-    while (this.waiting.length > 0) await this.commit(this.waiting.splice(0, MAX_BIDS_A_COMMIT));
+    while ((this.committing = this.waiting.splice(0, MAX_BIDS_A_COMMIT)).length > 0)
+      await this.commit(this.committing);
     this.draining = false;
   }
 

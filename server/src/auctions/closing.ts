@@ -7,6 +7,7 @@ import type { Context } from '../platform/context';
 import { PREPARED } from '../platform/database/prepared';
 import type { Db } from '../platform/database/tables';
 import { transact, type Tx } from '../platform/transaction';
+import { bidQueue } from './bid-queue';
 import { selectAuctions, stateFrame, type Auction } from './queries';
 
 const MAX_CLOSED_A_COMMIT = 200;
@@ -38,9 +39,9 @@ function noticesOf({ id, title, currency, seller_id, high_bid, high_bidder_id }:
   ];
 }
 
-async function closeBatch(tx: Tx): Promise<number> {
+async function closeBatch(tx: Tx, until: Date): Promise<number> {
   // A locked row is taking a bid, which may extend it. The next run looks again.
-  const due = await selectDue(tx.db, tx.now)
+  const due = await selectDue(tx.db, until)
     .limit(MAX_CLOSED_A_COMMIT)
     .forNoKeyUpdate()
     .skipLocked()
@@ -68,8 +69,10 @@ async function closeBatch(tx: Tx): Promise<number> {
 }
 
 export async function closeDueAuctions(context: Context): Promise<void> {
+  // A bid that came in time may still be waiting behind another auction's commit.
+  const until = bidQueue(context).decidedUntil();
   // Most runs find nothing, and need no transaction.
-  const first = await selectDue(context.db, context.clock()).limit(1).modifyEnd(PREPARED).executeTakeFirst();
+  const first = await selectDue(context.db, until).limit(1).modifyEnd(PREPARED).executeTakeFirst();
   let more = first !== undefined;
-  while (more) more = (await transact(context, closeBatch)) === MAX_CLOSED_A_COMMIT;
+  while (more) more = (await transact(context, (tx) => closeBatch(tx, until))) === MAX_CLOSED_A_COMMIT;
 }

@@ -16,6 +16,7 @@ export interface ListingRow extends Selectable<Tables['listings']> {
   store_name: string;
   seller: MemberSummary;
   sees_exact_pin: boolean;
+  viewer_has_bid: boolean;
 }
 
 /** All that `presentListing` needs. The caller adds `listingVisible` or `listingOnOffer`. */
@@ -27,6 +28,9 @@ export function selectListings(db: Db, viewer: Viewer): SelectQueryBuilder<Table
       sql<string>`(select name from stores where stores.id = listings.store_id)`.as('store_name'),
       memberSummary('listings.seller_id').as('seller'),
       seesExactPin(viewer).as('sees_exact_pin'),
+      sql<boolean>`exists (select from bids where bidder_id = ${viewer.id} and listing_id = listings.id)`.as(
+        'viewer_has_bid',
+      ),
     ]);
 }
 
@@ -64,6 +68,7 @@ export function presentListing(row: ListingRow, viewer: Viewer): Listing {
     type: 'auction',
     startBid: toAmount(auction.start_bid),
     auctionDays: auction.auction_days,
+    viewerHasBid: row.viewer_has_bid,
     yardSaleId: row.yard_sale_id,
     ...presentAuctionFields(auction, viewer.id),
   };

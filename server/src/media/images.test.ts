@@ -54,3 +54,8 @@ test("a repeated upload gets the first answer, and another member can't use the 
   expect(first).toMatchObject({ width: 64 });
   expect(second).toEqual(first);
 });
+
+test("a picture can't borrow a video's size limit", async () => {
+  const body = { kind: 'video', contentType: 'image/jpeg', bytes: 11 * 2 ** 20 };
+  expect((await member.attempt(mediaEndpoints.startUpload, { body })).error.fields).toHaveProperty('kind');
+});

@@ -18,30 +18,34 @@ import { AuctionStrip } from './AuctionStrip';
 import { BidForm } from './BidForm';
 import { standingOf } from './standing';
 
+const ASK_AGAIN_MS = 250;
+
 interface Props {
   listing: AuctionListing;
   refetch: () => unknown;
+  isFetching: boolean;
 }
 
-export function AuctionView({ listing, refetch }: Props): ReactElement {
+export function AuctionView({ listing, refetch, isFetching }: Props): ReactElement {
   const navigation = useNavigation();
   const me = useMe();
   const online = useOnline();
   const auction = useLiveAuction(listing);
   const secondsLeft = useSecondsLeft(auction.auctionEndsAt);
   const [bidding, setBidding] = useState(false);
-  const [hasLed, setHasLed] = useState(false);
-  if (listing.viewer.leading && !hasLed) setHasLed(true);
 
   // A frame is the same for everyone, so who leads has to be asked for, until the answer has caught up.
   const leaderUnknown = auction.version > listing.version;
   useEffect(() => {
-    if (leaderUnknown) refetch();
-  }, [leaderUnknown, auction.version, listing.version, refetch]);
+    if (!leaderUnknown || isFetching || !online) return undefined;
+    // Asking during a fetch would be dropped, and the pause keeps a failing server from being hammered.
+    const timer = setTimeout(refetch, ASK_AGAIN_MS);
+    return () => clearTimeout(timer);
+  }, [leaderUnknown, isFetching, online, refetch]);
 
   const { tone, message, next } = standingOf(auction, {
     isSeller: auction.seller.id === me.id,
-    hasBid: hasLed,
+    hasBid: listing.viewerHasBid,
     timeIsUp: secondsLeft === 0,
     leaderUnknown,
   });

@@ -65,10 +65,10 @@ export function BidForm({
         error={problem}
       />
       {failure && newMinimum === undefined && <Notice tone="danger" message={failure.message} />}
-      {newMinimum !== undefined && (
+      {failure && newMinimum !== undefined && (
         <Notice
           tone="danger"
-          message={`Outbid, the new minimum is ${formatMoney(newMinimum, currency)}`}
+          message={failure.message}
           action={{
             label: `Bid ${formatMoney(newMinimum, currency)}`,
             onPress: () => void send(newMinimum),

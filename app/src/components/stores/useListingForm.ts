@@ -1,10 +1,16 @@
 import type { Category, Delivery, ListingType } from '@social-commerce/domain/listings/kinds';
-import { newListingSchema, type AUCTION_DAYS } from '@social-commerce/domain/listings/new-listing';
+import {
+  newListingSchema,
+  type AUCTION_DAYS,
+  type NewListing,
+} from '@social-commerce/domain/listings/new-listing';
+import type { Listing } from '@social-commerce/domain/listings/schemas';
 
 import { useCreateListingMutation } from '@/api/listings';
 import { discardPhotos, uploadPhotos, type Photo } from '@/components/media/photos';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
+import { useToast } from '@/hooks/useToast';
 
 interface ListingValues {
   photos: Photo[];
@@ -41,8 +47,17 @@ function readQuantity(typed: string): number | string {
   return WHOLE_NUMBER.test(typed.trim()) ? Number(typed.replace(/\D/g, '')) : typed;
 }
 
+function saysTheSame(listing: Listing, sent: NewListing): boolean {
+  const published = new Map<string, unknown>(Object.entries(listing));
+  const spelled = (value: unknown): string => String(Array.isArray(value) ? [...value].sort() : value);
+  return Object.entries(sent).every(
+    ([field, value]) => value === undefined || spelled(value) === spelled(published.get(field)),
+  );
+}
+
 export function useListingForm(currency: string, onCreated: (id: string) => void): ListingFormState {
   const [createListing] = useCreateListingMutation();
+  const toast = useToast();
   const form = useSchemaForm({
     schema: newListingSchema,
     initialValues: BLANK_LISTING,
@@ -54,9 +69,13 @@ export function useListingForm(currency: string, onCreated: (id: string) => void
     }),
     async onSubmit(body, { clientId, values }): Promise<void> {
       const photoUrls = await uploadPhotos(values.photos);
-      const { id } = await createListing({ body: { ...body, clientId, photoUrls } }).unwrap();
+      const sent = { ...body, photoUrls };
+      const listing = await createListing({ body: { ...sent, clientId } }).unwrap();
+      // A try whose answer was lost may have gone through, and then that is the one that stands.
+      if (!saysTheSame(listing, sent))
+        toast('Your earlier try was published, without your latest changes.', 'danger');
       allowLeaving();
-      onCreated(id);
+      onCreated(listing.id);
       discardPhotos(values.photos);
     },
   });

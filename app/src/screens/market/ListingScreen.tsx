@@ -18,7 +18,12 @@ export function ListingScreen({ route }: ScreenProps<'Listing'>): ReactElement {
       <Loaded query={query} skeleton={<Skeleton shape="detail" />}>
         {(listing) =>
           listing.type === 'auction' ? (
-            <AuctionView key={listing.id} listing={listing} refetch={query.refetch} />
+            <AuctionView
+              key={listing.id}
+              listing={listing}
+              refetch={query.refetch}
+              isFetching={query.isFetching}
+            />
           ) : (
             <ListingDetails key={listing.id} listing={listing}>
               <Text variant="title" tabular>

@@ -11,6 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Fab } from '@/components/ui/Fab';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { useOnReturn } from '@/hooks/useOnReturn';
 import { TYPE_LABELS } from '@/lib/listingLabels';
 import { TabHeader } from '@/navigation/TabHeader';
 
@@ -25,6 +26,7 @@ export function MarketScreen(): ReactElement {
   const navigation = useNavigation();
   const [type, setType] = useState<TypeFilter>('all');
   const query = useMarketListingsInfiniteQuery({ query: type === 'all' ? {} : { type } });
+  useOnReturn(query.refetch);
   const sell = (): void => navigation.navigate('ListingForm');
 
   const shortcuts = (
