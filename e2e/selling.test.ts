@@ -1,5 +1,6 @@
 import { choosePhotos, expect, expectAccessible, screenshot, test } from './support/test';
 
+const EARLIER_TRY = 'Your earlier try was published';
 const TITLE = 'Mahogany rocking chair';
 
 test('a newcomer opens a store and lists an auction that others see', async ({ server, openAs }) => {
@@ -60,6 +61,7 @@ test('a newcomer opens a store and lists an auction that others see', async ({ s
     });
     expect(new Set(listing.photoUrls).size).toBe(2);
     await expect(page).toHaveURL(new RegExp(`/listings/${listing.id}$`));
+    expect(await page.getByText(EARLIER_TRY).count()).toBe(0);
   });
 
   await test.step('it is in the store, and in the Market of another member', async () => {
@@ -102,4 +104,30 @@ test('a teen without a store names one first, and is told why auctions are missi
   await page.getByRole('radio', { name: 'Books' }).click();
   await page.getByRole('button', { name: 'Publish listing' }).click();
   await expect(page).toHaveURL(/\/listings\//);
+});
+
+test('a seller whose answer was lost is told that the earlier try stands', async ({ server, openAs }) => {
+  const page = await openAs(await server.member(), '/sell');
+  await page.getByRole('textbox', { name: 'Store name' }).fill('Book nook');
+  await page.getByRole('button', { name: 'Open store' }).click();
+  await page.getByRole('radio', { name: 'Free' }).click();
+  await page.getByRole('radio', { name: 'Books' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Atlas');
+  await page.route(
+    '**/api/v1/listings',
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  const publish = page.getByRole('button', { name: 'Publish listing' });
+  await Promise.all([
+    page.waitForEvent('requestfailed', (request) => request.method() === 'POST'),
+    publish.click(),
+  ]);
+
+  await page.getByRole('textbox', { name: 'Title' }).fill('School atlas');
+  await publish.click();
+  await expect(page.getByText(EARLIER_TRY)).toBeVisible();
 });
