@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { millisecondsInDay } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 
 import { serverNow } from '@/api/serverClock';
 
 const KEY = 'signUpClosedUntil';
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 interface AgeRefusal {
   /** Undefined until the device's storage has answered. */
@@ -21,7 +21,7 @@ export function useAgeRefusal(): AgeRefusal {
   }, []);
 
   async function remember(): Promise<void> {
-    await AsyncStorage.setItem(KEY, String(serverNow() + DAY_MS));
+    await AsyncStorage.setItem(KEY, String(serverNow() + millisecondsInDay));
     setRefused(true);
   }
 

@@ -6,11 +6,10 @@ import { toCents } from '@social-commerce/domain/money/amount';
 
 import type { Viewer } from '../access/viewer';
 import { requireOwnUploads } from '../media/uploads';
+import { after, DAY } from '../platform/clock';
 import { createOnce } from '../platform/create-once';
 import { conflict, forbidden } from '../platform/http/failure';
 import type { Tx } from '../platform/transaction';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 function requireOldEnough(abilities: Abilities, listing: NewListing): void {
   if (listing.type === 'auction' && !abilities.createAuctions)
@@ -63,7 +62,7 @@ export function createListing(tx: Tx, viewer: Viewer, listing: NewListing): Prom
         ...(listing.type === 'auction' && {
           start_bid: toCents(listing.startBid),
           auction_days: listing.auctionDays,
-          auction_ends_at: new Date(tx.now.getTime() + listing.auctionDays * DAY_MS),
+          auction_ends_at: after(tx.now, listing.auctionDays * DAY),
         }),
       })
       .execute();

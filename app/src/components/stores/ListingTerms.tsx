@@ -1,4 +1,5 @@
 import { AUCTION_DAYS } from '@social-commerce/domain/listings/new-listing';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 
 import { serverNow } from '@/api/serverClock';
@@ -11,7 +12,6 @@ import { plural } from '@/lib/plural';
 
 import type { ListingFormState } from './useListingForm';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const DURATIONS = AUCTION_DAYS.map((days) => ({ value: days, label: plural(days, 'day') }));
 
 /** The fields that depend on the type of listing. */
@@ -26,7 +26,7 @@ export function ListingTerms({ form, currency }: { form: ListingFormState; curre
     );
   }
 
-  const end = formatDayAndClock(serverNow() + auctionDays * DAY_MS);
+  const end = formatDayAndClock(serverNow() + auctionDays * millisecondsInDay);
   return (
     <>
       <FormAmount form={form} name="startBid" label="Starting bid" currency={currency} />
