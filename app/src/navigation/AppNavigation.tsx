@@ -6,6 +6,7 @@ import { useTheme } from '@/theme/useTheme';
 import { linkingFor, takeAwaitedLink } from './links';
 import { navigationRef } from './navigationRef';
 import { RootStack } from './RootStack';
+import { SignedInServices } from './SignedInServices';
 
 const DOCUMENT_TITLE = { formatter: (): string => 'Social Commerce' };
 
@@ -35,6 +36,7 @@ export function AppNavigation(): ReactElement {
       onReady={() => setReady(true)}
     >
       <RootStack signedIn={signedIn} />
+      {signedIn && ready && <SignedInServices />}
     </NavigationContainer>
   );
 }

@@ -1,0 +1,2 @@
+// One line for each component that runs in the background while a member is signed in.
+export {};
