@@ -28,6 +28,8 @@ export const currentPasswordSchema = exactText(MAX_PASSWORD_LENGTH).min(1, 'Ente
 
 export const displayNameSchema = requiredText(50, 'Enter your name.');
 
+export const MAX_BIO_LENGTH = 160;
+
 export const birthDateSchema = z.iso
   .date('Enter your date of birth.')
   .refine((date) => date >= '1900-01-01', 'Check the year of your date of birth.');

@@ -1,13 +1,15 @@
-import type { Generated } from 'kysely';
+import type { Group, Membership } from '@social-commerce/domain/groups/schemas';
+import type { Generated, GeneratedAlways } from 'kysely';
 
 export interface GroupTables {
   groups: {
     id: string;
     name: string;
-    topic: string;
+    folded_name: GeneratedAlways<string>;
+    topic: Group['topic'];
     description: string;
     cover_url: string | null;
-    privacy: 'public' | 'private';
+    privacy: Group['privacy'];
     owner_id: string | null;
     hidden: Generated<boolean>;
     created_at: Date;
@@ -15,8 +17,14 @@ export interface GroupTables {
   memberships: {
     group_id: string;
     user_id: string;
-    role: 'admin' | 'member';
-    state: 'invited' | 'requested' | 'active';
+    role: Membership['role'];
+    state: Membership['state'];
+    invited_by: string | null;
+    /** An invitation that admins see as sent, and that the teen it names never learns of. */
+    withheld: Generated<boolean>;
+    /** When it entered its present state. */
     created_at: Date;
   };
+  /** Members whom an admin removed. They have to ask before they return, even to a public group. */
+  group_removals: { group_id: string; user_id: string };
 }
