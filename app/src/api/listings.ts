@@ -8,8 +8,22 @@ export const listingsApi = addEndpoints({
     marketListings: paged(build, listingEndpoints.browse, ['listings']),
     myListings: paged(build, listingEndpoints.mine, ['listings']),
     createListing: mutation(build, listingEndpoints.create, ['listings']),
+    editListing: mutation(build, listingEndpoints.edit, ['listings']),
+    removeListing: mutation(build, listingEndpoints.remove, ['listings']),
+    restockListing: mutation(build, listingEndpoints.restock, ['listings']),
+    addListingNote: mutation(build, listingEndpoints.addNote, ['listings']),
+    relistListing: mutation(build, listingEndpoints.relist, ['listings', 'auctions']),
   }),
 });
 
-export const { useListingQuery, useMarketListingsInfiniteQuery, useMyListingsInfiniteQuery, useCreateListingMutation } =
-  listingsApi;
+export const {
+  useListingQuery,
+  useMarketListingsInfiniteQuery,
+  useMyListingsInfiniteQuery,
+  useCreateListingMutation,
+  useEditListingMutation,
+  useRemoveListingMutation,
+  useRestockListingMutation,
+  useAddListingNoteMutation,
+  useRelistListingMutation,
+} = listingsApi;

@@ -1,47 +1,77 @@
 import { z } from 'zod';
-
 import { clientIdSchema, plainText, requiredText } from '../api/fields';
 import { mediaUrlSchema } from '../media/schemas';
-import { priceSchema } from '../money/amount';
+import { priceSchema, toCents } from '../money/amount';
 import { categorySchema, deliverySchema } from './kinds';
 import { pinSchema } from './pin';
 
 export const MAX_LISTING_PHOTOS = 8;
+export const MAX_TITLE_LENGTH = 80;
 export const MAX_QUANTITY = 1_000_000;
 export const AUCTION_DAYS = [1, 3, 5, 7] as const;
+export type AuctionDays = (typeof AUCTION_DAYS)[number];
 
-const QUANTITY_PROBLEM = 'Enter a whole number from 1 to 1,000,000.';
+export function quantityFrom(least: number): z.ZodInt {
+  const problem = `Enter a whole number from ${least} to 1,000,000.`;
+  return z.int(problem).min(least, problem).max(MAX_QUANTITY, problem);
+}
 
-const common = z.object({
-  title: requiredText(80, 'Give it a title.'),
-  description: plainText(5000).default(''),
+/** Each field's own rule, without defaults. */
+export const listingFields = {
+  title: requiredText(MAX_TITLE_LENGTH, 'Give it a title.'),
+  description: plainText(5000),
   category: categorySchema,
-  photoUrls: z
-    .array(mediaUrlSchema)
-    .max(MAX_LISTING_PHOTOS, `Add at most ${MAX_LISTING_PHOTOS} photos.`)
-    .default([]),
+  photoUrls: z.array(mediaUrlSchema).max(MAX_LISTING_PHOTOS, `Add at most ${MAX_LISTING_PHOTOS} photos.`),
   deliveryOptions: z
     .array(deliverySchema, 'Choose how the buyer gets it.')
     .min(1, 'Choose how the buyer gets it.'),
-  quantity: z.int(QUANTITY_PROBLEM).min(1, QUANTITY_PROBLEM).max(MAX_QUANTITY, QUANTITY_PROBLEM).default(1),
-  location: pinSchema.nullish(),
+  location: pinSchema.nullable(),
+  auctionDays: z.literal(AUCTION_DAYS, 'An auction runs for 1, 3, 5 or 7 days.'),
+};
+
+const common = z.object({
+  title: listingFields.title,
+  description: listingFields.description.default(''),
+  category: listingFields.category,
+  photoUrls: listingFields.photoUrls.default([]),
+  deliveryOptions: listingFields.deliveryOptions,
+  location: listingFields.location.optional(),
   clientId: clientIdSchema,
 });
+
+const auction = common
+  .extend({
+    type: z.literal('auction'),
+    quantity: z.literal(1, 'An auction sells one lot.').default(1),
+    startBid: priceSchema,
+    buyNowPrice: priceSchema.nullish(),
+    auctionDays: listingFields.auctionDays,
+  })
+  .refine(({ startBid, buyNowPrice }) => !buyNowPrice || toCents(buyNowPrice) > toCents(startBid), {
+    path: ['buyNowPrice'],
+    error: 'The buy now price must be above the starting bid.',
+  });
+
+const TYPE_PROBLEM = 'Choose sale, trade, auction or free.';
 
 export const newListingSchema = z.discriminatedUnion(
   'type',
   [
-    common.extend({ type: z.literal('sale'), price: priceSchema }),
-    common.extend({ type: z.enum(['trade', 'free']) }),
-    common.extend({
-      type: z.literal('auction'),
-      quantity: z.literal(1, 'An auction sells one lot.').default(1),
-      startBid: priceSchema,
-      // Refused rather than ignored, so that no seller believes in a price that isn't there.
-      buyNowPrice: z.null("Buy now isn't available yet.").optional(),
-      auctionDays: z.literal(AUCTION_DAYS, 'An auction runs for 1, 3, 5 or 7 days.'),
-    }),
+    common.extend({ type: z.literal('sale'), price: priceSchema, quantity: quantityFrom(1).default(1) }),
+    common.extend({ type: z.enum(['trade', 'free']), quantity: quantityFrom(1).default(1) }),
+    auction,
   ],
-  'Choose sale, trade, auction or free.',
+  TYPE_PROBLEM,
 );
 export type NewListing = z.output<typeof newListingSchema>;
+
+/** The whole of a listing after an edit. Unlike a new one, it may be out of stock. */
+export const editedListingSchema = z.discriminatedUnion(
+  'type',
+  [
+    common.extend({ type: z.literal('sale'), price: priceSchema, quantity: quantityFrom(0) }),
+    common.extend({ type: z.enum(['trade', 'free']), quantity: quantityFrom(0) }),
+    auction,
+  ],
+  TYPE_PROBLEM,
+);

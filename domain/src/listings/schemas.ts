@@ -7,7 +7,20 @@ import { amountSchema } from '../money/amount';
 import { categorySchema, deliverySchema, listingStatusSchema } from './kinds';
 import { pinSchema } from './pin';
 
+/** What only the answers about one listing carry, so that lists stay light. */
+const detailFields = z.object({
+  storeLogoUrl: z.string().nullable(),
+  /** The seller's dated notes, oldest first. */
+  notes: z.array(z.object({ id: idSchema, text: z.string(), createdAt: timestampSchema })),
+  /** For its seller: its text names adult or banned goods, so teens don't see it. */
+  flagged: z.boolean(),
+  /** For its seller: an ended auction that found no buyer, and has not been relisted. */
+  canRelist: z.boolean(),
+  relistedAsId: idSchema.nullable(),
+});
+
 const commonFields = z.object({
+  ...detailFields.partial().shape,
   id: idSchema,
   storeId: idSchema,
   storeName: z.string(),

@@ -26,6 +26,8 @@ export interface ListingTables {
     hidden: Generated<boolean>;
     /** Its text names adult or banned goods. */
     flagged: Generated<boolean>;
+    /** False until a listing that predates the word lists has been read against them. */
+    text_checked: Generated<boolean>;
     adults_only: GeneratedAlways<boolean>;
     start_bid: Cents | null;
     buy_now_price: Cents | null;
@@ -39,6 +41,9 @@ export interface ListingTables {
     /** Rises with every change to an auction's live state. */
     version: Generated<number>;
     yard_sale_id: string | null;
+    /** The listing that ran this unsold auction again. */
+    relisted_as: string | null;
     created_at: Date;
   };
+  listing_notes: { id: string; listing_id: string; text: string; created_at: Date };
 }

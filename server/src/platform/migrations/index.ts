@@ -9,6 +9,7 @@ import reels from './008-reels';
 import posts from './009-posts';
 import chat from './010-chat';
 import notifications from './011-notifications';
+import listingNotes from './016-listing-notes';
 import peopleAndGroups from './018-people-and-groups';
 
 /** Applied in order, once each. A released migration is never edited: add the next number. */
@@ -24,5 +25,6 @@ export const migrations: Record<string, string> = {
   '009-posts': posts,
   '010-chat': chat,
   '011-notifications': notifications,
+  '016-listing-notes': listingNotes,
   '018-people-and-groups': peopleAndGroups,
 };
