@@ -2,6 +2,7 @@
 import { admin } from './commands/admin';
 import { demo } from './commands/demo';
 import { serve } from './commands/serve';
+import { Outage } from './platform/outage';
 import { OperatorError } from './platform/settings';
 
 const commands = new Map<string, (args: string[]) => Promise<void>>([
@@ -17,7 +18,7 @@ function isPortTaken(error: unknown): error is { port: number } {
 function explain(error: unknown): unknown {
   if (isPortTaken(error))
     return `Port ${error.port} is in use. Stop what is using it, or set PORT to another.`;
-  return error instanceof OperatorError ? error.message : error;
+  return error instanceof OperatorError || error instanceof Outage ? error.message : error;
 }
 
 const [name = '', ...args] = process.argv.slice(2);

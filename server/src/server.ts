@@ -1,13 +1,16 @@
 import path from 'node:path';
 
 import { features } from './features';
-import { systemClock, type Clock } from './platform/clock';
+import { SECOND, systemClock, type Clock } from './platform/clock';
 import { openContext, type Context } from './platform/context';
 import { buildApp } from './platform/http/build-app';
 import type { Route } from './platform/http/route';
+import { refuseOpenPlainText } from './platform/http/transport';
 import { createJobRunner } from './platform/jobs';
 import { PACKAGE_FOLDER } from './platform/package-folder';
 import type { Settings } from './platform/settings';
+
+const SHUTDOWN_GRACE_MS = 10 * SECOND;
 
 export interface ServerOptions {
   clock?: Clock;
@@ -25,6 +28,7 @@ export interface RunningServer {
 
 export async function startServer(settings: Settings, options: ServerOptions = {}): Promise<RunningServer> {
   const { clock = systemClock, webDir = path.join(PACKAGE_FOLDER, 'dist/web') } = options;
+  refuseOpenPlainText(settings);
   const context = await openContext(settings, clock);
   const parts = features.map((create) => create(context));
   const jobs = createJobRunner(
@@ -34,7 +38,12 @@ export async function startServer(settings: Settings, options: ServerOptions = {
   const app = await buildApp(context, parts, webDir);
 
   const stop = async (): Promise<void> => {
+    const impatience = setTimeout(() => {
+      app.server.closeAllConnections();
+      for (const socket of app.websocketServer.clients) socket.terminate();
+    }, SHUTDOWN_GRACE_MS);
     await app.close();
+    clearTimeout(impatience);
     await jobs.stop();
     for (const part of parts) await part.stop?.();
     await context.close();

@@ -9,8 +9,8 @@ import type { Db } from './database/tables';
 import { Bus } from './events/bus';
 import { PostgresRelay } from './events/postgres-relay';
 import { createLog } from './log';
-import { folderMediaStore } from './media-store/folder';
 import type { MediaStore } from './media-store/media-store';
+import { openMediaStore } from './media-store/open';
 import type { Settings } from './settings';
 import { Connections } from './socket/connections';
 
@@ -55,7 +55,7 @@ export async function openContext(settings: Settings, clock: Clock): Promise<Con
     db: database.db,
     isEmbedded: database.serverUrl === null,
     bus,
-    media: await folderMediaStore(settings.DATA_DIR),
+    media: await openMediaStore(settings),
     connections: new Connections(),
     secret: await loadSecret(database.db),
     close: async () => {

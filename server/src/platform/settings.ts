@@ -11,8 +11,18 @@ function isTimeZone(name: string): boolean {
   }
 }
 
+const port = z.coerce.number().int().min(0).max(65535);
+const onOrOff = z
+  .string()
+  .toLowerCase()
+  .pipe(z.enum(['on', 'off']));
+const addressList = z
+  .string()
+  .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+  .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Give addresses such as 10.0.0.0/8')));
+
 const settingsSchema = z.object({
-  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  PORT: port.default(3000),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z
     .string()
@@ -26,16 +36,28 @@ const settingsSchema = z.object({
     .string()
     .refine(isTimeZone, 'Give a zone such as America/Barbados')
     .default('America/Barbados'),
-  RATE_LIMITS: z
-    .string()
-    .toLowerCase()
-    .pipe(z.enum(['on', 'off']))
-    .default('on'),
+  RATE_LIMITS: onOrOff.default('on'),
+  TLS_CERT_FILE: z.string().optional(),
+  TLS_KEY_FILE: z.string().optional(),
+  TRUSTED_PROXY: addressList.optional(),
+  PLAIN_HTTP_FOR_DEVELOPMENT: onOrOff.default('off'),
+  METRICS_PORT: port.optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  S3_ENDPOINT: z.url({ protocol: /^https?$/ }).optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  S3_REGION: z.string().default('us-east-1'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
 export type Settings = z.output<typeof settingsSchema>;
 export type Environment = Record<string, string | undefined>;
+
+const GIVEN_TOGETHER: (keyof Settings)[][] = [
+  ['TLS_CERT_FILE', 'TLS_KEY_FILE'],
+  ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
+];
 
 /** Something that the operator can put right. The command line prints it without a stack. */
 export class OperatorError extends Error {}
@@ -46,5 +68,10 @@ export function readSettings(environment: Environment): Settings {
     .filter(([, value]) => value);
   const parsed = settingsSchema.safeParse(Object.fromEntries(given));
   if (!parsed.success) throw new OperatorError(`A setting is wrong.\n${z.prettifyError(parsed.error)}`);
+  for (const names of GIVEN_TOGETHER) {
+    const missing = names.filter((name) => parsed.data[name] === undefined);
+    if (missing.length > 0 && missing.length < names.length)
+      throw new OperatorError(`Set ${missing.join(' and ')} too: ${names.join(', ')} go together.`);
+  }
   return parsed.data;
 }

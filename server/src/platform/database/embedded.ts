@@ -51,6 +51,10 @@ class WorkerSocket extends Duplex {
   }
 }
 
+export function databaseFolder(dataFolder: string): string {
+  return path.join(dataFolder, 'database');
+}
+
 export interface EmbeddedDatabase {
   poolConfig: PoolConfig;
   stop(): Promise<void>;
@@ -60,7 +64,7 @@ export interface EmbeddedDatabase {
 export async function startEmbeddedDatabase(dataFolder: string | null): Promise<EmbeddedDatabase> {
   const unlock = dataFolder === null ? undefined : lockFolder(dataFolder);
   const worker = new Worker(createRequire(import.meta.url).resolve('#embedded-worker'), {
-    workerData: dataFolder === null ? null : path.join(dataFolder, 'database'),
+    workerData: dataFolder === null ? null : databaseFolder(dataFolder),
     execArgv: [],
   });
   const exited = new Promise<void>((resolve) => {

@@ -1,6 +1,8 @@
 import { sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import type { Pool, PoolClient } from 'pg';
 
+import { rethrowDriverError } from './errors';
+
 const MARK = '/* prepared */';
 
 /**
@@ -23,12 +25,12 @@ export function withPreparedStatements(pool: Pool): PostgresPool {
   return {
     end: () => pool.end(),
     connect: async () => {
-      const client = await pool.connect();
+      const client = await pool.connect().catch(rethrowDriverError);
       const named =
         clients.get(client) ??
         ({
           query: (text: string, values: unknown[]) =>
-            client.query({ text, values, name: statementName(text) }),
+            client.query({ text, values, name: statementName(text) }).catch(rethrowDriverError),
           release: () => client.release(),
         } as unknown as PostgresPoolClient);
       clients.set(client, named);

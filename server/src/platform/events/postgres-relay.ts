@@ -11,6 +11,8 @@ import type { BusEvent } from './events';
 const CHANNEL = 'social_commerce';
 const MAX_PAYLOAD_BYTES = 7800;
 const GATHER_MS = 5;
+const APPLICATION_NAME = 'social-commerce events';
+const ROLL_CALL_MS = 2 * SECOND;
 
 /** Carries the bus between processes with LISTEN/NOTIFY, on a connection of its own. */
 export class PostgresRelay {
@@ -18,7 +20,11 @@ export class PostgresRelay {
   private client?: pg.Client;
   private waiting: BusEvent[] = [];
   private sending?: Promise<void>;
+  private lastQuery: Promise<unknown> = Promise.resolve();
   private stopped = false;
+  /** The connections of other processes, by backend id, and whether each has said goodbye. */
+  private readonly peers = new Map<number, boolean>();
+  private rollCall?: NodeJS.Timeout;
 
   constructor(
     private readonly url: string,
@@ -29,26 +35,34 @@ export class PostgresRelay {
   async start(): Promise<void> {
     await this.connect();
     this.bus.relay = (event) => this.queue(event);
+    await this.callRoll();
+    this.rollCall = setInterval(() => void this.callRoll(), ROLL_CALL_MS);
   }
 
   async stop(): Promise<void> {
+    clearInterval(this.rollCall);
     await this.sending;
     this.stopped = true;
+    await this.send([JSON.stringify([this.origin])]);
     await this.client?.end();
   }
 
   private async connect(): Promise<void> {
     const client = new pg.Client({
       connectionString: this.url,
-      application_name: 'social-commerce events',
+      application_name: APPLICATION_NAME,
+      query_timeout: 10 * SECOND,
       connectionTimeoutMillis: 10 * SECOND,
       keepAlive: true,
       keepAliveInitialDelayMillis: 10 * SECOND,
     });
     client.on('error', (error) => this.log.warn({ err: error }, 'The event connection failed'));
-    client.on('notification', ({ payload = '' }) => {
+    client.on('notification', ({ payload = '', processId }) => {
       const [origin, ...events] = JSON.parse(payload) as [string, ...BusEvent[]];
-      if (origin !== this.origin) for (const event of events) this.bus.deliver(event);
+      if (origin === this.origin) return;
+      // A batch with no events is a goodbye.
+      this.peers.set(processId, events.length === 0);
+      for (const event of events) this.bus.deliver(event);
     });
     await client.connect();
     await client.query(`listen ${CHANNEL}`);
@@ -76,14 +90,39 @@ export class PostgresRelay {
   private async sendWaiting(): Promise<void> {
     while (this.waiting.length > 0) {
       await sleep(GATHER_MS);
-      const payloads = this.pack(this.waiting.splice(0));
-      const client = this.client;
-      await client
-        ?.query('select pg_notify($1, payload) from unnest($2::text[]) as payload', [CHANNEL, payloads])
-        // Ending the connection leads to a reconnect, and so to a resync that makes up for the loss.
-        .catch(() => client.end());
+      await this.send(this.pack(this.waiting.splice(0)));
     }
     this.sending = undefined;
+  }
+
+  private send(payloads: string[]): Promise<unknown> {
+    return this.query('select pg_notify($1, payload) from unnest($2::text[]) as payload', [
+      CHANNEL,
+      payloads,
+    ]);
+  }
+
+  /** A process that vanished without a goodbye may have committed changes and never announced them. */
+  private async callRoll(): Promise<void> {
+    const present = await this.query<{ pid: number }>(
+      'select pid from pg_stat_activity where application_name = $1 and datname = current_database() and pid <> pg_backend_pid()',
+      [APPLICATION_NAME],
+    );
+    if (!present) return;
+    const gone = [...this.peers].filter(([known]) => !present.some(({ pid }) => pid === known));
+    for (const [pid] of gone) this.peers.delete(pid);
+    for (const { pid } of present) this.peers.set(pid, this.peers.get(pid) ?? false);
+    if (gone.some(([, saidGoodbye]) => !saidGoodbye)) this.bus.deliver({ type: 'resync' });
+  }
+
+  private query<Row extends object>(text: string, values: unknown[]): Promise<Row[] | undefined> {
+    const client = this.client;
+    const rows = this.lastQuery
+      .then(async () => (await client?.query<Row>(text, values))?.rows)
+      // Ending the connection leads to a reconnect, and so to a resync that makes up for any loss.
+      .catch(() => client?.end().then(() => undefined));
+    this.lastQuery = rows;
+    return rows;
   }
 
   private pack(events: BusEvent[]): string[] {

@@ -7,13 +7,16 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { MINUTE } from '../clock';
 import type { Context } from '../context';
 import type { Feature } from '../feature';
+import { serveMetrics } from '../metrics';
 import { serveSocket } from '../socket/serve-socket';
 import { tooOften } from './failure';
 import { registerRoutes } from './register-routes';
 import { toFailure } from './to-failure';
+import { readCertificate, secureTransport } from './transport';
 import { serveWebBuild } from './web-build';
 
 const MAX_JSON_BYTES = 64 * 1024;
+const SLOWEST_UPLOAD_MS = 30 * MINUTE;
 const REQUESTS_A_MINUTE = 1200;
 
 function readJsonBodies(app: FastifyInstance): void {
@@ -36,8 +39,18 @@ export async function buildApp(
     if (typeof detail.retryAfterSec === 'number') reply.header('retry-after', detail.retryAfterSec);
     void reply.code(status).type('application/json').send({ error: detail });
   };
-  const app = Fastify({ bodyLimit: MAX_JSON_BYTES, frameworkErrors: sendError });
+  const app = Fastify({
+    https: readCertificate(context.settings),
+    trustProxy: context.settings.TRUSTED_PROXY ?? false,
+    bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: SLOWEST_UPLOAD_MS,
+    frameworkErrors: sendError,
+    // A request that is already on its way at shutdown is served, since the database is still open.
+    return503OnClosing: false,
+  });
   app.setErrorHandler(sendError);
+  secureTransport(app, context.settings);
+  await serveMetrics(app, context);
   readJsonBodies(app);
   app.addHook('onSend', (_request, reply, _payload, done) => {
     reply.header(SERVER_TIME_HEADER, context.clock().getTime());

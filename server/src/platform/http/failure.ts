@@ -58,3 +58,7 @@ export function tooOften(waitMs: number): Failure {
     retryAfterSec,
   });
 }
+
+export function unavailable(code: string, message: string): Failure {
+  return new Failure(503, { code, message, retryAfterSec: 2 });
+}

@@ -5,8 +5,12 @@ import { pipeline } from 'node:stream/promises';
 
 import type { MediaStore } from './media-store';
 
+export function mediaFolder(dataFolder: string): string {
+  return path.join(dataFolder, 'media');
+}
+
 export async function folderMediaStore(dataFolder: string): Promise<MediaStore> {
-  const folder = path.join(dataFolder, 'media');
+  const folder = mediaFolder(dataFolder);
   await mkdir(folder, { recursive: true, mode: 0o700 });
   const fileOf = (key: string): string => path.join(folder, key);
   return {

@@ -1,0 +1,3 @@
+export { backup, restore } from './backup';
+export { grantModerator, revokeModerator } from './moderators';
+export { moveToPostgres } from './move-to-postgres';
