@@ -6,6 +6,10 @@ import { ordersFeature } from './orders/routes';
 import type { Context } from './platform/context';
 import type { Feature } from './platform/feature';
 import { healthFeature } from './platform/health';
+import { commentsFeature } from './comments/routes';
+import { postsFeature } from './posts/routes';
+import { reactionsFeature } from './reactions/routes';
+import { reelsFeature } from './reels/routes';
 import { storesFeature } from './stores/routes';
 
 /** Jobs first run in this order. */
@@ -13,6 +17,10 @@ export const features: ((context: Context) => Feature)[] = [
   healthFeature,
   accountsFeature,
   mediaFeature,
+  postsFeature,
+  reelsFeature,
+  commentsFeature,
+  reactionsFeature,
   storesFeature,
   listingsFeature,
   ordersFeature,

@@ -29,3 +29,22 @@ export type UploadedMedia = z.output<typeof uploadedMediaSchema>;
 export function thumbnailUrl(imageUrl: string): string {
   return imageUrl.replace(/(\.\w+)$/, '.thumb$1');
 }
+
+/** A video cut at the limit still ends on a whole frame of picture and of sound. */
+const LAST_FRAME_SECONDS = 0.1;
+
+export function isVideoTooLong(seconds: number): boolean {
+  return seconds > MAX_VIDEO_SECONDS + LAST_FRAME_SECONDS;
+}
+
+export function videoTooLongMessage(seconds: number): string {
+  const shown = Math.max(MAX_VIDEO_SECONDS + 1, Math.round(seconds));
+  return `This video is ${shown} seconds long, and a reel can be at most ${MAX_VIDEO_SECONDS} seconds. Trim it or choose another.`;
+}
+
+/** Undefined for a size within the limit. */
+export function sizeProblem(kind: MediaKind, bytes: number): string | undefined {
+  const limit = MAX_UPLOAD_BYTES[kind];
+  if (bytes <= limit) return undefined;
+  return `${kind === 'image' ? 'A picture' : 'A video'} can be at most ${limit / MEGABYTE} MB.`;
+}

@@ -18,7 +18,9 @@ export function commentsFeature(context: Context): Feature {
   return {
     routes: [
       ...BY_SUBJECT.flatMap(({ type, list, add }) => [
-        route(list, ({ viewer, params, query }) => listComments(context.db, viewer, { type, id: params.id }, query)),
+        route(list, ({ viewer, params, query }) =>
+          listComments(context.db, viewer, { type, id: params.id }, query),
+        ),
         route(
           add,
           async ({ viewer, params, body }) => {
@@ -28,7 +30,9 @@ export function commentsFeature(context: Context): Feature {
           { perMinute: COMMENTS_A_MINUTE },
         ),
       ]),
-      route(endpoints.remove, ({ viewer, params }) => transact(context, (tx) => removeComment(tx, viewer, params.id))),
+      route(endpoints.remove, ({ viewer, params }) =>
+        transact(context, (tx) => removeComment(tx, viewer, params.id)),
+      ),
     ],
   };
 }

@@ -30,7 +30,9 @@ function findAnswered(tx: Tx, viewer: Viewer, subject: Subject, id: string): Pro
     .where(SUBJECTS[subject.type].column, '=', subject.id)
     .where(commentVisible(viewer))
     .forKeyShare()
-    .executeTakeFirstOrThrow(() => invalid('parentId', "The comment that you are answering isn't available."));
+    .executeTakeFirstOrThrow(() =>
+      invalid('parentId', "The comment that you are answering isn't available."),
+    );
 }
 
 /** A notice never quotes the comment, which may be deleted or hidden before it is read. */

@@ -5,12 +5,15 @@ import type { IncomingMessage } from 'node:http';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
-import { MAX_UPLOAD_BYTES, type MediaKind } from '@social-commerce/domain/media/schemas';
+import { sizeProblem, type MediaKind } from '@social-commerce/domain/media/schemas';
 
 import type { Context } from '../platform/context';
 import { invalid, tooLarge } from '../platform/http/failure';
 import { cleanImage } from './image';
 import { keysOfUrl, urlOfKey } from './urls';
+import { cleanVideo } from './video';
+
+const CLEANERS = { image: cleanImage, video: cleanVideo };
 
 /** A checked and rewritten file, left under its key in the same folder as the original. */
 export interface CleanFile {
@@ -21,9 +24,8 @@ export interface CleanFile {
 }
 
 export function checkSize(kind: MediaKind, bytes: number): void {
-  const limit = MAX_UPLOAD_BYTES[kind];
-  if (bytes > limit)
-    throw tooLarge(`${kind === 'image' ? 'A picture' : 'A video'} can be at most ${limit / 2 ** 20} MB.`);
+  const problem = sizeProblem(kind, bytes);
+  if (problem) throw tooLarge(problem);
 }
 
 async function* limited(request: IncomingMessage, kind: MediaKind): AsyncGenerator<Buffer> {
@@ -55,7 +57,7 @@ export async function receiveFile(
   try {
     const original = path.join(folder, 'original');
     await pipeline(limited(request, kind), createWriteStream(original));
-    const clean = await cleanImage(original, randomBytes(16).toString('hex'));
+    const clean = await CLEANERS[kind](original, randomBytes(16).toString('hex'));
     for (const key of keysOfUrl(urlOfKey(clean.key))) await context.media.put(key, path.join(folder, key));
     return clean;
   } finally {

@@ -4,7 +4,6 @@ import { mediaEndpoints as endpoints } from '@social-commerce/domain/media/endpo
 import type { Context } from '../platform/context';
 import { createOnce } from '../platform/create-once';
 import type { Feature } from '../platform/feature';
-import { invalid } from '../platform/http/failure';
 import { route } from '../platform/http/route';
 import { transact } from '../platform/transaction';
 import { downloadRoute } from './download';
@@ -20,7 +19,6 @@ export function mediaFeature(context: Context): Feature {
         endpoints.startUpload,
         async ({ viewer, body: { kind, bytes, clientId } }) => {
           checkSize(kind, bytes);
-          if (kind === 'video') throw invalid('kind', "Videos can't be uploaded yet.");
           const id = await transact(context, (tx) =>
             createOnce(tx, { userId: viewer.id, route: 'uploads', clientId }, (id) =>
               tx.db

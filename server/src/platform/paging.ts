@@ -1,6 +1,6 @@
 import { idSchema } from '@social-commerce/domain/api/fields';
 import type { Page, PageQuery } from '@social-commerce/domain/api/page';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 
 import { invalid } from './http/failure';
@@ -33,6 +33,17 @@ interface TimeOrder {
   direction?: 'asc' | 'desc';
 }
 
+/** The rows that come after a cursor, or all of them without one. */
+export function beyondCursor(
+  { time, id, direction = 'desc' }: TimeOrder,
+  cursor: string | undefined,
+): RawBuilder<boolean> {
+  if (!cursor) return sql`true`;
+  const [lastTime, lastId] = decodeCursor(cursor, timePositionSchema);
+  const beyond = sql.raw(direction === 'desc' ? '<' : '>');
+  return sql`(${sql.ref(time)}, ${sql.ref(id)}) ${beyond} (${lastTime}, ${lastId})`;
+}
+
 /** One page of a query, newest first unless told otherwise. A row comparison lets an index serve it. */
 export async function pageByTime<Schema, From extends keyof Schema, Row, Item>(
   query: SelectQueryBuilder<Schema, From, Row>,
@@ -45,11 +56,7 @@ export async function pageByTime<Schema, From extends keyof Schema, Row, Item>(
     .orderBy(sql.ref(time), direction)
     .orderBy(sql.ref(id), direction)
     .limit(limit + 1);
-  if (cursor) {
-    const [lastTime, lastId] = decodeCursor(cursor, timePositionSchema);
-    const beyond = sql.raw(direction === 'desc' ? '<' : '>');
-    page = page.where(sql<boolean>`(${sql.ref(time)}, ${sql.ref(id)}) ${beyond} (${lastTime}, ${lastId})`);
-  }
+  if (cursor) page = page.where(beyondCursor({ time, id, direction }, cursor));
   const rows = (await page.execute()) as (Row & { cursor_time: Date; cursor_id: string })[];
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {

@@ -19,11 +19,14 @@ export function postsFeature(context: Context): Feature {
     routes: [
       route(
         endpoints.create,
-        async ({ viewer, body }) => loadPost(db, viewer, await transact(context, (tx) => publishPost(tx, viewer, body))),
+        async ({ viewer, body }) =>
+          loadPost(db, viewer, await transact(context, (tx) => publishPost(tx, viewer, body))),
         { perMinute: POSTS_A_MINUTE },
       ),
       route(endpoints.get, ({ viewer, params }) => loadPost(db, viewer, params.id)),
-      route(endpoints.remove, ({ viewer, params }) => transact(context, (tx) => removePost(tx, viewer, params.id))),
+      route(endpoints.remove, ({ viewer, params }) =>
+        transact(context, (tx) => removePost(tx, viewer, params.id)),
+      ),
       route(endpoints.feed, ({ viewer, query }) => readFeed(db, viewer, query)),
       route(endpoints.byMember, async ({ viewer, params, query }) => {
         await requireVisibleAuthor(db, viewer, params.id);

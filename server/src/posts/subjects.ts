@@ -72,7 +72,9 @@ export async function requireSubject(
   const { table, visible } = SUBJECTS[type];
   const { rows } = await sql<SubjectFacts>`
     select author_id as "authorId", ${mayComment(viewer, table)} as "canComment"
-    from ${sql.table(table)} where id = ${id} and ${visible(viewer)} ${sql.raw(hold ? 'for key share' : '')}`.execute(db);
+    from ${sql.table(table)} where id = ${id} and ${visible(viewer)} ${sql.raw(hold ? 'for key share' : '')}`.execute(
+    db,
+  );
   if (!rows[0]) throw notFound(type);
   return rows[0];
 }

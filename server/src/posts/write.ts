@@ -13,7 +13,12 @@ import { loadPost } from './queries';
 export function publishPost(tx: Tx, viewer: Viewer, post: NewPost): Promise<string> {
   return createOnce(tx, { userId: viewer.id, route: 'posts', clientId: post.clientId }, async (id) => {
     if (post.groupId) await requireGroupWriter(tx.db, viewer, post.groupId);
-    await requireOwnUploads(tx.db, { ownerId: viewer.id, kind: 'image', field: 'mediaUrls', urls: post.mediaUrls });
+    await requireOwnUploads(tx.db, {
+      ownerId: viewer.id,
+      kind: 'image',
+      field: 'mediaUrls',
+      urls: post.mediaUrls,
+    });
     await tx.db
       .insertInto('posts')
       .values({
@@ -32,7 +37,8 @@ export function publishPost(tx: Tx, viewer: Viewer, post: NewPost): Promise<stri
 
 export async function removePost(tx: Tx, viewer: Viewer, id: string): Promise<void> {
   const { authorId, group, viewer: may } = await loadPost(tx.db, viewer, id);
-  if (!may.canDelete) throw forbidden('not_author', "Only its author or its group's admins can delete a post.");
+  if (!may.canDelete)
+    throw forbidden('not_author', "Only its author or its group's admins can delete a post.");
   await tx.db.deleteFrom('posts').where('id', '=', id).execute();
   tx.emit({ type: 'data.changed', userId: authorId, topics: ['posts'] });
   if (!group || authorId === viewer.id) return;

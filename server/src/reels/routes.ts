@@ -18,14 +18,17 @@ export function reelsFeature(context: Context): Feature {
     routes: [
       route(
         endpoints.create,
-        async ({ viewer, body }) => loadReel(db, viewer, await transact(context, (tx) => publishReel(tx, viewer, body))),
+        async ({ viewer, body }) =>
+          loadReel(db, viewer, await transact(context, (tx) => publishReel(tx, viewer, body))),
         { perMinute: REELS_A_MINUTE },
       ),
       route(endpoints.browse, ({ viewer, query }) =>
         pageByTime(selectReels(db, viewer), NEWEST_FIRST, query, (row) => presentReel(row, viewer)),
       ),
       route(endpoints.get, ({ viewer, params }) => loadReel(db, viewer, params.id)),
-      route(endpoints.remove, ({ viewer, params }) => transact(context, (tx) => removeReel(tx, viewer, params.id))),
+      route(endpoints.remove, ({ viewer, params }) =>
+        transact(context, (tx) => removeReel(tx, viewer, params.id)),
+      ),
       route(endpoints.byMember, async ({ viewer, params, query }) => {
         await requireVisibleAuthor(db, viewer, params.id);
         const reels = selectReels(db, viewer).where('reels.author_id', '=', params.id);

@@ -11,7 +11,12 @@ import { requireSubject } from '../posts/subjects';
 export function publishReel(tx: Tx, viewer: Viewer, reel: NewReel): Promise<string> {
   const ownerId = viewer.id;
   return createOnce(tx, { userId: ownerId, route: 'reels', clientId: reel.clientId }, async (id) => {
-    const [video] = await requireOwnUploads(tx.db, { ownerId, kind: 'video', field: 'videoUrl', urls: [reel.videoUrl] });
+    const [video] = await requireOwnUploads(tx.db, {
+      ownerId,
+      kind: 'video',
+      field: 'videoUrl',
+      urls: [reel.videoUrl],
+    });
     await requireOwnUploads(tx.db, { ownerId, kind: 'image', field: 'thumbUrl', urls: [reel.thumbUrl] });
     await tx.db
       .insertInto('reels')

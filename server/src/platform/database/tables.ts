@@ -3,6 +3,7 @@ import type { Kysely } from 'kysely';
 import type { AccountTables } from '../../accounts/tables';
 import type { AuctionTables } from '../../auctions/tables';
 import type { ChatTables } from '../../chat/tables';
+import type { CommentTables } from '../../comments/tables';
 import type { GroupTables } from '../../groups/tables';
 import type { ListingTables } from '../../listings/tables';
 import type { MediaTables } from '../../media/tables';
@@ -10,6 +11,7 @@ import type { NotificationTables } from '../../notifications/tables';
 import type { OrderTables } from '../../orders/tables';
 import type { PeopleTables } from '../../people/tables';
 import type { PostTables } from '../../posts/tables';
+import type { ReactionTables } from '../../reactions/tables';
 import type { ReelTables } from '../../reels/tables';
 import type { StoreTables } from '../../stores/tables';
 
@@ -18,6 +20,7 @@ export interface Tables
     AccountTables,
     AuctionTables,
     ChatTables,
+    CommentTables,
     GroupTables,
     ListingTables,
     MediaTables,
@@ -25,6 +28,7 @@ export interface Tables
     OrderTables,
     PeopleTables,
     PostTables,
+    ReactionTables,
     ReelTables,
     StoreTables {}
 

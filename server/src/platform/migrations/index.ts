@@ -11,6 +11,7 @@ import chat from './010-chat';
 import notifications from './011-notifications';
 import listingNotes from './016-listing-notes';
 import peopleAndGroups from './018-people-and-groups';
+import comments from './019-comments';
 
 /** Applied in order, once each. A released migration is never edited: add the next number. */
 export const migrations: Record<string, string> = {
@@ -27,4 +28,5 @@ export const migrations: Record<string, string> = {
   '011-notifications': notifications,
   '016-listing-notes': listingNotes,
   '018-people-and-groups': peopleAndGroups,
+  '019-comments': comments,
 };
