@@ -3,7 +3,7 @@ import type { Subject } from '@social-commerce/domain/posts/schemas';
 import { sql } from 'kysely';
 
 import { commentVisible } from '../access/comments';
-import { reaches } from '../access/contact';
+import { follows, isTeenMember } from '../access/members';
 import type { Viewer } from '../access/viewer';
 import { notify, type Notice } from '../notifications/notify';
 import { createOnce } from '../platform/create-once';
@@ -24,7 +24,9 @@ function findAnswered(tx: Tx, viewer: Viewer, subject: Subject, id: string): Pro
     .select([
       'thread_id',
       'author_id',
-      reaches(viewer.id, sql.ref('comments.author_id'), viewer.adultsBornBy).as('reachable'),
+      sql<boolean>`(not ${isTeenMember(sql.ref('comments.author_id'), viewer.adultsBornBy)} or ${follows(sql.ref('comments.author_id'), viewer.id)})`.as(
+        'reachable',
+      ),
     ])
     .where('id', '=', id)
     .where(SUBJECTS[subject.type].column, '=', subject.id)
