@@ -10,6 +10,7 @@ import { commentsFeature } from './comments/routes';
 import { postsFeature } from './posts/routes';
 import { reactionsFeature } from './reactions/routes';
 import { reelsFeature } from './reels/routes';
+import { reviewsFeature } from './reviews/routes';
 import { storesFeature } from './stores/routes';
 
 /** Jobs first run in this order. */
@@ -24,5 +25,6 @@ export const features: ((context: Context) => Feature)[] = [
   storesFeature,
   listingsFeature,
   ordersFeature,
+  reviewsFeature,
   auctionsFeature,
 ];

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatMoney, toAmount, toCents } from '@social-commerce/domain/money/amount';
-import type { Order, OrderStatus } from '@social-commerce/domain/orders/schemas';
+import type { Order } from '@social-commerce/domain/orders/schemas';
+import type { OrderStatus } from '@social-commerce/domain/orders/steps';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 

@@ -13,6 +13,7 @@ import type { PeopleTables } from '../../people/tables';
 import type { PostTables } from '../../posts/tables';
 import type { ReactionTables } from '../../reactions/tables';
 import type { ReelTables } from '../../reels/tables';
+import type { ReviewTables } from '../../reviews/tables';
 import type { StoreTables } from '../../stores/tables';
 
 export interface Tables
@@ -30,6 +31,7 @@ export interface Tables
     PostTables,
     ReactionTables,
     ReelTables,
+    ReviewTables,
     StoreTables {}
 
 /** The pool, or an open transaction. */

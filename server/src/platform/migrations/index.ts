@@ -9,6 +9,7 @@ import reels from './008-reels';
 import posts from './009-posts';
 import chat from './010-chat';
 import notifications from './011-notifications';
+import orderSteps from './013-order-steps';
 import listingNotes from './016-listing-notes';
 import peopleAndGroups from './018-people-and-groups';
 import comments from './019-comments';
@@ -26,6 +27,7 @@ export const migrations: Record<string, string> = {
   '009-posts': posts,
   '010-chat': chat,
   '011-notifications': notifications,
+  '013-order-steps': orderSteps,
   '016-listing-notes': listingNotes,
   '018-people-and-groups': peopleAndGroups,
   '019-comments': comments,
