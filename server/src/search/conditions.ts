@@ -1,0 +1,45 @@
+import { DEFAULT_CURRENCY, toCents } from '@social-commerce/domain/money/amount';
+import { boxAround } from '@social-commerce/domain/search/distance';
+import { limitsPrice, type Filters } from '@social-commerce/domain/search/filters';
+import { sql } from 'kysely';
+
+import type { Condition } from '../access/members';
+import type { Terms } from './terms';
+
+export function allOf(conditions: readonly (Condition | false | undefined)[]): Condition {
+  return sql`${sql.join([sql`true`, ...conditions.filter(Boolean)], sql` and `)}`;
+}
+
+/** The filters that the price indexes can serve. */
+export function kindAndPrice(filters: Filters, sortedByPrice: boolean): Condition {
+  const { category, type, minPrice, maxPrice, currency = DEFAULT_CURRENCY } = filters;
+  return allOf([
+    category && sql`category = ${category}`,
+    type && sql`type = ${type}`,
+    (sortedByPrice || limitsPrice(filters)) && sql`currency = ${currency}`,
+    minPrice !== undefined && sql`price >= ${toCents(minPrice)}`,
+    maxPrice !== undefined && sql`price <= ${toCents(maxPrice)}`,
+  ]);
+}
+
+/** Entries hold the public pin alone, so no series of searches can reveal the exact one. */
+export function withinRadius({ lat, lng, radiusKm }: Filters): Condition | undefined {
+  if (lat === undefined || lng === undefined || radiusKm === undefined) return undefined;
+  const { south, north, west, east } = boxAround({ lat, lng }, radiusKm);
+  return sql`lat between ${south} and ${north} and lng between ${west} and ${east}
+    and km_between(lat, lng, ${lat}, ${lng}) <= ${radiusKm}`;
+}
+
+/** The function behind `@@` does the same as the operator, but is never sent to the index. */
+export function hasWords({ all, selective }: Terms): Condition {
+  return allOf([
+    sql`words @@ ${selective}::tsquery`,
+    all !== selective && sql`ts_match_vq(words, ${all}::tsquery)`,
+  ]);
+}
+
+/** The entries that were current once entry `asOf` had been written, or those that are current now. */
+export function currentAt(asOf: number | undefined): Condition {
+  if (asOf === undefined) return sql`replaced_by is null`;
+  return sql`id <= ${asOf} and (replaced_by is null or replaced_by > ${asOf})`;
+}

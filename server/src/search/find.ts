@@ -1,0 +1,83 @@
+import { ADULT_CATEGORIES } from '@social-commerce/domain/listings/kinds';
+import type { Filters, Sort } from '@social-commerce/domain/search/filters';
+import { sql, type RawBuilder } from 'kysely';
+
+import { listingOnOffer } from '../access/listings';
+import type { Viewer } from '../access/viewer';
+import type { Db } from '../platform/database/tables';
+import { allOf, currentAt, hasWords, kindAndPrice, withinRadius } from './conditions';
+import { isByPrice, orderingOf } from './orderings';
+import type { Terms } from './terms';
+
+/** Entries to try in order for each one wanted, before deciding that matches are rare. */
+const WALK_PER_RESULT = 120;
+const SHORTEST_WALK = 3000;
+
+export interface Found {
+  listing_id: string;
+  key: number | Date;
+  /** The newest entry when the list was first read. */
+  as_of: number;
+}
+
+interface Search {
+  filters: Filters;
+  sort: Sort;
+  terms: Terms | undefined;
+  count: number;
+  after?: Found;
+  pinnedOnly?: boolean;
+}
+
+/** Spares the database a scan in which the access rules would turn down every row. */
+export function closedTo(viewer: Viewer, { category }: Filters): boolean {
+  return !viewer.abilities.seeAdultGoods && category !== undefined && ADULT_CATEGORIES.includes(category);
+}
+
+/**
+ * The next `count` matches that are on offer to the viewer. The planner can't tell how rare a mix of words
+ * and places is, so both plans are spelt out: walk the sort's index a short way, which fills a page when
+ * matches are common; otherwise gather all of them through the filters' indexes, and sort those.
+ * Each `offset 0` keeps the planner from merging the steps.
+ */
+export async function findListings(db: Db, viewer: Viewer, search: Search): Promise<Found[]> {
+  const { filters, sort, terms, count, after, pinnedOnly } = search;
+  if (closedTo(viewer, filters)) return [];
+  const { key, descending, applies, unique } = orderingOf(sort, filters);
+  const direction = sql.raw(descending ? 'desc' : 'asc');
+  const order = unique ? sql`key` : sql`key ${direction}, listing_id ${direction}`;
+  const byPrice = isByPrice(sort);
+
+  const alongIndex = allOf([
+    applies,
+    currentAt(after?.as_of),
+    after && sql`(${key}, listing_id) ${sql.raw(descending ? '<' : '>')} (${after.key}, ${after.listing_id})`,
+    byPrice && kindAndPrice(filters, true),
+  ]);
+  const others = allOf([
+    !byPrice && kindAndPrice(filters, false),
+    pinnedOnly && sql`lat is not null`,
+    terms && hasWords(terms),
+    withinRadius(filters),
+  ]);
+
+  async function firstOnOffer(matches: RawBuilder<unknown>): Promise<Found[]> {
+    const { rows } = await sql<Found>`
+      select listing_id, key, coalesce(${after?.as_of ?? null}, (select max(id) from search_entries)) as as_of
+      from (${matches} offset 0) as matched
+      where (select ${listingOnOffer(viewer)} from listings where listings.id = matched.listing_id)
+      limit ${count}`.execute(db);
+    return rows;
+  }
+
+  const walked = await firstOnOffer(sql`
+    select listing_id, key from (
+      select *, ${key} as key from search_entries where ${alongIndex}
+      order by ${order} limit ${Math.max(SHORTEST_WALK, count * WALK_PER_RESULT)}
+    ) as walked where ${others}`);
+  if (walked.length === count) return walked;
+  return firstOnOffer(sql`
+    select * from (
+      select listing_id, ${key} as key from search_entries where ${alongIndex} and ${others} offset 0
+    ) as gathered order by ${order}`);
+}
