@@ -11,6 +11,8 @@ import { postsFeature } from './posts/routes';
 import { reactionsFeature } from './reactions/routes';
 import { reelsFeature } from './reels/routes';
 import { reviewsFeature } from './reviews/routes';
+import { savedSearchesFeature } from './saved-searches/routes';
+import { searchFeature } from './search/routes';
 import { storesFeature } from './stores/routes';
 
 /** Jobs first run in this order. */
@@ -24,6 +26,8 @@ export const features: ((context: Context) => Feature)[] = [
   reactionsFeature,
   storesFeature,
   listingsFeature,
+  searchFeature,
+  savedSearchesFeature,
   ordersFeature,
   reviewsFeature,
   auctionsFeature,

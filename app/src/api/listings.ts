@@ -5,7 +5,6 @@ import { addEndpoints, mutation, paged, query } from './resource';
 export const listingsApi = addEndpoints({
   endpoints: (build) => ({
     listing: query(build, listingEndpoints.get, ['listings']),
-    marketListings: paged(build, listingEndpoints.browse, ['listings']),
     myListings: paged(build, listingEndpoints.mine, ['listings']),
     createListing: mutation(build, listingEndpoints.create, ['listings']),
     editListing: mutation(build, listingEndpoints.edit, ['listings']),
@@ -18,7 +17,6 @@ export const listingsApi = addEndpoints({
 
 export const {
   useListingQuery,
-  useMarketListingsInfiniteQuery,
   useMyListingsInfiniteQuery,
   useCreateListingMutation,
   useEditListingMutation,

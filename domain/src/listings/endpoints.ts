@@ -3,7 +3,6 @@ import { z } from 'zod';
 import type { Endpoint } from '../api/endpoint';
 import { clientIdSchema, idParams } from '../api/fields';
 import { pageOf, pageQuerySchema } from '../api/page';
-import { categorySchema, listingTypeSchema } from './kinds';
 import { newListingSchema } from './new-listing';
 import { shelfSchema } from './shelves';
 import { listingChangesSchema, noteSchema, restockSchema } from './changes';
@@ -17,16 +16,6 @@ export const listingEndpoints = {
     body: newListingSchema,
     response: listingSchema,
     status: 201,
-  },
-  browse: {
-    method: 'GET',
-    path: '/listings',
-    summary: 'Active listings, newest first',
-    query: pageQuerySchema.extend({
-      category: categorySchema.optional(),
-      type: listingTypeSchema.optional(),
-    }),
-    response: pageOf(z.object({ kind: z.literal('listing'), listing: listingSchema })),
   },
   get: {
     method: 'GET',

@@ -52,5 +52,10 @@ export const savedSearchEndpoints = {
     query: pageQuerySchema,
     response: pageOf(savedSearchSchema),
   },
-  remove: { method: 'DELETE', path: '/saved-searches/:id', summary: 'Remove a saved search', params: idParams },
+  remove: {
+    method: 'DELETE',
+    path: '/saved-searches/:id',
+    summary: 'Remove a saved search',
+    params: idParams,
+  },
 } as const satisfies Record<string, Endpoint>;

@@ -11,7 +11,9 @@ const RADIANS = Math.PI / 180;
 export function distanceKm(from: Point, to: Point): number {
   const haversine =
     Math.sin(((to.lat - from.lat) * RADIANS) / 2) ** 2 +
-    Math.cos(from.lat * RADIANS) * Math.cos(to.lat * RADIANS) * Math.sin(((to.lng - from.lng) * RADIANS) / 2) ** 2;
+    Math.cos(from.lat * RADIANS) *
+      Math.cos(to.lat * RADIANS) *
+      Math.sin(((to.lng - from.lng) * RADIANS) / 2) ** 2;
   return (2 * Math.asin(Math.min(1, Math.sqrt(haversine))) * KM_PER_DEGREE) / RADIANS;
 }
 

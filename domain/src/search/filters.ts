@@ -15,7 +15,9 @@ export const sortSchema = z.enum(
 export type Sort = z.output<typeof sortSchema>;
 
 /** A number in a body or a query. Plain coercion would read an empty value as 0, which is a real latitude. */
-const numeric = z.union([z.number(), z.string().trim().min(1, 'Send a number.')], 'Send a number.').transform(Number);
+const numeric = z
+  .union([z.number(), z.string().trim().min(1, 'Send a number.')], 'Send a number.')
+  .transform(Number);
 
 const priceLimitSchema = z.union(
   [priceSchema, z.enum(['0', '0.00'])],
@@ -37,7 +39,9 @@ export const filterFields = {
     .optional(),
   lat: numeric.pipe(latitudeSchema).optional(),
   lng: numeric.pipe(longitudeSchema).optional(),
-  radiusKm: numeric.pipe(z.number(RADIUS_PROBLEM).gt(0, RADIUS_PROBLEM).max(MAX_RADIUS_KM, RADIUS_PROBLEM)).optional(),
+  radiusKm: numeric
+    .pipe(z.number(RADIUS_PROBLEM).gt(0, RADIUS_PROBLEM).max(MAX_RADIUS_KM, RADIUS_PROBLEM))
+    .optional(),
 };
 
 export type Filters = z.output<z.ZodObject<typeof filterFields>>;
@@ -49,7 +53,11 @@ export function checkFilters(filters: Filters & { sort?: Sort }, check: z.Refine
   const needsPlace = (lat ?? lng ?? radiusKm) !== undefined || sort === 'nearest';
   const missing = lat === undefined ? 'lat' : lng === undefined ? 'lng' : undefined;
   if (needsPlace && missing)
-    check.addIssue({ code: 'custom', path: [missing], message: 'Send both lat and lng to search around a place.' });
+    check.addIssue({
+      code: 'custom',
+      path: [missing],
+      message: 'Send both lat and lng to search around a place.',
+    });
 }
 
 export const filtersSchema = z.object(filterFields).superRefine(checkFilters);

@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import { accountEndpoints } from '@social-commerce/domain/accounts/endpoints';
 import { auctionEndpoints } from '@social-commerce/domain/auctions/endpoints';
-import { listingEndpoints } from '@social-commerce/domain/listings/endpoints';
+import { searchEndpoints } from '@social-commerce/domain/search/endpoints';
 import type { AuctionListing, Listing } from '@social-commerce/domain/listings/schemas';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 
@@ -53,7 +53,7 @@ async function wholeMarket(member: Member) {
   const listings: Listing[] = [];
   let cursor: string | undefined;
   do {
-    const page = await member.call(listingEndpoints.browse, { query: { cursor } });
+    const page = await member.call(searchEndpoints.browse, { query: { cursor } });
     listings.push(...page.items.map((item) => item.listing));
     cursor = page.nextCursor ?? undefined;
   } while (cursor);

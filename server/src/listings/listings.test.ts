@@ -1,4 +1,5 @@
 import { listingEndpoints as endpoints } from '@social-commerce/domain/listings/endpoints';
+import { searchEndpoints } from '@social-commerce/domain/search/endpoints';
 import { storeEndpoints } from '@social-commerce/domain/stores/endpoints';
 import { afterAll, expect, test } from 'vitest';
 
@@ -23,7 +24,7 @@ function list(member: Member, changes: object = {}) {
 }
 
 async function browse(member: Member, query: object) {
-  const { body } = await member.attempt(endpoints.browse, { query });
+  const { body } = await member.attempt(searchEndpoints.browse, { query });
   return { ids: body.items.map((item) => item.listing.id), cursor: body.nextCursor };
 }
 

@@ -1,6 +1,6 @@
 import { listingEndpoints as endpoints } from '@social-commerce/domain/listings/endpoints';
 
-import { listingOnOffer, listingVisible } from '../access/listings';
+import { listingVisible } from '../access/listings';
 import type { Context } from '../platform/context';
 import type { Feature } from '../platform/feature';
 import { route } from '../platform/http/route';
@@ -17,15 +17,6 @@ export function listingsFeature(context: Context): Feature {
       route(endpoints.create, async ({ viewer, body }) => {
         const id = await transact(context, (tx) => createListing(tx, viewer, body));
         return loadListing(context.db, viewer, id);
-      }),
-      route(endpoints.browse, ({ viewer, query }) => {
-        let listings = selectListings(context.db, viewer).where(listingOnOffer(viewer));
-        if (query.category) listings = listings.where('listings.category', '=', query.category);
-        if (query.type) listings = listings.where('listings.type', '=', query.type);
-        return pageByTime(listings, NEWEST_FIRST, query, (row) => ({
-          kind: 'listing' as const,
-          listing: presentListing(row, viewer),
-        }));
       }),
       route(endpoints.get, ({ viewer, params }) => loadListing(context.db, viewer, params.id)),
       route(endpoints.mine, ({ viewer, query }) => {

@@ -1,4 +1,7 @@
-import { savedSearchEndpoints as endpoints, type SavedSearch } from '@social-commerce/domain/saved-searches/endpoints';
+import {
+  savedSearchEndpoints as endpoints,
+  type SavedSearch,
+} from '@social-commerce/domain/saved-searches/endpoints';
 
 import type { Context } from '../platform/context';
 import type { Tables } from '../platform/database/tables';
@@ -12,7 +15,12 @@ import { saveSearch } from './save';
 const SHOWN = ['id', 'filters', 'place_label', 'created_at'] as const;
 
 function present(row: Pick<Tables['saved_searches'], (typeof SHOWN)[number]>): SavedSearch {
-  return { id: row.id, filters: row.filters, placeLabel: row.place_label, createdAt: row.created_at.toISOString() };
+  return {
+    id: row.id,
+    filters: row.filters,
+    placeLabel: row.place_label,
+    createdAt: row.created_at.toISOString(),
+  };
 }
 
 export function savedSearchesFeature(context: Context): Feature {
@@ -21,10 +29,17 @@ export function savedSearchesFeature(context: Context): Feature {
     routes: [
       route(endpoints.save, async ({ viewer, body }) => {
         const id = await transact(context, (tx) => saveSearch(tx, viewer, body));
-        return present(await searches.where('id', '=', id).executeTakeFirstOrThrow(() => notFound('saved search')));
+        return present(
+          await searches.where('id', '=', id).executeTakeFirstOrThrow(() => notFound('saved search')),
+        );
       }),
       route(endpoints.list, ({ viewer, query }) =>
-        pageByTime(searches.where('user_id', '=', viewer.id), { time: 'created_at', id: 'id' }, query, present),
+        pageByTime(
+          searches.where('user_id', '=', viewer.id),
+          { time: 'created_at', id: 'id' },
+          query,
+          present,
+        ),
       ),
       route(endpoints.remove, ({ viewer, params }) =>
         transact(context, async (tx) => {

@@ -47,32 +47,42 @@ export async function saveSearch(tx: Tx, viewer: Viewer, search: NewSavedSearch)
   const same = saved.find((other) => isDeepStrictEqual(caseless(other.filters), caseless(filters)));
   if (same) return same.id;
 
-  return createOnce(tx, { userId: viewer.id, route: 'saved-searches', clientId: search.clientId }, async (id) => {
-    if (closedTo(viewer, filters)) throw forbidden('adults_only', 'You must be 18 or older to search this category.');
-    if (saved.length >= MAX_SAVED_SEARCHES)
-      throw conflict('too_many_searches', `You can keep ${MAX_SAVED_SEARCHES} saved searches. Remove one first.`);
-    const terms = filters.q ? await readTerms(tx.db, filters.q, { shortestTypo: SHORTEST_SAVED_TYPO }) : undefined;
-    if (terms === null) throw invalid('q', 'Use at least one letter or number.');
-    await tx.db
-      .insertInto('saved_searches')
-      .values({
-        id,
-        user_id: viewer.id,
-        filters,
-        place_label: (filters.radiusKm && search.placeLabel) || '',
-        terms: terms?.all,
-        category: filters.category,
-        type: filters.type,
-        currency: filters.currency,
-        min_price: filters.minPrice ? toCents(filters.minPrice) : null,
-        max_price: filters.maxPrice ? toCents(filters.maxPrice) : null,
-        lat: filters.lat,
-        lng: filters.lng,
-        radius_km: filters.radiusKm,
-        after_entry: sql`(select coalesce(max(id), 0) from search_entries)`,
-        created_at: tx.now,
-      })
-      .execute();
-    tx.emit({ type: 'data.changed', userId: viewer.id, topics: ['savedSearches'] });
-  });
+  return createOnce(
+    tx,
+    { userId: viewer.id, route: 'saved-searches', clientId: search.clientId },
+    async (id) => {
+      if (closedTo(viewer, filters))
+        throw forbidden('adults_only', 'You must be 18 or older to search this category.');
+      if (saved.length >= MAX_SAVED_SEARCHES)
+        throw conflict(
+          'too_many_searches',
+          `You can keep ${MAX_SAVED_SEARCHES} saved searches. Remove one first.`,
+        );
+      const terms = filters.q
+        ? await readTerms(tx.db, filters.q, { shortestTypo: SHORTEST_SAVED_TYPO })
+        : undefined;
+      if (terms === null) throw invalid('q', 'Use at least one letter or number.');
+      await tx.db
+        .insertInto('saved_searches')
+        .values({
+          id,
+          user_id: viewer.id,
+          filters,
+          place_label: (filters.radiusKm && search.placeLabel) || '',
+          terms: terms?.all,
+          category: filters.category,
+          type: filters.type,
+          currency: filters.currency,
+          min_price: filters.minPrice ? toCents(filters.minPrice) : null,
+          max_price: filters.maxPrice ? toCents(filters.maxPrice) : null,
+          lat: filters.lat,
+          lng: filters.lng,
+          radius_km: filters.radiusKm,
+          after_entry: sql`(select coalesce(max(id), 0) from search_entries)`,
+          created_at: tx.now,
+        })
+        .execute();
+      tx.emit({ type: 'data.changed', userId: viewer.id, topics: ['savedSearches'] });
+    },
+  );
 }

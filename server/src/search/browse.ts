@@ -70,18 +70,25 @@ async function searchedPage(context: Context, viewer: Viewer, query: MarketQuery
   const { after, typos } = positionOf(query);
   const terms = q ? await readTerms(db, q, { typos }) : undefined;
   if (terms === null) return NOTHING;
-  if (!after && (sort === 'ending' || isByPrice(sort) || limitsPrice(query))) await auctionMoves(context).catchUp();
+  if (!after && (sort === 'ending' || isByPrice(sort) || limitsPrice(query)))
+    await auctionMoves(context).catchUp();
 
   const found = await findListings(db, viewer, { filters: query, sort, terms, after, count: limit + 1 });
   const last = found.length > limit ? found[limit - 1] : undefined;
   const ids = found.slice(0, limit).map((match) => match.listing_id);
   return {
     items: await loadInOrder(db, viewer, ids),
-    nextCursor: last ? encodeCursor([sort, Number(last.key), last.listing_id, last.as_of, terms?.typos ?? []]) : null,
+    nextCursor: last
+      ? encodeCursor([sort, Number(last.key), last.listing_id, last.as_of, terms?.typos ?? []])
+      : null,
   };
 }
 
-export async function browseMarket(context: Context, viewer: Viewer, query: MarketQuery): Promise<Page<Listing>> {
+export async function browseMarket(
+  context: Context,
+  viewer: Viewer,
+  query: MarketQuery,
+): Promise<Page<Listing>> {
   if (closedTo(viewer, query)) return NOTHING;
   const plain = query.sort === 'newest' && !query.q && !query.radiusKm && !limitsPrice(query);
   return plain ? newestPage(context.db, viewer, query) : searchedPage(context, viewer, query);

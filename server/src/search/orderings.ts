@@ -27,7 +27,12 @@ export function orderingOf(sort: Sort, { lat, lng }: Filters): Ordering {
     case 'newest':
       return { key: sql`created_at`, keySchema: cursorTimeSchema, descending: true, applies: sql`true` };
     case 'ending':
-      return { key: sql`ends_at`, keySchema: cursorTimeSchema, descending: false, applies: sql`ends_at is not null` };
+      return {
+        key: sql`ends_at`,
+        keySchema: cursorTimeSchema,
+        descending: false,
+        applies: sql`ends_at is not null`,
+      };
     case 'nearest':
       return {
         key: sql`(spot <-> mercator(${lat}, ${lng}))`,

@@ -14,7 +14,11 @@ const SCROLL_LIFETIME = DAY / 4;
 /** Triggers have no clock, so a replaced entry gets its expiry here. */
 async function sweepReplacedEntries({ db, clock }: Context): Promise<void> {
   const now = clock();
-  await db.deleteFrom('search_entries').where('replaced_by', 'is not', null).where('expires_at', '<=', now).execute();
+  await db
+    .deleteFrom('search_entries')
+    .where('replaced_by', 'is not', null)
+    .where('expires_at', '<=', now)
+    .execute();
   await db
     .updateTable('search_entries')
     .set({ expires_at: after(now, SCROLL_LIFETIME) })

@@ -3,7 +3,7 @@ import { listingTypeSchema, type ListingType } from '@social-commerce/domain/lis
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useMarketListingsInfiniteQuery } from '@/api/listings';
+import { useMarketListingsInfiniteQuery } from '@/api/search';
 import { PagedList } from '@/components/lists/PagedList';
 import { ListingCard } from '@/components/market/ListingCard';
 import { ChipGroup } from '@/components/ui/ChipGroup';

@@ -14,6 +14,7 @@ import type { PostTables } from '../../posts/tables';
 import type { ReactionTables } from '../../reactions/tables';
 import type { ReelTables } from '../../reels/tables';
 import type { ReviewTables } from '../../reviews/tables';
+import type { SearchTables } from '../../search/tables';
 import type { StoreTables } from '../../stores/tables';
 
 export interface Tables
@@ -32,6 +33,7 @@ export interface Tables
     ReactionTables,
     ReelTables,
     ReviewTables,
+    SearchTables,
     StoreTables {}
 
 /** The pool, or an open transaction. */
