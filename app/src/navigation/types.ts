@@ -30,7 +30,7 @@ export type RootStackParamList = {
   YardSale: ById;
   SecondChance: ById;
 
-  Orders: { role?: 'buyer' | 'seller' } | undefined;
+  Orders: { role?: 'buyer' | 'seller'; status?: string } | undefined;
   Order: ById;
 
   Chat: ById;

@@ -1,12 +1,16 @@
+import { orderStatusSchema } from '@social-commerce/domain/orders/steps';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { useOrdersInfiniteQuery } from '@/api/orders';
+import { useOrderBundlesInfiniteQuery } from '@/api/orders';
 import { PagedList } from '@/components/lists/PagedList';
+import { BundleCard } from '@/components/orders/BundleCard';
+import { NoOrders } from '@/components/orders/NoOrders';
 import { OrderRow } from '@/components/orders/OrderRow';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { STATUS_TAGS } from '@/components/orders/orderWords';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { TopTabs } from '@/components/ui/TopTabs';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -15,43 +19,43 @@ const TABS = [
   { value: 'seller', label: 'Selling' },
 ] as const;
 
+const FILTERS = [
+  { value: 'all' as const, label: 'All' },
+  ...orderStatusSchema.options.map((value) => ({ value, label: STATUS_TAGS[value].label })),
+];
+
 export function OrdersScreen({ route, navigation }: ScreenProps<'Orders'>): ReactElement {
   const role = route.params?.role === 'seller' ? 'seller' : 'buyer';
-  const orders = useOrdersInfiniteQuery({ query: { role } });
-
-  const empty =
-    role === 'buyer' ? (
-      <EmptyState
-        icon="shopping-bag"
-        title="Nothing bought yet"
-        message="Win an auction, and its order shows here."
-        action={{
-          label: 'Browse the Market',
-          onPress: () => navigation.navigate('Tabs', { screen: 'Market' }, { pop: true }),
-        }}
-      />
-    ) : (
-      <EmptyState
-        icon="sell"
-        title="Nothing sold yet"
-        message="When something of yours sells, its order shows here."
-        action={{ label: 'Create listing', onPress: () => navigation.navigate('ListingForm') }}
-      />
-    );
+  const status = orderStatusSchema.safeParse(route.params?.status).data;
+  const bundles = useOrderBundlesInfiniteQuery({ query: { role, status } });
 
   return (
     <Screen header={<Header title="Orders" />}>
       <TopTabs tabs={TABS} value={role} onChange={(next) => navigation.setParams({ role: next })} />
+      <View className="py-2">
+        <ChipGroup
+          scrollable
+          label="Status"
+          options={FILTERS}
+          value={status ?? 'all'}
+          onChange={(next) => navigation.setParams({ status: next === 'all' ? undefined : next })}
+        />
+      </View>
       <PagedList
-        key={role}
-        query={orders}
-        header={
-          <Text variant="small" tone="secondary" className="px-4 py-3">
-            No money moves in the app. Buyer and seller settle it at handover.
-          </Text>
+        key={`${role}/${status}`}
+        query={bundles}
+        renderItem={({ id, orders: [first, ...rest] }) => {
+          if (!first) return null;
+          if (rest.length === 0) return <OrderRow order={first} role={role} />;
+          return <BundleCard key={id} orders={[first, ...rest]} role={role} />;
+        }}
+        empty={
+          <NoOrders
+            role={role}
+            status={status}
+            onShowAll={() => navigation.setParams({ status: undefined })}
+          />
         }
-        renderItem={(order) => <OrderRow order={order} buying={role === 'buyer'} />}
-        empty={empty}
       />
     </Screen>
   );

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Order } from '@social-commerce/domain/orders/schemas';
+import { forwardStep, type Party } from '@social-commerce/domain/orders/steps';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useOrderReviewsQuery } from '@/api/reviews';
+import { OrderReviewPair } from '@/components/reviews/OrderReviewPair';
+import { WriteReview } from '@/components/reviews/WriteReview';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { Picture } from '@/components/ui/Picture';
+import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { useMe } from '@/hooks/useSession';
+
+import { AskModerator } from './AskModerator';
+import { CancelOrder } from './CancelOrder';
+import { ChangeDeliverySheet } from './ChangeDeliverySheet';
+import { Handover } from './Handover';
+import { MeetingAdvice } from './MeetingAdvice';
+import { NextStepButton } from './NextStepButton';
+import { otherName, SETTLED_AT_HANDOVER, titleOf, totalOf } from './orderWords';
+import { OrderTimeline } from './OrderTimeline';
+import { OtherSide } from './OtherSide';
+import { situationOf } from './situation';
+
+export function OrderView({ order, role }: { order: Order; role: Party }): ReactElement {
+  const navigation = useNavigation();
+  const { abilities } = useMe();
+  const reviews = useOrderReviewsQuery({ params: { id: order.id } }).currentData;
+  const [changingDelivery, setChangingDelivery] = useState(false);
+  const { listingId, status } = order;
+  const openListing = listingId ? (): void => navigation.navigate('Listing', { id: listingId }) : undefined;
+
+  function nextStep(): ReactElement | null {
+    if (forwardStep(status, role)) return <NextStepButton orders={[order]} role={role} />;
+    if (order.awaitsAddress) return <Button label="Add address" onPress={() => setChangingDelivery(true)} />;
+    if (order.reviewBy)
+      return <WriteReview orderId={order.id} name={otherName(order, role)} by={order.reviewBy} />;
+    if (status === 'cancelled' && role === 'seller' && order.origin !== 'order' && openListing) {
+      return <Button label="Sell this lot again" onPress={openListing} />;
+    }
+    return null;
+  }
+  const footer = nextStep();
+
+  return (
+    <>
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-4">
+        <Row
+          title={titleOf(order)}
+          leading={<Picture uri={order.photoUrl} className="h-20 w-20 rounded-xl" />}
+          onPress={openListing}
+          className="-my-3 px-0"
+        >
+          <Text variant="heading" tabular>
+            {totalOf([order])}
+          </Text>
+        </Row>
+        <Notice {...situationOf(order, role)} />
+        {order.note ? (
+          <Section title={order.isTrade ? 'Offered in exchange' : "Buyer's note"} className="gap-1">
+            <Text selectable>{order.note}</Text>
+          </Section>
+        ) : null}
+        {!abilities.meetUnadvised && (status === 'accepted' || status === 'ready') && (
+          <MeetingAdvice order={order} role={role} />
+        )}
+        {reviews && <OrderReviewPair reviews={reviews} otherName={otherName(order, role)} />}
+        <OrderTimeline order={order} />
+        <View className="flex-row gap-3 rounded-xl bg-chip p-3">
+          <Icon name="payments" size={20} color="secondary" />
+          <Text variant="small" className="flex-1">
+            {SETTLED_AT_HANDOVER}
+          </Text>
+        </View>
+        <OtherSide order={order} role={role} records={reviews} />
+        {status !== 'cancelled' && <Handover order={order} onChange={() => setChangingDelivery(true)} />}
+        <CancelOrder order={order} role={role} />
+        <AskModerator order={order} role={role} />
+      </ScrollView>
+      {footer && <View className="border-t border-divider bg-page px-4 py-3">{footer}</View>}
+      <ChangeDeliverySheet order={order} open={changingDelivery} onClose={() => setChangingDelivery(false)} />
+    </>
+  );
+}
