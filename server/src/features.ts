@@ -14,6 +14,8 @@ import { reviewsFeature } from './reviews/routes';
 import { savedSearchesFeature } from './saved-searches/routes';
 import { searchFeature } from './search/routes';
 import { storesFeature } from './stores/routes';
+import { watchlistFeature } from './watchlist/routes';
+import { yardSalesFeature } from './yard-sales/routes';
 
 /** Jobs first run in this order. */
 export const features: ((context: Context) => Feature)[] = [
@@ -31,4 +33,6 @@ export const features: ((context: Context) => Feature)[] = [
   ordersFeature,
   reviewsFeature,
   auctionsFeature,
+  watchlistFeature,
+  yardSalesFeature,
 ];

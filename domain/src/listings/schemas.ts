@@ -43,7 +43,7 @@ const commonFields = z.object({
   createdAt: timestampSchema,
 });
 
-const auctionListingSchema = commonFields.extend({
+export const auctionListingSchema = commonFields.extend({
   type: z.literal('auction'),
   startBid: amountSchema,
   auctionDays: z.int(),

@@ -16,6 +16,7 @@ import type { ReelTables } from '../../reels/tables';
 import type { ReviewTables } from '../../reviews/tables';
 import type { SearchTables } from '../../search/tables';
 import type { StoreTables } from '../../stores/tables';
+import type { WatchlistTables } from '../../watchlist/tables';
 
 export interface Tables
   extends
@@ -34,6 +35,7 @@ export interface Tables
     ReelTables,
     ReviewTables,
     SearchTables,
+    WatchlistTables,
     StoreTables {}
 
 /** The pool, or an open transaction. */

@@ -10,6 +10,7 @@ import posts from './009-posts';
 import chat from './010-chat';
 import notifications from './011-notifications';
 import orderSteps from './013-order-steps';
+import watchlist from './015-watchlist';
 import listingNotes from './016-listing-notes';
 import search from './017-search';
 import peopleAndGroups from './018-people-and-groups';
@@ -29,6 +30,7 @@ export const migrations: Record<string, string> = {
   '010-chat': chat,
   '011-notifications': notifications,
   '013-order-steps': orderSteps,
+  '015-watchlist': watchlist,
   '016-listing-notes': listingNotes,
   '017-search': search,
   '018-people-and-groups': peopleAndGroups,
