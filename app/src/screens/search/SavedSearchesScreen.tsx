@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { useSavedSearchesInfiniteQuery } from '@/api/search';
+import { PagedList } from '@/components/lists/PagedList';
+import { SavedSearchRow } from '@/components/search/SavedSearchRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import type { ScreenProps } from '@/navigation/types';
+
+export function SavedSearchesScreen({ navigation }: ScreenProps<'SavedSearches'>): ReactElement {
+  return (
+    <Screen header={<Header title="Saved searches" subtitle="You're told when a new listing matches" />}>
+      <PagedList
+        query={useSavedSearchesInfiniteQuery({ query: {} })}
+        renderItem={(search) => <SavedSearchRow key={search.id} search={search} />}
+        empty={
+          <EmptyState
+            icon="bookmark-border"
+            title="No saved searches"
+            message="Search the market, then tap Save search."
+            action={{
+              label: 'Search the market',
+              onPress: () => navigation.navigate('Tabs', { screen: 'Market' }, { pop: true }),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
