@@ -6,10 +6,11 @@ import { createRequire } from 'node:module';
 import { feature } from 'topojson-client';
 
 type Topology = Parameters<typeof feature>[0];
+type Collection = Extract<Topology['objects'][string], { type: 'GeometryCollection' }>;
 
 const atlasFile = createRequire(import.meta.url).resolve('world-atlas/land-10m.json');
 const atlas = JSON.parse(readFileSync(atlasFile, 'utf8')) as Topology;
-const land = feature(atlas, 'land') as GeoJSON.FeatureCollection<GeoJSON.MultiPolygon>;
+const land = feature(atlas, atlas.objects.land as Collection) as GeoJSON.FeatureCollection<GeoJSON.MultiPolygon>;
 
 const islands = land.features
   .flatMap(({ geometry }) => geometry.coordinates)

@@ -3,3 +3,4 @@ export { marketRoutes } from '@/screens/market/routes';
 export { orderRoutes } from '@/screens/orders/routes';
 export { profileRoutes } from '@/screens/profile/routes';
 export { storeRoutes } from '@/screens/stores/routes';
+export { searchRoutes } from '@/screens/search/routes';

@@ -5,12 +5,17 @@ import { Pressable, View } from 'react-native';
 
 import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
+import { formatDistance } from '@/lib/places';
+import { useAppSelector } from '@/redux/hooks';
+import { selectMarketPlace } from '@/redux/marketSlice';
 
 import { priceLabel } from './priceLabel';
 
 /** `children` is the badge on the photo. */
 export function ListingTile({ listing, children }: { listing: Listing; children: ReactNode }): ReactElement {
   const navigation = useNavigation();
+  const place = useAppSelector(selectMarketPlace);
+  const { location } = listing;
   return (
     <Pressable
       role="button"
@@ -27,7 +32,8 @@ export function ListingTile({ listing, children }: { listing: Listing; children:
         {listing.title}
       </Text>
       <Text variant="caption" tone="secondary" numberOfLines={1}>
-        {listing.location?.label || listing.storeName}
+        {place && location && `${formatDistance(place, location)} · `}
+        {location?.label || listing.storeName}
       </Text>
     </Pressable>
   );
