@@ -10,7 +10,10 @@ type Collection = Extract<Topology['objects'][string], { type: 'GeometryCollecti
 
 const atlasFile = createRequire(import.meta.url).resolve('world-atlas/land-10m.json');
 const atlas = JSON.parse(readFileSync(atlasFile, 'utf8')) as Topology;
-const land = feature(atlas, atlas.objects.land as Collection) as GeoJSON.FeatureCollection<GeoJSON.MultiPolygon>;
+const land = feature(
+  atlas,
+  atlas.objects.land as Collection,
+) as GeoJSON.FeatureCollection<GeoJSON.MultiPolygon>;
 
 const islands = land.features
   .flatMap(({ geometry }) => geometry.coordinates)

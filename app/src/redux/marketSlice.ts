@@ -41,6 +41,7 @@ const marketSlice = createSlice({
   },
 });
 
-export const { marketChoicesMade, marketChoicesCleared, marketPlaceChosen, savedSearchOpened } = marketSlice.actions;
+export const { marketChoicesMade, marketChoicesCleared, marketPlaceChosen, savedSearchOpened } =
+  marketSlice.actions;
 export const { selectMarket, selectMarketPlace } = marketSlice.selectors;
 export const marketReducer = marketSlice.reducer;

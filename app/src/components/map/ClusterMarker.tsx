@@ -22,10 +22,17 @@ export function ClusterMarker({ cluster, onPress }: { cluster: Cluster; onPress:
       <View
         className={classes(
           'items-center justify-center rounded-full',
-          only ? 'border border-accent bg-card px-2 py-1' : 'min-h-10 min-w-10 border-2 border-white bg-button px-1',
+          only
+            ? 'border border-accent bg-card px-2 py-1'
+            : 'min-h-10 min-w-10 border-2 border-white bg-button px-1',
         )}
       >
-        <Text variant={only ? 'caption' : 'small'} tone={only ? 'primary' : 'white'} tabular className="font-bold">
+        <Text
+          variant={only ? 'caption' : 'small'}
+          tone={only ? 'primary' : 'white'}
+          tabular
+          className="font-bold"
+        >
           {price ?? listings.length}
         </Text>
       </View>

@@ -21,7 +21,12 @@ interface Props {
 export function ClusterSheet({ listings, from, onClose }: Props): ReactElement {
   const navigation = useNavigation();
   return (
-    <Sheet open={listings.length > 0} onClose={onClose} title={`${plural(listings.length, 'listing')} here`} className="gap-0 px-0">
+    <Sheet
+      open={listings.length > 0}
+      onClose={onClose}
+      title={`${plural(listings.length, 'listing')} here`}
+      className="gap-0 px-0"
+    >
       {listings.map((listing) => (
         <Row
           key={listing.id}

@@ -32,8 +32,10 @@ const LISTED_AT_ONCE = 4;
 
 function summary(found: { listings: MappedListing[]; more: boolean } | undefined, radiusKm: number): string {
   if (!found) return 'Looking for listings…';
-  if (found.more) return `The newest ${found.listings.length} within ${radiusKm} km. Narrow the search to see others.`;
-  if (found.listings.length === 0) return `Nothing within ${radiusKm} km. Try a longer distance or fewer filters.`;
+  if (found.more)
+    return `The newest ${found.listings.length} within ${radiusKm} km. Narrow the search to see others.`;
+  if (found.listings.length === 0)
+    return `Nothing within ${radiusKm} km. Try a longer distance or fewer filters.`;
   return `${plural(found.listings.length, 'listing')} within ${radiusKm} km`;
 }
 
@@ -73,7 +75,12 @@ export function ListingsMap({ filters, onSearchAround, ...given }: Props): React
         />
         {distanceKm(area.center, shown.center) > area.radiusKm / 2 && (
           <View pointerEvents="box-none" className="absolute inset-x-0 top-3 items-center">
-            <Button label="Search this area" icon="search" size="sm" onPress={() => onSearchAround(shown.center)} />
+            <Button
+              label="Search this area"
+              icon="search"
+              size="sm"
+              onPress={() => onSearchAround(shown.center)}
+            />
           </View>
         )}
       </View>

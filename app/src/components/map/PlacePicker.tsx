@@ -36,12 +36,22 @@ const CLOSE_UP = MAPBOX_TOKEN ? 15 : 11.5;
 const TOWN_CHOICES = TOWNS.map(({ label }) => ({ value: label, label }));
 
 /** Covers the screen while it is mounted. The pin stays in the middle, and the map moves beneath it. */
-export function PlacePicker({ title, start, publicPlaceOnly, onPick, onClose, ...given }: Props): ReactElement {
+export function PlacePicker({
+  title,
+  start,
+  publicPlaceOnly,
+  onPick,
+  onClose,
+  ...given
+}: Props): ReactElement {
   const { scheme } = useTheme();
   const insets = useSafeAreaInsets();
   const [locate, locating] = useLocate();
   const [problem, setProblem] = useState(given.problem);
-  const [camera, setCamera] = useState<MapCamera>({ center: start ?? ISLAND_CENTRE, zoom: start ? CLOSE_UP : 9.8 });
+  const [camera, setCamera] = useState<MapCamera>({
+    center: start ?? ISLAND_CENTRE,
+    zoom: start ? CLOSE_UP : 9.8,
+  });
   const [shown, setShown] = useState(camera);
   const [confirmed, setConfirmed] = useState(false);
   useEffect(() => Keyboard.dismiss(), []);
@@ -79,7 +89,12 @@ export function PlacePicker({ title, start, publicPlaceOnly, onPick, onClose, ..
           />
           {canDrawMap && (
             <View className="min-h-48 flex-1">
-              <MapCanvas label="Map" camera={camera} onMoved={setShown} onPress={(point) => goTo(point, shown.zoom)} />
+              <MapCanvas
+                label="Map"
+                camera={camera}
+                onMoved={setShown}
+                onPress={(point) => goTo(point, shown.zoom)}
+              />
               <View pointerEvents="none" className="absolute inset-0 items-center justify-center">
                 <PinGlyph />
               </View>
@@ -96,7 +111,11 @@ export function PlacePicker({ title, start, publicPlaceOnly, onPick, onClose, ..
               <ChipGroup
                 label="Town"
                 options={TOWN_CHOICES}
-                value={shown.center === ISLAND_CENTRE || shown.zoom < CLOSE_UP ? undefined : nearestTown(shown.center)}
+                value={
+                  shown.center === ISLAND_CENTRE || shown.zoom < CLOSE_UP
+                    ? undefined
+                    : nearestTown(shown.center)
+                }
                 onChange={(label) => goTo(TOWNS.find((town) => town.label === label) ?? ISLAND_CENTRE)}
                 scrollable={canDrawMap}
               />

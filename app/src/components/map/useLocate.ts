@@ -17,7 +17,9 @@ export function useLocate(): [locate: () => Promise<Located>, busy: boolean] {
   async function locate(): Promise<Located> {
     setBusy(true);
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const tooSlow = new Promise<undefined>((resolve) => (timer = setTimeout(() => resolve(undefined), PATIENCE_MS)));
+    const tooSlow = new Promise<undefined>(
+      (resolve) => (timer = setTimeout(() => resolve(undefined), PATIENCE_MS)),
+    );
     const found = await Promise.race([currentPosition().catch(() => undefined), tooSlow]);
     clearTimeout(timer);
     setBusy(false);

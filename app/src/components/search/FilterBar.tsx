@@ -39,7 +39,11 @@ export function FilterBar({ search, searchPlace, onMap }: Props): ReactElement {
     .map((value) => ({ value, label: CATEGORY_LABELS[value] }));
 
   const close = (): void => setPanel(undefined);
-  const sheet = (title: Panel): Omit<ComponentProps<typeof Sheet>, 'children'> => ({ title, open: panel === title, onClose: close });
+  const sheet = (title: Panel): Omit<ComponentProps<typeof Sheet>, 'children'> => ({
+    title,
+    open: panel === title,
+    onClose: close,
+  });
 
   function apply(changes: MarketChoices): void {
     close();
@@ -61,7 +65,12 @@ export function FilterBar({ search, searchPlace, onMap }: Props): ReactElement {
         contentContainerClassName="gap-2 px-4 py-1"
       >
         {!onMap && (
-          <Chip icon="swap-vert" label={SORT_LABELS[sort]} selected={sort !== 'newest'} onPress={() => setPanel('Sort by')} />
+          <Chip
+            icon="swap-vert"
+            label={SORT_LABELS[sort]}
+            selected={sort !== 'newest'}
+            onPress={() => setPanel('Sort by')}
+          />
         )}
         <Chip
           label={category ? CATEGORY_LABELS[category] : 'Category'}

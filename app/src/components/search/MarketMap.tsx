@@ -17,7 +17,14 @@ interface Props {
 
 export function MarketMap({ search, searchPlace, area, onShowList }: Props): ReactElement {
   if (canDrawMap) {
-    return <ListingsMap key={JSON.stringify(area)} filters={search.filters} area={area} onSearchAround={searchPlace.moveTo} />;
+    return (
+      <ListingsMap
+        key={JSON.stringify(area)}
+        filters={search.filters}
+        area={area}
+        onSearchAround={searchPlace.moveTo}
+      />
+    );
   }
 
   function listByDistance(): void {

@@ -18,14 +18,19 @@ const NO_LIMITS = { minPrice: undefined, maxPrice: undefined, currency: undefine
 
 export function PriceForm({ choices, onApply }: Props): ReactElement {
   const { minPrice = '', maxPrice = '', currency = DEFAULT_CURRENCY } = choices;
-  const zeroed = (typed: string | undefined): string | undefined => (typed && /^\$?0+([.,]0*)?$/.test(typed) ? '0.00' : typed);
+  const zeroed = (typed: string | undefined): string | undefined =>
+    typed && /^\$?0+([.,]0*)?$/.test(typed) ? '0.00' : typed;
   const form = useSchemaForm({
     schema: filtersSchema,
     initialValues: { minPrice, maxPrice, currency },
     amounts: ['minPrice', 'maxPrice'],
     currency,
     // A price can't be zero, but a limit can.
-    toInput: (values) => ({ ...values, minPrice: zeroed(values.minPrice), maxPrice: zeroed(values.maxPrice) }),
+    toInput: (values) => ({
+      ...values,
+      minPrice: zeroed(values.minPrice),
+      maxPrice: zeroed(values.maxPrice),
+    }),
     onSubmit: (limits) => Promise.resolve(onApply({ ...NO_LIMITS, ...limits })),
   });
   const code = form.values.currency.trim().toUpperCase().slice(0, 3);

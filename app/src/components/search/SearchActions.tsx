@@ -14,7 +14,8 @@ import type { MarketSearch } from './useMarketSearch';
 /** Says what a sort leaves out, since that isn't plain from its name. */
 function sortNote({ sort, choices, place }: MarketSearch): string | undefined {
   if (sort === 'nearest') return `Listings with a pin, nearest to ${place?.label || 'your pin'} first`;
-  if (sort === 'price' || sort === 'price_desc') return `Listings priced in ${choices.currency ?? DEFAULT_CURRENCY}`;
+  if (sort === 'price' || sort === 'price_desc')
+    return `Listings priced in ${choices.currency ?? DEFAULT_CURRENCY}`;
   return undefined;
 }
 
@@ -34,7 +35,11 @@ export function SearchActions({ search }: { search: MarketSearch }): ReactElemen
             variant="outline"
             size="sm"
             loading={saving}
-            onPress={() => void save({ body: { ...filters, q: choices.q, placeLabel: place?.label, clientId: newClientId() } })}
+            onPress={() =>
+              void save({
+                body: { ...filters, q: choices.q, placeLabel: place?.label, clientId: newClientId() },
+              })
+            }
           />
           <Button label="Clear all" variant="ghost" size="sm" onPress={search.clear} />
         </View>

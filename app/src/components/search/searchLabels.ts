@@ -11,7 +11,11 @@ export const SORT_LABELS: Record<Sort, string> = {
   price_desc: 'Highest price',
 };
 
-export function priceRangeLabel({ minPrice, maxPrice, currency = DEFAULT_CURRENCY }: Filters): string | undefined {
+export function priceRangeLabel({
+  minPrice,
+  maxPrice,
+  currency = DEFAULT_CURRENCY,
+}: Filters): string | undefined {
   const short = (amount: string, code = currency): string => formatMoney(amount, code).replace(/\.00$/, '');
   if (minPrice && maxPrice) return `${short(minPrice)} to${short(maxPrice, '')}`;
   if (minPrice) return `From ${short(minPrice)}`;

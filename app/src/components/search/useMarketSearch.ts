@@ -3,7 +3,12 @@ import { limitsPrice, type Filters, type Sort } from '@social-commerce/domain/se
 
 import { useDebounced } from '@/hooks/useDebounced';
 import { useAppDispatch, useAppSelector } from '@/redux/hooks';
-import { marketChoicesCleared, marketChoicesMade, selectMarket, type MarketChoices } from '@/redux/marketSlice';
+import {
+  marketChoicesCleared,
+  marketChoicesMade,
+  selectMarket,
+  type MarketChoices,
+} from '@/redux/marketSlice';
 
 export interface MarketSearch {
   choices: MarketChoices;

@@ -23,7 +23,14 @@ export function BrowserMap(props: MapProps): ReactElement {
     return (
       <div
         key={key}
-        style={{ position: 'absolute', left: x, top: y, width: 'max-content', translate: '-50% -50%', pointerEvents: 'none' }}
+        style={{
+          position: 'absolute',
+          left: x,
+          top: y,
+          width: 'max-content',
+          translate: '-50% -50%',
+          pointerEvents: 'none',
+        }}
       >
         <View pointerEvents="box-none">{content}</View>
       </div>
@@ -33,12 +40,20 @@ export function BrowserMap(props: MapProps): ReactElement {
   const towns = map && !MAPBOX_TOKEN && map.getZoom() >= TOWNS_FROM_ZOOM ? TOWNS : [];
   return (
     <>
-      <div ref={frame} style={{ position: 'absolute', inset: 0, touchAction: props.still ? 'auto' : 'none' }} />
+      <div
+        ref={frame}
+        style={{ position: 'absolute', inset: 0, touchAction: props.still ? 'auto' : 'none' }}
+      />
       {towns.map((town) =>
         over(
           town.label,
           town,
-          <Text aria-hidden variant="caption" tone="secondary" className="pointer-events-none mt-5 select-none">
+          <Text
+            aria-hidden
+            variant="caption"
+            tone="secondary"
+            className="pointer-events-none mt-5 select-none"
+          >
             {town.label}
           </Text>,
         ),

@@ -11,7 +11,15 @@ export const canDrawMap = MAPBOX_TOKEN !== undefined;
 
 if (MAPBOX_TOKEN) void Mapbox.setAccessToken(MAPBOX_TOKEN);
 
-export function MapCanvas({ label, camera, circle, markers, still, onMoved, onPress }: MapProps): ReactElement {
+export function MapCanvas({
+  label,
+  camera,
+  circle,
+  markers,
+  still,
+  onMoved,
+  onPress,
+}: MapProps): ReactElement {
   const { scheme, colors } = useTheme();
   const lens = useRef<ComponentRef<typeof Mapbox.Camera>>(null);
   const [opening] = useState({ centerCoordinate: lngLat(camera.center), zoomLevel: camera.zoom });
@@ -37,7 +45,9 @@ export function MapCanvas({ label, camera, circle, markers, still, onMoved, onPr
         // Android's default surface can't be clipped to rounded corners.
         surfaceView={false}
         onWillStartLoadingMap={() => Mapbox.setTelemetryEnabled(false)}
-        onCameraChanged={({ properties }) => onMoved?.({ center: pointAt(properties.center), zoom: properties.zoom })}
+        onCameraChanged={({ properties }) =>
+          onMoved?.({ center: pointAt(properties.center), zoom: properties.zoom })
+        }
         onPress={({ geometry }) => onPress?.(pointAt(geometry.coordinates))}
       >
         <Mapbox.Camera ref={lens} defaultSettings={opening} maxZoomLevel={MAX_ZOOM} />

@@ -11,7 +11,9 @@ export function browserStyle(scheme: Scheme, circle: MapCircle | undefined): Sty
   const land = scheme === 'dark' ? colors.chip : colors.card;
   const sea = scheme === 'dark' ? colors['accent-soft'] : `${colors.accent}26`;
   const tiles = `https://api.mapbox.com/styles/v1/${mapboxStyle(scheme)}/tiles/512/{z}/{x}/{y}@2x?access_token=${MAPBOX_TOKEN}`;
-  const streets: LayerSpecification[] = MAPBOX_TOKEN ? [{ id: 'streets', type: 'raster', source: 'streets' }] : [];
+  const streets: LayerSpecification[] = MAPBOX_TOKEN
+    ? [{ id: 'streets', type: 'raster', source: 'streets' }]
+    : [];
   return {
     version: 8,
     sources: {
@@ -22,10 +24,25 @@ export function browserStyle(scheme: Scheme, circle: MapCircle | undefined): Sty
     layers: [
       { id: 'sea', type: 'background', paint: { 'background-color': sea } },
       { id: 'land', type: 'fill', source: 'islands', paint: { 'fill-color': land } },
-      { id: 'shore', type: 'line', source: 'islands', paint: { 'line-color': colors.outline, 'line-width': 1.5 } },
+      {
+        id: 'shore',
+        type: 'line',
+        source: 'islands',
+        paint: { 'line-color': colors.outline, 'line-width': 1.5 },
+      },
       ...streets,
-      { id: 'circle', type: 'fill', source: 'circle', paint: { 'fill-color': colors.accent, 'fill-opacity': 0.08 } },
-      { id: 'edge', type: 'line', source: 'circle', paint: { 'line-color': colors.accent, 'line-width': 1.5 } },
+      {
+        id: 'circle',
+        type: 'fill',
+        source: 'circle',
+        paint: { 'fill-color': colors.accent, 'fill-opacity': 0.08 },
+      },
+      {
+        id: 'edge',
+        type: 'line',
+        source: 'circle',
+        paint: { 'line-color': colors.accent, 'line-width': 1.5 },
+      },
     ],
   };
 }

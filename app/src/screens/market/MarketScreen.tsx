@@ -31,7 +31,8 @@ export function MarketScreen(): ReactElement {
   const [wantsMap, setWantsMap] = useState(false);
   const [lentRadius, setLentRadius] = useState(false);
   const { place, choices, choose } = search;
-  const area = wantsMap && place && choices.radiusKm ? { center: place, radiusKm: choices.radiusKm } : undefined;
+  const area =
+    wantsMap && place && choices.radiusKm ? { center: place, radiusKm: choices.radiusKm } : undefined;
   const sell = (): void => navigation.navigate('ListingForm');
 
   function showMap(): void {
@@ -63,7 +64,11 @@ export function MarketScreen(): ReactElement {
           maxLength={100}
           className="mr-1 flex-1"
         />
-        <IconButton icon="bookmark-border" label="Saved searches" onPress={() => navigation.navigate('SavedSearches')} />
+        <IconButton
+          icon="bookmark-border"
+          label="Saved searches"
+          onPress={() => navigation.navigate('SavedSearches')}
+        />
         <IconButton
           icon={area ? 'grid-view' : 'map'}
           label={area ? 'Show list' : 'Show map'}
@@ -71,9 +76,15 @@ export function MarketScreen(): ReactElement {
           onPress={area ? showList : () => searchPlace.need(showMap)}
         />
       </View>
-      <TopTabs tabs={TYPES} value={choices.type ?? 'all'} onChange={(type) => choose({ type: type === 'all' ? undefined : type })} />
+      <TopTabs
+        tabs={TYPES}
+        value={choices.type ?? 'all'}
+        onChange={(type) => choose({ type: type === 'all' ? undefined : type })}
+      />
       <FilterBar search={search} searchPlace={searchPlace} onMap={area !== undefined} />
-      {searchPlace.locating && <Notice icon="my-location" message="Finding your location…" className="mx-4 mb-2" />}
+      {searchPlace.locating && (
+        <Notice icon="my-location" message="Finding your location…" className="mx-4 mb-2" />
+      )}
       {area ? (
         <MarketMap search={search} searchPlace={searchPlace} area={area} onShowList={showList} />
       ) : (
