@@ -1,6 +1,8 @@
 import { accountsFeature } from './accounts/routes';
 import { listingsFeature } from './listings/routes';
 import { auctionsFeature } from './auctions/routes';
+import { chatFeature } from './chat/routes';
+import { notificationsFeature } from './notifications/routes';
 import { mediaFeature } from './media/routes';
 import { ordersFeature } from './orders/routes';
 import type { Context } from './platform/context';
@@ -22,6 +24,8 @@ export const features: ((context: Context) => Feature)[] = [
   healthFeature,
   accountsFeature,
   mediaFeature,
+  chatFeature,
+  notificationsFeature,
   postsFeature,
   reelsFeature,
   commentsFeature,

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { errorDetailSchema } from '../api/errors';
 import { exactText } from '../api/fields';
 import { auctionClientFrames, auctionServerFrames } from '../auctions/frames';
+import { chatClientFrames, chatServerFrames } from '../chat/frames';
+import { notificationFrame } from '../notifications/schemas';
 import { topicSchema } from './topics';
 
 export const SOCKET_PATH = '/socket';
@@ -17,6 +19,7 @@ export const clientFrameSchema = z.discriminatedUnion(
     z.object({ type: z.literal('auth'), token: exactText(2000) }),
     z.object({ type: z.literal('ping') }),
     ...auctionClientFrames,
+    ...chatClientFrames,
   ],
   'This is not a known frame type.',
 );
@@ -30,6 +33,8 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
   /** The server may have missed events: fetch again, as after a reconnect. */
   z.object({ type: z.literal('resync') }),
   ...auctionServerFrames,
+  ...chatServerFrames,
+  notificationFrame,
 ]);
 export type ServerFrame = z.output<typeof serverFrameSchema>;
 

@@ -56,3 +56,12 @@ export async function notify(tx: Tx, notices: readonly Notice[]): Promise<void> 
     returning id, user_id ${PREPARED}`.execute(tx.db);
   for (const row of rows) tx.emit({ type: 'notification.new', userId: row.user_id, notificationId: row.id });
 }
+
+/** Removes the notice with this `collapseKey`, once the member has seen what it was about. */
+export async function withdrawNotice(tx: Tx, userId: string, collapseKey: string): Promise<void> {
+  await tx.db
+    .deleteFrom('notifications')
+    .where('user_id', '=', userId)
+    .where('collapse_key', '=', collapseKey)
+    .execute();
+}

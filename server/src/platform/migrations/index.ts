@@ -11,6 +11,7 @@ import chat from './010-chat';
 import notifications from './011-notifications';
 import orderSteps from './013-order-steps';
 import watchlist from './015-watchlist';
+import messages from './012-messages';
 import listingNotes from './016-listing-notes';
 import search from './017-search';
 import peopleAndGroups from './018-people-and-groups';
@@ -31,6 +32,7 @@ export const migrations: Record<string, string> = {
   '011-notifications': notifications,
   '013-order-steps': orderSteps,
   '015-watchlist': watchlist,
+  '012-messages': messages,
   '016-listing-notes': listingNotes,
   '017-search': search,
   '018-people-and-groups': peopleAndGroups,
