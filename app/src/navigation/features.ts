@@ -4,3 +4,4 @@ export { orderRoutes } from '@/screens/orders/routes';
 export { profileRoutes } from '@/screens/profile/routes';
 export { storeRoutes } from '@/screens/stores/routes';
 export { searchRoutes } from '@/screens/search/routes';
+export { inboxRoutes } from '@/screens/inbox/routes';

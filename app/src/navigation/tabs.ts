@@ -1,2 +1,3 @@
 // One line for each tab's `TabRoute`, exported under the tab's name.
 export { marketTab as Market } from '@/screens/market/routes';
+export { inboxTab as Inbox } from '@/screens/inbox/routes';

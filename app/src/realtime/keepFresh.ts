@@ -34,7 +34,9 @@ export function keepFresh(dispatch: AppDispatch): () => void {
   });
   const listeners = [
     socket.onFrame('changed', (frame) => refetch(frame.topics)),
-    socket.onReady(() => refetch(topicSchema.options)),
+    socket.onFrame('notification.new', () => refetch(['notifications'])),
+    // An open thread fetches only the messages that it missed.
+    socket.onReady(() => refetch(topicSchema.exclude(['messages']).options)),
     connectionChanged.listen(({ hasNetwork, server }) => {
       if (!hasNetwork || isOnline()) socket.wake();
       // A slow answer still arrives, and asking again would only slow the server further.

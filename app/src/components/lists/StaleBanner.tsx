@@ -5,9 +5,15 @@ import { useOnline } from '@/hooks/useOnline';
 
 import { OfflineBanner } from './OfflineBanner';
 
+interface Props {
+  failed: boolean;
+  onRetry: () => unknown;
+  offlineMessage?: string;
+}
+
 /** Goes above cached data, and says so whenever that may be out of date. */
-export function StaleBanner({ failed, onRetry }: { failed: boolean; onRetry: () => unknown }): ReactElement {
-  if (!useOnline() || !failed) return <OfflineBanner />;
+export function StaleBanner({ failed, onRetry, offlineMessage }: Props): ReactElement {
+  if (!useOnline() || !failed) return <OfflineBanner message={offlineMessage} />;
   return (
     <Notice
       tone="warning"
