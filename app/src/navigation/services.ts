@@ -1,4 +1,3 @@
 // One line for each component that runs in the background while a member is signed in.
-export {};
 export { ChatService } from '@/components/chat/ChatService';
 export { PushListener } from '@/components/notifications/PushListener';

@@ -68,7 +68,10 @@ export const alertTray: AlertTray = {
     await notifee.displayNotification(await toNotification(alert));
   },
   async showAt(alert, timestamp): Promise<void> {
-    await notifee.createTriggerNotification(await toNotification(alert), { type: TriggerType.TIMESTAMP, timestamp });
+    await notifee.createTriggerNotification(await toNotification(alert), {
+      type: TriggerType.TIMESTAMP,
+      timestamp,
+    });
   },
   cancel: (id) => notifee.cancelNotification(id),
   cancelAll: () => notifee.cancelAllNotifications(),

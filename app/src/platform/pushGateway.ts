@@ -44,7 +44,9 @@ export const pushGateway: PushGateway = {
     const deviceTime = at + Date.now() - serverNow();
     // Notifee refuses a time that has passed by when it looks.
     const isAhead = deviceTime > Date.now() + 1000;
-    return isAhead && mayAlertAt(deviceTime) ? alertTray.showAt(alert, deviceTime) : alertTray.cancel(alert.id);
+    return isAhead && mayAlertAt(deviceTime)
+      ? alertTray.showAt(alert, deviceTime)
+      : alertTray.cancel(alert.id);
   },
   cancel: alertTray.cancel,
   cancelAll: alertTray.cancelAll,

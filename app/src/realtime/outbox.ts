@@ -3,7 +3,13 @@ import type { ErrorDetail } from '@social-commerce/domain/api/errors';
 import { newClientId } from '@/api/clientId';
 import { isTemporary, toApiError } from '@/api/errors';
 import { discardPhotos, uploadPhoto } from '@/components/media/photos';
-import { messageDequeued, messageQueued, messageRefused, type ChatDraft, type QueuedMessage } from '@/redux/chatSlice';
+import {
+  messageDequeued,
+  messageQueued,
+  messageRefused,
+  type ChatDraft,
+  type QueuedMessage,
+} from '@/redux/chatSlice';
 import { store } from '@/redux/store';
 
 import { socket } from './socket';
@@ -59,7 +65,8 @@ export function runOutbox(): () => void {
     try {
       const imageUrl = photo && (await uploadPhoto(photo));
       // During a long upload it may have been deleted, or tried again.
-      const isCurrent = underWay.get(clientId) === attempt && outbox().some((queued) => queued.clientId === clientId);
+      const isCurrent =
+        underWay.get(clientId) === attempt && outbox().some((queued) => queued.clientId === clientId);
       if (isCurrent) socket.send({ type: 'message.send', threadId, clientId, text, imageUrl, shared });
     } catch (thrown) {
       const error = toApiError(thrown);

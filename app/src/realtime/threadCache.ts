@@ -39,7 +39,10 @@ export async function addMessages(threadId: string, arrived: Message[]): Promise
 async function fetchSince(threadId: string, since: string): Promise<void> {
   let cursor: string | undefined;
   do {
-    const page = await call(chatEndpoints.messages, { params: { id: threadId }, query: { ...PAGE, since, cursor } });
+    const page = await call(chatEndpoints.messages, {
+      params: { id: threadId },
+      query: { ...PAGE, since, cursor },
+    });
     await addMessages(threadId, page.items);
     cursor = page.nextCursor ?? undefined;
   } while (cursor);

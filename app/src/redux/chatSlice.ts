@@ -52,6 +52,12 @@ const chatSlice = createSlice({
   },
 });
 
-export const { chatDraftChanged, chatDraftCleared, messageQueued, messageRefused, messageRetried, messageDequeued } =
-  chatSlice.actions;
+export const {
+  chatDraftChanged,
+  chatDraftCleared,
+  messageQueued,
+  messageRefused,
+  messageRetried,
+  messageDequeued,
+} = chatSlice.actions;
 export const chatReducer = chatSlice.reducer;

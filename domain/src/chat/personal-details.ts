@@ -1,7 +1,4 @@
-// Seven digits, as in a Barbados number without its area code, with the gaps that people type.
-const PHONE_NUMBER = /\p{Nd}(?:[\s().\-–/]{0,3}\p{Nd}){6,}/u;
-const DATE = /\b(?:\d{4}[-/.]\d{1,2}[-/.]\d{1,2}|\d{1,2}[-/.]\d{1,2}[-/.](?:19|20)\d{2})\b/g;
-const AMOUNT = /(?:\$\s*\d+|\b\d{1,3}(?:,\d{3})+)(?:\.\d\d)?\b|\b\d+\.\d\d\b(?![.\-\s]?\d)/g;
+import { hasPhoneNumber } from '../orders/masking';
 
 const STREET_KINDS =
   'street|st|road|rd|avenue|ave|drive|dr|lane|ln|gap|close|crescent|terrace|gardens|heights|court|boulevard|blvd|alley|tenantry|village|park|hill';
@@ -21,8 +18,7 @@ const ADDRESSES = [
 ];
 
 /** What a teen is asked to think about before sending it. It only prompts a question, so it errs towards asking. */
-export function personalDetailIn(typed: string): 'phone number' | 'address' | null {
-  const text = typed.normalize('NFKC');
-  if (PHONE_NUMBER.test(text.replace(DATE, '_').replace(AMOUNT, '_'))) return 'phone number';
+export function personalDetailIn(text: string): 'phone number' | 'address' | null {
+  if (hasPhoneNumber(text)) return 'phone number';
   return ADDRESSES.some((address) => address.test(text)) ? 'address' : null;
 }

@@ -5,7 +5,7 @@ import { clientIdSchema, idSchema, plainText, timestampSchema } from '../api/fie
 import { listingStatusSchema, listingTypeSchema } from '../listings/kinds';
 import { mediaUrlSchema } from '../media/schemas';
 import { amountSchema } from '../money/amount';
-import { orderStatusSchema } from '../orders/schemas';
+import { orderStatusSchema } from '../orders/steps';
 
 export const MAX_MESSAGE_CHARACTERS = 2000;
 

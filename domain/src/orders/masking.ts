@@ -25,3 +25,7 @@ export function maskContactDetails(text: string): string {
   );
   return masked === plain ? text : masked;
 }
+
+export function hasPhoneNumber(text: string): boolean {
+  return (text.normalize('NFKC').match(SEVEN_DIGITS) ?? []).some((digits) => !DATE.test(digits));
+}

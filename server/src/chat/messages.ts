@@ -58,7 +58,9 @@ export async function listMessages(
     .where(sideVisible(reader))
     .executeTakeFirstOrThrow(() => notFound('chat'));
 
-  let messages = selectMessages(db, reader).where('messages.thread_id', '=', threadId).where(shownInThread(reader));
+  let messages = selectMessages(db, reader)
+    .where('messages.thread_id', '=', threadId)
+    .where(shownInThread(reader));
   if (since) {
     const last = await db
       .selectFrom('messages')
@@ -68,6 +70,10 @@ export async function listMessages(
       .executeTakeFirstOrThrow(() => invalid('since', 'This is not a message of this chat.'));
     messages = messages.where('messages.created_at', '>', last.created_at);
   }
-  const order = { time: 'messages.created_at', id: 'messages.id', direction: since ? 'asc' : 'desc' } as const;
+  const order = {
+    time: 'messages.created_at',
+    id: 'messages.id',
+    direction: since ? 'asc' : 'desc',
+  } as const;
   return pageByTime(messages, order, page, (row) => presentMessage(row, reader));
 }

@@ -32,7 +32,12 @@ async function takeTurn(tx: Tx, sender: Viewer, threadId: string): Promise<Date>
 
 async function write(tx: Tx, sender: Viewer, threadId: string, id: string, body: NewMessage): Promise<void> {
   const sentAt = await takeTurn(tx, sender, threadId);
-  await requireOwnUploads(tx.db, { ownerId: sender.id, kind: 'image', field: 'imageUrl', urls: [body.imageUrl] });
+  await requireOwnUploads(tx.db, {
+    ownerId: sender.id,
+    kind: 'image',
+    field: 'imageUrl',
+    urls: [body.imageUrl],
+  });
   if (body.shared) await requireShareable(tx.db, sender, body.shared);
 
   const recipient = await tx.db
@@ -89,7 +94,12 @@ async function write(tx: Tx, sender: Viewer, threadId: string, id: string, body:
 }
 
 /** Returns the message's id. To its sender, a message that is withheld from a teen is like any other. */
-export async function sendMessage(tx: Tx, sender: Viewer, threadId: string, body: NewMessage): Promise<string> {
+export async function sendMessage(
+  tx: Tx,
+  sender: Viewer,
+  threadId: string,
+  body: NewMessage,
+): Promise<string> {
   const request = { userId: sender.id, route: `threads/${threadId}/messages`, clientId: body.clientId };
   const messageId = await createOnce(tx, request, (id) => write(tx, sender, threadId, id, body));
   // Also for a repeat, since the first acknowledgement may have been lost.

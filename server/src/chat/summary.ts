@@ -10,5 +10,7 @@ export type MessageContent = Pick<Selectable<Tables['messages']>, 'text' | 'shar
 export function summaryOf({ text, shared_type }: MessageContent): string {
   if (text === null) return shared_type ? `Shared a ${shared_type}` : 'Sent a photo';
   const characters = Array.from(text.replace(/\s+/g, ' '));
-  return characters.slice(0, SUMMARY_CHARACTERS).join('') + (characters.length > SUMMARY_CHARACTERS ? '…' : '');
+  return (
+    characters.slice(0, SUMMARY_CHARACTERS).join('') + (characters.length > SUMMARY_CHARACTERS ? '…' : '')
+  );
 }

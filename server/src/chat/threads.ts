@@ -31,7 +31,10 @@ interface ThreadRow {
   reached: boolean;
 }
 
-function selectThreads(db: Db, viewer: Viewer): SelectQueryBuilder<Tables, 'thread_sides' | 'threads', ThreadRow> {
+function selectThreads(
+  db: Db,
+  viewer: Viewer,
+): SelectQueryBuilder<Tables, 'thread_sides' | 'threads', ThreadRow> {
   return db
     .selectFrom('thread_sides')
     .innerJoin('threads', 'threads.id', 'thread_sides.thread_id')

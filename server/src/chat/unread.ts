@@ -23,7 +23,9 @@ export async function countUnread(db: Db, viewer: Viewer, threadId?: string): Pr
     .select(sql<number>`coalesce(sum(${unreadCount(viewer)}), 0)::integer`.as('count'))
     .where(sideVisible(viewer))
     .whereRef('active_at', '>', 'read_up_to');
-  const { count } = await (threadId ? sides.where('thread_id', '=', threadId) : sides).executeTakeFirstOrThrow();
+  const { count } = await (
+    threadId ? sides.where('thread_id', '=', threadId) : sides
+  ).executeTakeFirstOrThrow();
   return count;
 }
 

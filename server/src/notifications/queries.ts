@@ -42,12 +42,20 @@ function present(row: NotificationRow): MemberNotification {
   };
 }
 
-export async function findNotification(db: Db, viewer: Viewer, id: string): Promise<MemberNotification | undefined> {
+export async function findNotification(
+  db: Db,
+  viewer: Viewer,
+  id: string,
+): Promise<MemberNotification | undefined> {
   const row = await selectOwn(db, viewer).where('notifications.id', '=', id).executeTakeFirst();
   return row && present(row);
 }
 
-export function listNotifications(db: Db, viewer: Viewer, page: PageQuery): Promise<Page<MemberNotification>> {
+export function listNotifications(
+  db: Db,
+  viewer: Viewer,
+  page: PageQuery,
+): Promise<Page<MemberNotification>> {
   const order = { time: 'notifications.created_at', id: 'notifications.id' };
   return pageByTime(selectListed(db, viewer), order, page, present);
 }

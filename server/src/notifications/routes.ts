@@ -16,7 +16,8 @@ function announceNewNotifications(context: Context): void {
   context.bus.on('notification.new', ({ userId, notificationId }) =>
     personalFrames(context).send(userId, async (viewer) => {
       const notification = await findNotification(context.db, viewer, notificationId);
-      const quiet = !viewer.abilities.getNightNotifications && isNight(context.localTime(context.clock()).hour);
+      const quiet =
+        !viewer.abilities.getNightNotifications && isNight(context.localTime(context.clock()).hour);
       return notification && { type: 'notification.new', notification, quiet };
     }),
   );
@@ -28,7 +29,9 @@ export function notificationsFeature(context: Context): Feature {
 
   const changed = (viewer: Viewer, topic: Topic): void =>
     bus.publish({ type: 'data.changed', userId: viewer.id, topics: [topic] });
-  const markRead = (viewer: Viewer): UpdateQueryBuilder<Tables, 'notifications', 'notifications', UpdateResult> =>
+  const markRead = (
+    viewer: Viewer,
+  ): UpdateQueryBuilder<Tables, 'notifications', 'notifications', UpdateResult> =>
     db.updateTable('notifications').set({ read: true }).where('user_id', '=', viewer.id);
 
   return {
@@ -50,12 +53,18 @@ export function notificationsFeature(context: Context): Feature {
         changed(viewer, 'notifications');
       }),
       route(endpoints.choices, ({ viewer }) =>
-        db.selectFrom('users').select('muted_kinds as mutedKinds').where('id', '=', viewer.id).executeTakeFirstOrThrow(),
+        db
+          .selectFrom('users')
+          .select('muted_kinds as mutedKinds')
+          .where('id', '=', viewer.id)
+          .executeTakeFirstOrThrow(),
       ),
       route(endpoints.choose, async ({ viewer, params: { kind }, body }) => {
         const choices = await db
           .updateTable('users')
-          .set({ muted_kinds: sql`array_remove(muted_kinds, ${kind}) || ${body.wanted ? [] : [kind]}::text[]` })
+          .set({
+            muted_kinds: sql`array_remove(muted_kinds, ${kind}) || ${body.wanted ? [] : [kind]}::text[]`,
+          })
           .where('id', '=', viewer.id)
           .returning('muted_kinds as mutedKinds')
           .executeTakeFirstOrThrow();
@@ -63,7 +72,11 @@ export function notificationsFeature(context: Context): Feature {
         return choices;
       }),
       route(endpoints.savePushToken, async ({ viewer, body }) => {
-        await db.updateTable('users').set({ push_token: body.pushToken }).where('id', '=', viewer.id).execute();
+        await db
+          .updateTable('users')
+          .set({ push_token: body.pushToken })
+          .where('id', '=', viewer.id)
+          .execute();
         changed(viewer, 'me');
       }),
     ],

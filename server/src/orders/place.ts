@@ -6,6 +6,7 @@ import { defaultDelivery } from '@social-commerce/domain/orders/terms';
 import { sql, type Selectable } from 'kysely';
 
 import { isTeenMember } from '../access/members';
+import { openOrderThreads } from '../chat/order-threads';
 import { notify } from '../notifications/notify';
 import { PREPARED } from '../platform/database/prepared';
 import type { Tables } from '../platform/database/tables';
@@ -94,10 +95,7 @@ export async function saveOrders(tx: Tx, drafts: readonly OrderDraft[]): Promise
   const savedIds = new Set(rows.map((row) => row.id));
   const saved = drafts.filter((draft) => savedIds.has(draft.id));
   if (saved.length === 0) return [];
-  await tx.db
-    .insertInto('threads')
-    .values(saved.map((order) => ({ id: order.thread_id, order_id: order.id, created_at: tx.now })))
-    .execute();
+  await openOrderThreads(tx, saved);
   // Closing an auction announces its win.
   const unannounced = saved.filter((order) => order.origin !== 'win');
   await notify(tx, noticesFor(unannounced, ['seller'], placedTitle));

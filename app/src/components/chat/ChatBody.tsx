@@ -14,11 +14,15 @@ import { useThreadMessages } from './useThreadMessages';
 
 export function ChatBody({ thread }: { thread: Thread }): ReactElement {
   const { query, messages, queued } = useThreadMessages(thread.id);
-  const failure = !query.currentData && query.isError && <LoadFailure error={query.error} onRetry={query.refetch} />;
+  const failure = !query.currentData && query.isError && (
+    <LoadFailure error={query.error} onRetry={query.refetch} />
+  );
 
   function placeholder(): ReactElement {
     if (!query.currentData) return failure || <Skeleton />;
-    const message = thread.order ? 'Agree on when and where to hand it over.' : `Say hello to ${thread.peer.displayName}.`;
+    const message = thread.order
+      ? 'Agree on when and where to hand it over.'
+      : `Say hello to ${thread.peer.displayName}.`;
     return <EmptyState icon="chat-bubble-outline" title="No messages yet" message={message} />;
   }
 
@@ -41,7 +45,12 @@ export function ChatBody({ thread }: { thread: Thread }): ReactElement {
           data={messages}
           keyExtractor={({ id }) => id}
           renderItem={({ item, index }) => (
-            <SentBubble message={item} earlier={messages[index + 1]} later={messages[index - 1]} peer={thread.peer} />
+            <SentBubble
+              message={item}
+              earlier={messages[index + 1]}
+              later={messages[index - 1]}
+              peer={thread.peer}
+            />
           )}
           ListHeaderComponent={
             <View className="flex-col-reverse pb-3">

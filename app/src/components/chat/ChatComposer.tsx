@@ -76,7 +76,13 @@ export function ChatComposer({ thread }: { thread: Thread }): ReactElement {
           onKeyPress={sendOnEnter}
           className="max-h-32 flex-1 rounded-3xl border border-outline bg-field px-4 py-2.5 leading-[22px] focus:border-accent web:[field-sizing:content]"
         />
-        <IconButton icon="send" label="Send" variant="primary" disabled={!canSend} onPress={() => void send()} />
+        <IconButton
+          icon="send"
+          label="Send"
+          variant="primary"
+          disabled={!canSend}
+          onPress={() => void send()}
+        />
       </View>
       <ActionSheet
         open={choosingSource}

@@ -19,7 +19,11 @@ export function ChatHeader({ peer }: { peer: MemberSummary }): ReactElement {
       subtitle={`@${peer.handle}`}
       right={
         <>
-          <IconButton icon="block" label="Block" onPress={() => void block(peer).then((blocked) => blocked && goBack())} />
+          <IconButton
+            icon="block"
+            label="Block"
+            onPress={() => void block(peer).then((blocked) => blocked && goBack())}
+          />
           <Pressable
             role="button"
             aria-label="View profile"

@@ -10,11 +10,22 @@ export function ChatPhoto({ url }: { url: string }): ReactElement {
   const { height } = useWindowDimensions();
   return (
     <>
-      <Pressable role="button" aria-label="Open photo" onPress={() => setOpen(true)} className="active:opacity-70">
+      <Pressable
+        role="button"
+        aria-label="Open photo"
+        onPress={() => setOpen(true)}
+        className="active:opacity-70"
+      >
         <Picture uri={thumbnailUrl(url)} className="h-52 w-52 rounded-2xl" />
       </Pressable>
       <Sheet open={open} onClose={() => setOpen(false)} title="Photo" className="px-0">
-        <Picture uri={url} label="The whole photo" fit="contain" className="bg-black" style={{ height: height * 0.7 }} />
+        <Picture
+          uri={url}
+          label="The whole photo"
+          fit="contain"
+          className="bg-black"
+          style={{ height: height * 0.7 }}
+        />
       </Sheet>
     </>
   );

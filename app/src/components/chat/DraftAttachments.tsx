@@ -19,7 +19,11 @@ export function DraftAttachments({ draft: { photo, shared }, onChange }: Props):
         <View className="flex-row items-center gap-2 rounded-xl bg-chip pl-3">
           <Icon name="attach-file" size={20} color="secondary" />
           <Text variant="small" className="flex-1">{`The ${shared.type} goes with your message`}</Text>
-          <IconButton icon="close" label={`Remove the ${shared.type}`} onPress={() => onChange({ shared: undefined })} />
+          <IconButton
+            icon="close"
+            label={`Remove the ${shared.type}`}
+            onPress={() => onChange({ shared: undefined })}
+          />
         </View>
       )}
       {photo && (

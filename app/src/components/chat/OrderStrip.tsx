@@ -15,7 +15,9 @@ export function OrderStrip({ order }: { order: ThreadOrder }): ReactElement {
     <Row
       title={order.title}
       subtitle={orderLine(order)}
-      leading={<Picture uri={order.photoUrl && thumbnailUrl(order.photoUrl)} className="h-11 w-11 rounded-lg" />}
+      leading={
+        <Picture uri={order.photoUrl && thumbnailUrl(order.photoUrl)} className="h-11 w-11 rounded-lg" />
+      }
       onPress={() => navigation.navigate('Order', { id: order.id }, { pop: true })}
       className="border-b border-divider bg-card"
     />

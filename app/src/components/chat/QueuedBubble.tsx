@@ -27,10 +27,20 @@ export function QueuedBubble({ message }: { message: QueuedMessage }): ReactElem
       {text ? <TextBubble text={text} own /> : null}
       {problem ? (
         <>
-          <Text role="alert" variant="caption" tone="danger" className="text-right">{`Not sent. ${problem}`}</Text>
+          <Text
+            role="alert"
+            variant="caption"
+            tone="danger"
+            className="text-right"
+          >{`Not sent. ${problem}`}</Text>
           <View className="flex-row gap-2">
             <Button label="Delete" variant="ghost" size="sm" onPress={() => dequeueMessage(clientId)} />
-            <Button label="Retry" variant="secondary" size="sm" onPress={() => dispatch(messageRetried(clientId))} />
+            <Button
+              label="Retry"
+              variant="secondary"
+              size="sm"
+              onPress={() => dispatch(messageRetried(clientId))}
+            />
           </View>
         </>
       ) : (

@@ -28,7 +28,8 @@ export function SentBubble({ message, earlier, later, peer }: Props): ReactEleme
   const day = formatDay(message.createdAt);
   const startsDay = !earlier || formatDay(earlier.createdAt) !== day;
   const endsRun =
-    later?.senderId !== message.senderId || Date.parse(later.createdAt) - Date.parse(message.createdAt) > RUN_MS;
+    later?.senderId !== message.senderId ||
+    Date.parse(later.createdAt) - Date.parse(message.createdAt) > RUN_MS;
   return (
     <View className="px-4">
       {startsDay && (

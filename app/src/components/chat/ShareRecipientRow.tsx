@@ -21,15 +21,21 @@ interface Props {
 export function ShareRecipientRow({ person, item }: Props): ReactElement {
   const online = useOnline();
   const [clientId, setClientId] = useState<string>();
-  const queued = useAppSelector((state) => state.chat.outbox.find((message) => message.clientId === clientId));
-  const [send, busy] = useTask(async () => setClientId(queueMessage(await directThreadId(person.id), { shared: item })));
+  const queued = useAppSelector((state) =>
+    state.chat.outbox.find((message) => message.clientId === clientId),
+  );
+  const [send, busy] = useTask(async () =>
+    setClientId(queueMessage(await directThreadId(person.id), { shared: item })),
+  );
 
   function action(): ReactElement {
     if (queued?.problem) return <Tag label="Not sent" tone="danger" />;
     if (queued) return <Tag label={online ? 'Sending' : 'Queued'} icon="schedule" />;
     if (clientId) return <Tag label="Sent" tone="success" icon="check" />;
     const name = `Send to ${person.displayName}`;
-    return <Button label="Send" accessibilityLabel={name} size="sm" loading={busy} onPress={() => void send()} />;
+    return (
+      <Button label="Send" accessibilityLabel={name} size="sm" loading={busy} onPress={() => void send()} />
+    );
   }
 
   return (

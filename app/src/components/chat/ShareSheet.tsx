@@ -26,7 +26,13 @@ export function ShareSheet({ item, open, onClose }: Props): ReactElement {
   return (
     <Sheet open={open} onClose={onClose} title={`Share this ${item.type}`} className="gap-2 px-0">
       <ShareRecipients item={item} />
-      <Button label="Share link" icon="link" variant="secondary" onPress={() => void shareLink()} className="mx-4" />
+      <Button
+        label="Share link"
+        icon="link"
+        variant="secondary"
+        onPress={() => void shareLink()}
+        className="mx-4"
+      />
     </Sheet>
   );
 }

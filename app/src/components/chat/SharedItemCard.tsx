@@ -23,7 +23,11 @@ function offerLabel({ type, status, amount, currency }: NonNullable<SharedCard['
   return formatMoney(amount, currency) + (type === 'auction' ? ' · Auction' : '');
 }
 
-export function SharedItemCard({ shared: { type, card } }: { shared: NonNullable<Message['shared']> }): ReactElement {
+export function SharedItemCard({
+  shared: { type, card },
+}: {
+  shared: NonNullable<Message['shared']>;
+}): ReactElement {
   const navigation = useNavigation();
   if (!card) {
     return (
@@ -40,7 +44,11 @@ export function SharedItemCard({ shared: { type, card } }: { shared: NonNullable
       onPress={() => navigation.dispatch(StackActions.push(screen, { id: card.id }))}
       className={`${FRAME} active:opacity-70`}
     >
-      <Picture uri={card.imageUrl && thumbnailUrl(card.imageUrl)} fallbackIcon={icon} className="h-20 w-20 rounded-xl" />
+      <Picture
+        uri={card.imageUrl && thumbnailUrl(card.imageUrl)}
+        fallbackIcon={icon}
+        className="h-20 w-20 rounded-xl"
+      />
       <View className="flex-1 gap-0.5">
         <Text variant="caption" tone="secondary" numberOfLines={1}>{`${screen} · ${card.byline}`}</Text>
         {card.text ? (

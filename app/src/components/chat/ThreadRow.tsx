@@ -25,7 +25,9 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
   return (
     <Pressable
       role="button"
-      aria-label={[peer.displayName, about, unread > 0 && `${unread} unread`, preview, when].filter(Boolean).join(', ')}
+      aria-label={[peer.displayName, about, unread > 0 && `${unread} unread`, preview, when]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => navigation.navigate('Chat', { id: thread.id })}
       className="flex-row gap-3 px-4 py-3 active:opacity-60"
     >
@@ -40,7 +42,12 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
           </Text>
         </View>
         <View className="flex-row items-center gap-2">
-          <Text variant="small" tone={unread > 0 ? 'primary' : 'secondary'} numberOfLines={1} className="flex-1">
+          <Text
+            variant="small"
+            tone={unread > 0 ? 'primary' : 'secondary'}
+            numberOfLines={1}
+            className="flex-1"
+          >
             {preview}
           </Text>
           <CountBadge count={unread} />

@@ -12,6 +12,7 @@ export function knownThreads(): Thread[] {
 /** It needs no connection for a thread that the inbox already has. */
 export async function directThreadId(userId: string): Promise<string> {
   const known = knownThreads().find((thread) => thread.peer.id === userId && !thread.order);
-  const thread = known ?? (await store.dispatch(chatApi.endpoints.openThread.initiate({ body: { userId } })).unwrap());
+  const thread =
+    known ?? (await store.dispatch(chatApi.endpoints.openThread.initiate({ body: { userId } })).unwrap());
   return thread.id;
 }

@@ -49,7 +49,8 @@ export function useThreadMessages(threadId: string): ThreadMessages {
 
   // One whose acknowledgement was lost can come back in a fetch while it is still queued.
   const queued = outbox.filter(
-    (waiting) => waiting.threadId === threadId && !messages.some(({ clientId }) => clientId === waiting.clientId),
+    (waiting) =>
+      waiting.threadId === threadId && !messages.some(({ clientId }) => clientId === waiting.clientId),
   );
   return { query, messages, queued: queued.reverse() };
 }

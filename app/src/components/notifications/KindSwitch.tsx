@@ -19,5 +19,11 @@ export function KindSwitch({ kind, wanted }: { kind: OptionalKind; wanted: boole
     if (!(await choose({ params: { kind }, body: { wanted: value } }))) setPressed(undefined);
   }
 
-  return <SwitchRow label={KIND_LOOKS[kind].label} value={pressed ?? wanted} onChange={(value) => void change(value)} />;
+  return (
+    <SwitchRow
+      label={KIND_LOOKS[kind].label}
+      value={pressed ?? wanted}
+      onChange={(value) => void change(value)}
+    />
+  );
 }

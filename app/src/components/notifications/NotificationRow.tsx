@@ -25,7 +25,10 @@ export function NotificationRow({ notification, onPress }: Props): ReactElement 
       role="button"
       aria-label={[!read && 'Unread', title, body, when].filter(Boolean).join(', ')}
       onPress={onPress}
-      className={classes('flex-row gap-3 border-b border-divider px-4 py-3 active:opacity-60', !read && 'bg-accent-soft')}
+      className={classes(
+        'flex-row gap-3 border-b border-divider px-4 py-3 active:opacity-60',
+        !read && 'bg-accent-soft',
+      )}
     >
       {actor && section === 'People' ? (
         <Avatar name={actor.displayName} uri={actor.avatarUrl} size={40} />

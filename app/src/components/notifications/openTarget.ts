@@ -31,5 +31,7 @@ export function isTargetOpen({ type, id }: NotificationTarget): boolean {
 export function openTarget(target: NotificationTarget): void {
   if (isTargetOpen(target)) return;
   const screen = SCREENS[target.type];
-  navigationRef.dispatch(StackActions.push(screen, WITHOUT_ID.includes(screen) ? undefined : { id: target.id }));
+  navigationRef.dispatch(
+    StackActions.push(screen, WITHOUT_ID.includes(screen) ? undefined : { id: target.id }),
+  );
 }

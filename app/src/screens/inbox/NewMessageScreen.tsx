@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { usePeopleSearchInfiniteQuery } from '@/api/people';
@@ -9,22 +9,21 @@ import { Header } from '@/components/ui/Header';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SearchPill } from '@/components/ui/SearchPill';
-import { useDebounced } from '@/hooks/useDebounced';
 import { useMessageMember } from '@/hooks/useMessageMember';
+import { useSearchText } from '@/hooks/useSearchText';
 import { useMe } from '@/hooks/useSession';
 
 export function NewMessageScreen(): ReactElement {
   const me = useMe();
-  const [search, setSearch] = useState('');
-  const q = useDebounced(search.trim());
+  const { text, setText, q } = useSearchText();
   const [message] = useMessageMember({ replace: true });
   return (
     <Screen header={<Header title="New message" />}>
       <View className="px-4 py-3">
-        <SearchPill label="Search people" value={search} onChangeText={setSearch} autoFocus />
+        <SearchPill label="Search people" value={text} onChangeText={setText} autoFocus />
       </View>
       <PagedList
-        query={usePeopleSearchInfiniteQuery({ query: { q: q || undefined } })}
+        query={usePeopleSearchInfiniteQuery({ query: { q } })}
         filter={({ id }) => id !== me.id}
         renderItem={(person) => (
           <Row

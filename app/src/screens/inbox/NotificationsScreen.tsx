@@ -33,9 +33,17 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
   const actions = (
     <>
       {hasUnread && upTo && (
-        <IconButton icon="done-all" label="Mark all as read" onPress={() => void readAll({ body: { upTo } })} />
+        <IconButton
+          icon="done-all"
+          label="Mark all as read"
+          onPress={() => void readAll({ body: { upTo } })}
+        />
       )}
-      <IconButton icon="tune" label="Notification settings" onPress={() => navigation.navigate('NotificationChoices')} />
+      <IconButton
+        icon="tune"
+        label="Notification settings"
+        onPress={() => navigation.navigate('NotificationChoices')}
+      />
     </>
   );
   return (
@@ -43,7 +51,9 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
       <PagedList
         query={query}
         header={<DevicePermission className="m-4" />}
-        renderItem={(notification) => <NotificationRow notification={notification} onPress={() => open(notification)} />}
+        renderItem={(notification) => (
+          <NotificationRow notification={notification} onPress={() => open(notification)} />
+        )}
         empty={
           <EmptyState
             icon="notifications-none"
