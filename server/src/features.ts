@@ -3,6 +3,7 @@ import { listingsFeature } from './listings/routes';
 import { auctionsFeature } from './auctions/routes';
 import { chatFeature } from './chat/routes';
 import { notificationsFeature } from './notifications/routes';
+import { peopleFeature } from './people/routes';
 import { mediaFeature } from './media/routes';
 import { ordersFeature } from './orders/routes';
 import type { Context } from './platform/context';
@@ -23,6 +24,7 @@ import { yardSalesFeature } from './yard-sales/routes';
 export const features: ((context: Context) => Feature)[] = [
   healthFeature,
   accountsFeature,
+  peopleFeature,
   mediaFeature,
   chatFeature,
   notificationsFeature,

@@ -9,6 +9,7 @@ import {
   groupPrivacySchema,
   groupSchema,
   groupTopicSchema,
+  inviteeSchema,
   MAX_GROUP_NAME,
   membershipSchema,
   membershipStateSchema,
@@ -69,6 +70,14 @@ export const groupEndpoints = {
     body: z.object({ userId: idSchema, clientId: clientIdSchema }),
     response: membershipSchema.pick({ groupId: true, userId: true, state: true }),
     status: 201,
+  },
+  invitees: {
+    method: 'GET',
+    path: '/groups/:id/invitees',
+    summary: 'Find people to invite, as an admin, each with their place in the group',
+    params: idParams,
+    query: pageQuerySchema.extend({ q: searchTextSchema.optional() }),
+    response: pageOf(inviteeSchema),
   },
   members: {
     method: 'GET',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { memberSummarySchema } from '../accounts/schemas';
 import { idSchema, timestampSchema } from '../api/fields';
+import { personSchema } from '../people/schemas';
 
 export const MAX_GROUP_NAME = 60;
 
@@ -27,6 +28,9 @@ export type Membership = z.output<typeof membershipSchema>;
 
 export const groupMemberSchema = membershipSchema.extend({ member: memberSummarySchema });
 export type GroupMember = z.output<typeof groupMemberSchema>;
+
+export const inviteeSchema = personSchema.extend({ state: membershipStateSchema.nullable() });
+export type Invitee = z.output<typeof inviteeSchema>;
 
 export const groupSchema = z.object({
   id: idSchema,

@@ -1,4 +1,4 @@
-import type { Group } from './schemas';
+import type { Group, Membership } from './schemas';
 
 export function isGroupMember({ membership }: Group): boolean {
   return membership?.state === 'active';
@@ -11,4 +11,9 @@ export function isGroupAdmin(group: Group): boolean {
 /** Whether the viewer may see the group's posts and members. */
 export function seesInside(group: Group): boolean {
   return group.privacy === 'public' || isGroupMember(group);
+}
+
+/** No admin can remove the one who made the group. */
+export function isRemovable(group: Group, { userId, role }: Membership): boolean {
+  return role !== 'admin' || userId !== group.ownerId;
 }

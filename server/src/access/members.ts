@@ -22,6 +22,11 @@ export function isTeenMember(member: MemberId, adultsBornBy: CalendarDate): Cond
   return sql`exists (select from users as teen where teen.id = ${member} and teen.birth_date > ${adultsBornBy})`;
 }
 
+/** Of the member in `users`. Always true of a teen, whom it makes look like any adult with the setting on. */
+export function approvesFollowers(adultsBornBy: CalendarDate): Condition {
+  return sql`(users.approve_followers or users.birth_date > ${adultsBornBy})`;
+}
+
 export function follows(follower: MemberId, followee: MemberId): Condition {
   return sql`exists (
     select from follows as link where link.follower_id = ${follower} and link.followee_id = ${followee} and link.approved

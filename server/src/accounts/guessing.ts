@@ -18,6 +18,11 @@ export function accountLimit(email: string): GuessLimit {
   return { key: `account ${email}`, maxFailures: 10 };
 }
 
+/** Apart from sign-in's, since someone who forgot their password has often used those tries up. */
+export function resetLimit(email: string): GuessLimit {
+  return { key: `reset ${email}`, maxFailures: 10 };
+}
+
 /** Generous, because a mobile carrier puts many people behind one address. */
 export function addressLimit(address: string): GuessLimit {
   return { key: `address ${address}`, maxFailures: 100 };

@@ -25,7 +25,7 @@ export function explainTaken(error: unknown): never {
   throw error;
 }
 
-async function welcome(context: Context, tx: Tx, userId: string): Promise<SignedIn> {
+export async function welcome(context: Context, tx: Tx, userId: string): Promise<SignedIn> {
   return { user: await loadMe(tx.db, userId, tx.today), ...(await startSignIn(context, tx, userId)) };
 }
 

@@ -4,13 +4,21 @@ import { HOUR } from '../platform/clock';
 import type { Context } from '../platform/context';
 import type { Feature } from '../platform/feature';
 import { openRoute, route } from '../platform/http/route';
+import { createMailer } from '../platform/mail';
+import { transact } from '../platform/transaction';
+import { changePassword } from './change-password';
+import { editProfile } from './edit-profile';
 import { sweepGuessCounts } from './guessing';
 import { signIn, signUp } from './join';
 import { loadMe } from './queries';
+import { resetPassword, sweepResetCodes } from './reset-codes';
+import { ResetMail } from './reset-mail';
 import { refreshSignIn, signOut, sweepSignIns } from './sign-ins';
 
 export function accountsFeature(context: Context): Feature {
   const { db, clock } = context;
+  const mailer = createMailer(context.settings, context.log);
+  const resetMail = mailer && new ResetMail(context, mailer);
   return {
     routes: [
       openRoute(endpoints.signUp, ({ body }) => signUp(context, body), { perMinute: 60 }),
@@ -22,8 +30,24 @@ export function accountsFeature(context: Context): Feature {
       route(endpoints.me, ({ viewer }) => loadMe(db, viewer.id, context.localTime(clock()).date), {
         audience: 'signedIn',
       }),
+      route(endpoints.editMe, ({ viewer, body }) => transact(context, (tx) => editProfile(tx, viewer, body))),
+      route(endpoints.changePassword, ({ viewer, body }) => changePassword(context, viewer, body), {
+        audience: 'signedIn',
+        perMinute: 20,
+      }),
+      openRoute(
+        endpoints.requestResetCode,
+        ({ body }) => {
+          resetMail?.sendLater(body.email);
+          return Promise.resolve({ delivery: resetMail ? 'email' : 'operator' });
+        },
+        { perMinute: 30 },
+      ),
+      openRoute(endpoints.resetPassword, ({ body, request }) => resetPassword(context, body, request.ip)),
     ],
+    stop: () => resetMail?.settle(),
     jobs: [
+      { name: 'sweep reset codes', everyMs: HOUR, run: () => sweepResetCodes(db, clock()) },
       { name: 'sweep sign-ins', everyMs: HOUR, run: () => sweepSignIns(db, clock()) },
       { name: 'sweep guess counts', everyMs: HOUR, run: () => sweepGuessCounts(db, clock()) },
     ],

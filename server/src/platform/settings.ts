@@ -36,6 +36,10 @@ const settingsSchema = z.object({
     .string()
     .refine(isTimeZone, 'Give a zone such as America/Barbados')
     .default('America/Barbados'),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, hostname: /./, error: 'Give an smtp:// or smtps:// URL' })
+    .optional(),
+  MAIL_FROM: z.string().includes('@', 'Give an address, such as Market <market@example.com>').optional(),
   RATE_LIMITS: onOrOff.default('on'),
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
