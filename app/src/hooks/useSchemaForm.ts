@@ -17,7 +17,8 @@ export interface SchemaForm<Values> {
   set: <Name extends keyof Values & string>(name: Name, value: Values[Name]) => void;
   /** Marks a field as visited, so that its problem shows. */
   touch: (name: keyof Values & string) => void;
-  errorOf: (name: keyof Values & string) => string | undefined;
+  /** Takes a field, or a path into one, such as `lots.0.title`. */
+  errorOf: (name: (keyof Values & string) | `${keyof Values & string}.${string}`) => string | undefined;
   /** A failure that belongs to no field, or a pointer to those that do. */
   notice: string | undefined;
   submit: () => void;

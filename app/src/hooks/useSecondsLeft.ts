@@ -19,9 +19,19 @@ function subscribe(listener: () => void): () => void {
   };
 }
 
-/** Whole seconds until `endsAt` by the server's clock, and 0 from then on. All countdowns share one timer. */
+/** Reads the server's time at each tick, and renders again only when the reading changes. All share one timer. */
+export function useAtServerTime<Reading extends string | number | boolean>(
+  read: (nowMs: number) => Reading,
+): Reading {
+  return useSyncExternalStore(subscribe, () => read(serverNow()));
+}
+
+/** Whole seconds until `endsAt` by the server's clock, and 0 from then on. */
 export function useSecondsLeft(endsAt: string): number {
-  return useSyncExternalStore(subscribe, () =>
-    Math.max(0, Math.ceil((Date.parse(endsAt) - serverNow()) / 1000)),
-  );
+  return useAtServerTime((nowMs) => Math.max(0, Math.ceil((Date.parse(endsAt) - nowMs) / 1000)));
+}
+
+/** For a screen that must change at a deadline, but not each second before it. */
+export function useHasPassed(moment: string | null | undefined): boolean {
+  return useAtServerTime((nowMs) => typeof moment === 'string' && Date.parse(moment) <= nowMs);
 }

@@ -5,3 +5,4 @@ export { profileRoutes } from '@/screens/profile/routes';
 export { storeRoutes } from '@/screens/stores/routes';
 export { searchRoutes } from '@/screens/search/routes';
 export { inboxRoutes } from '@/screens/inbox/routes';
+export { auctionRoutes } from '@/screens/auctions/routes';

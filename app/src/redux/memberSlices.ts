@@ -1,10 +1,14 @@
 import { marketReducer } from './marketSlice';
 import { chatReducer } from './chatSlice';
+import { sentBidsReducer } from './sentBidsSlice';
 import { sessionReducer } from './sessionSlice';
+import { yardSaleDraftReducer } from './yardSaleDraftSlice';
 
 /** State that belongs to the signed-in member: kept across restarts, hidden from others, cleared at sign-out. */
 export const memberSlices = {
   market: marketReducer,
   chat: chatReducer,
+  sentBids: sentBidsReducer,
   session: sessionReducer,
+  yardSaleDraft: yardSaleDraftReducer,
 };

@@ -1,62 +1,54 @@
 import type { AuctionListing } from '@social-commerce/domain/listings/schemas';
 import { formatMoney } from '@social-commerce/domain/money/amount';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { classes } from '@/lib/classes';
 
-import { formatCountdown, urgencyOf } from './countdown';
+import { ExtensionTag } from './ExtensionTag';
+import { Figure } from './Figure';
+import { TimeLeft } from './TimeLeft';
 
-const EXTENSION_SHOWN_MS = 8000;
-
-export function AuctionStrip({
-  auction,
-  secondsLeft,
-}: {
+interface Props {
   auction: AuctionListing;
-  secondsLeft: number;
-}): ReactElement {
-  const endsAt = Date.parse(auction.auctionEndsAt);
-  const [announcedEnd, setAnnouncedEnd] = useState(endsAt);
-  useEffect(() => {
-    const timer = setTimeout(() => setAnnouncedEnd(endsAt), EXTENSION_SHOWN_MS);
-    return (): void => clearTimeout(timer);
-  }, [endsAt]);
+  /** Without the frame and the count, for the bid sheet. */
+  brief?: boolean;
+}
 
-  const addedSeconds = Math.round((endsAt - announcedEnd) / 1000);
-  const isOpen = auction.status === 'active';
+export function AuctionStrip({ auction, brief = false }: Props): ReactElement {
+  const open = auction.status === 'active';
   return (
-    <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2 rounded-xl border border-divider bg-card p-4">
-      <View>
-        <Text variant="caption" tone="secondary">
-          {auction.highBid === null ? 'Starting bid' : 'High bid'}
-        </Text>
-        <Text variant="heading" tabular testID="high-bid">
+    <View
+      className={classes(
+        'flex-row flex-wrap justify-between gap-x-4 gap-y-2',
+        !brief && 'rounded-xl border border-divider bg-card p-4',
+      )}
+    >
+      <Figure label={auction.highBid === null ? 'Starting bid' : 'High bid'}>
+        <Text variant="heading" tabular testID={brief ? undefined : 'high-bid'}>
           {formatMoney(auction.highBid ?? auction.startBid, auction.currency)}
         </Text>
-      </View>
-      <View>
-        <Text variant="caption" tone="secondary">
-          Time left
-        </Text>
-        <View className="flex-row items-center gap-2">
-          <Text variant="heading" tabular role="timer" tone={isOpen ? urgencyOf(secondsLeft) : 'secondary'}>
-            {isOpen ? formatCountdown(secondsLeft) : 'Ended'}
-          </Text>
-          <View aria-live="polite">
-            {isOpen && addedSeconds > 0 && <Tag tone="warning" label={`+${formatCountdown(addedSeconds)}`} />}
+      </Figure>
+      <Figure label="Time left">
+        {open && !auction.paused ? (
+          <View className="flex-row items-center gap-2">
+            <TimeLeft until={auction.auctionEndsAt} />
+            <ExtensionTag endsAt={auction.auctionEndsAt} />
           </View>
-        </View>
-      </View>
-      <View>
-        <Text variant="caption" tone="secondary">
-          Bids
-        </Text>
-        <Text variant="heading" tabular>
-          {auction.bidCount}
-        </Text>
-      </View>
+        ) : (
+          <Text variant="heading" role="timer" tone="secondary">
+            {open ? 'Paused' : 'Ended'}
+          </Text>
+        )}
+      </Figure>
+      {!brief && (
+        <Figure label="Bids">
+          <Text variant="heading" tabular>
+            {auction.bidCount}
+          </Text>
+        </Figure>
+      )}
     </View>
   );
 }

@@ -1,94 +1,70 @@
 import { useNavigation } from '@react-navigation/native';
 import type { AuctionListing } from '@social-commerce/domain/listings/schemas';
-import { formatMoney } from '@social-commerce/domain/money/amount';
-import { useEffect, useState, type ReactElement } from 'react';
+import { deliveryChoices } from '@social-commerce/domain/orders/terms';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAuctionInvolvementQuery } from '@/api/watchlist';
 import { ListingDetails } from '@/components/market/ListingDetails';
+import { OrderAction } from '@/components/orders/OrderAction';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
-import { useLiveAuction } from '@/hooks/useLiveAuction';
-import { useOnline } from '@/hooks/useOnline';
-import { useSecondsLeft } from '@/hooks/useSecondsLeft';
+import { useFollowedAuction, type Refetchable } from '@/hooks/useFollowedAuction';
+import { useHasPassed } from '@/hooks/useSecondsLeft';
 import { useMe } from '@/hooks/useSession';
 
+import { AuctionLinks } from './AuctionLinks';
 import { AuctionStrip } from './AuctionStrip';
-import { BidForm } from './BidForm';
+import { BidBar } from './BidBar';
+import { RelistButton } from './RelistButton';
+import { SecondChancePanel } from './SecondChancePanel';
+import { SellerTools } from './SellerTools';
+import { SentBidNotice } from './SentBidNotice';
 import { standingOf } from './standing';
+import { WithdrawalNotice } from './WithdrawalNotice';
 
-const ASK_AGAIN_MS = 250;
-
-interface Props {
-  listing: AuctionListing;
-  refetch: () => unknown;
-  isFetching: boolean;
-}
-
-export function AuctionView({ listing, refetch, isFetching }: Props): ReactElement {
+export function AuctionView({ listing, ...query }: Refetchable & { listing: AuctionListing }): ReactElement {
   const navigation = useNavigation();
   const me = useMe();
-  const online = useOnline();
-  const auction = useLiveAuction(listing);
-  const secondsLeft = useSecondsLeft(auction.auctionEndsAt);
-  const [bidding, setBidding] = useState(false);
-
-  // A frame is the same for everyone, so who leads has to be asked for, until the answer has caught up.
-  const leaderUnknown = auction.version > listing.version;
-  useEffect(() => {
-    if (!leaderUnknown || isFetching || !online) return undefined;
-    // Asking during a fetch would be dropped, and the pause keeps a failing server from being hammered.
-    const timer = setTimeout(refetch, ASK_AGAIN_MS);
-    return () => clearTimeout(timer);
-  }, [leaderUnknown, isFetching, online, refetch]);
-
-  const { tone, message, next } = standingOf(auction, {
-    isSeller: auction.seller.id === me.id,
-    hasBid: listing.viewerHasBid,
-    timeIsUp: secondsLeft === 0,
-    leaderUnknown,
+  const { auction, catchingUp } = useFollowedAuction(listing, query);
+  const { id } = auction;
+  const order = useAuctionInvolvementQuery({ params: { id } }).currentData?.order ?? null;
+  const timeIsUp = useHasPassed(auction.auctionEndsAt);
+  const isSeller = auction.seller.id === me.id;
+  const canReceive = deliveryChoices(auction.deliveryOptions, me.abilities.useDelivery).length > 0;
+  const { tone, message, mayBid } = standingOf(auction, {
+    isSeller,
+    order,
+    catchingUp,
+    timeIsUp,
+    canReceive,
   });
-  if (bidding && auction.status !== 'active') setBidding(false);
+  const open = auction.status === 'active';
+  const hadWinner = !open && auction.highBid !== null;
 
   return (
     <>
       <ListingDetails listing={auction}>
-        <AuctionStrip auction={auction} secondsLeft={secondsLeft} />
+        <AuctionStrip auction={auction} />
         <Notice tone={tone} message={message} />
+        <SentBidNotice listingId={id} />
+        {mayBid && auction.viewer.leading && <WithdrawalNotice auction={auction} />}
+        {mayBid && auction.buyNowPrice !== null && <OrderAction listing={auction} />}
+        {hadWinner && (isSeller || auction.viewerHasBid) && <SecondChancePanel listingId={id} />}
+        {!open && <RelistButton auction={auction} />}
+        {isSeller && open && !timeIsUp && <SellerTools auction={auction} />}
+        <AuctionLinks auction={auction} />
       </ListingDetails>
-      {next && (
-        <View className="flex-row items-center gap-4 border-t border-divider bg-page px-4 py-3">
-          {next === 'bid' ? (
-            <>
-              <View className="flex-1">
-                <Text variant="caption" tone="secondary">
-                  {online ? 'Minimum bid' : 'Bidding needs a connection'}
-                </Text>
-                <Text variant="strong" tabular>
-                  {formatMoney(auction.minimumBid, auction.currency)}
-                </Text>
-              </View>
-              <Button
-                label="Bid"
-                icon="gavel"
-                className="flex-1"
-                disabled={!online}
-                onPress={() => setBidding(true)}
-              />
-            </>
-          ) : (
-            <Button
-              label="View order"
-              className="flex-1"
-              onPress={() => navigation.navigate('Orders', { role: next })}
-            />
-          )}
+      {mayBid && <BidBar auction={auction} />}
+      {order && (
+        <View className="border-t border-divider bg-page px-4 py-3">
+          <Button
+            label="View order"
+            variant={order.status === 'cancelled' ? 'secondary' : 'primary'}
+            onPress={() => navigation.navigate('Order', { id: order.id }, { pop: true })}
+          />
         </View>
       )}
-      <Sheet open={bidding} onClose={() => setBidding(false)} title="Place a bid">
-        <BidForm auction={auction} onPlaced={() => setBidding(false)} />
-      </Sheet>
     </>
   );
 }

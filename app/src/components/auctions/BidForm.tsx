@@ -1,87 +1,117 @@
 import type { AuctionListing } from '@social-commerce/domain/listings/schemas';
 import { formatMoney } from '@social-commerce/domain/money/amount';
 import { readTypedAmount } from '@social-commerce/domain/money/typed-amount';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { usePlaceBidMutation } from '@/api/auctions';
-import { newClientId } from '@/api/clientId';
-import { toApiError } from '@/api/errors';
 import { Button } from '@/components/ui/Button';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Notice } from '@/components/ui/Notice';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useOnline } from '@/hooks/useOnline';
 
-export function BidForm({
-  auction,
-  onPlaced,
-}: {
-  auction: AuctionListing;
-  onPlaced: () => void;
-}): ReactElement {
-  const { id, currency } = auction;
-  const online = useOnline();
-  // New bids never change the field: what is sent is always what the bidder saw.
-  const [typed, setTyped] = useState(auction.minimumBid);
-  const [problem, setProblem] = useState<string>();
-  const [placeBid, { error, isLoading }] = usePlaceBidMutation();
-  const attempt = useRef<{ amount: string; clientId: string }>(undefined);
+import { AuctionStrip } from './AuctionStrip';
+import { mustBeTypedAgain, quickAmounts, standingMaximum } from './bidAmounts';
+import { SetbackNotice } from './SetbackNotice';
+import { SlipCheck } from './SlipCheck';
+import { useSendBid } from './useSendBid';
 
-  async function send(text: string): Promise<void> {
-    const reading = readTypedAmount(text, currency);
+export function BidForm({ auction, onDone }: { auction: AuctionListing; onDone: () => void }): ReactElement {
+  const { currency, minimumBid, viewer } = auction;
+  const online = useOnline();
+  const maximum = standingMaximum(auction);
+  // New bids never change the field: what is sent is always what the bidder saw.
+  const [typed, setTyped] = useState(maximum ?? minimumBid);
+  const [auto, setAuto] = useState(maximum !== null);
+  const [problem, setProblem] = useState<string>();
+  const [doubted, setDoubted] = useState<string>();
+  const { send, sending, setback } = useSendBid(auction, onDone);
+  const reading = readTypedAmount(typed, currency);
+
+  function type(text: string): void {
     setTyped(text);
-    setProblem(reading.problem);
-    if (reading.amount === undefined) return;
-    // Sending the same amount again reuses its id, so a lost answer can't become two bids.
-    if (attempt.current?.amount !== reading.amount) {
-      attempt.current = { amount: reading.amount, clientId: newClientId() };
-    }
-    const answer = await placeBid({ params: { id }, body: attempt.current });
-    if (answer.data) onPlaced();
+    setProblem(undefined);
   }
 
-  const failure = error && !isLoading ? toApiError(error) : undefined;
-  const newMinimum = failure?.code === 'outbid' ? String(failure.extras.minimum) : undefined;
+  function place(amount: string): void {
+    type(amount);
+    setDoubted(undefined);
+    send(amount, auto);
+  }
+
+  function submit(): void {
+    if (reading.amount === undefined) setProblem(reading.problem);
+    else if (mustBeTypedAgain(auction, reading.amount, auto)) setDoubted(reading.amount);
+    else place(reading.amount);
+  }
+
+  if (doubted !== undefined) {
+    return (
+      <SlipCheck
+        amount={doubted}
+        minimum={minimumBid}
+        currency={currency}
+        disabled={!online}
+        onConfirmed={() => place(doubted)}
+        onBack={() => setDoubted(undefined)}
+      />
+    );
+  }
+
+  const changingMaximum = viewer.leading && auto;
+  const action = auto ? 'Set maximum' : 'Place bid';
   return (
     <>
-      {auction.viewer.leading && (
+      <AuctionStrip auction={auction} brief />
+      {viewer.leading && !auto && (
         <Notice
           tone="warning"
-          message="You're already the highest bidder. Another bid raises the price you pay."
+          message="You're already the highest bidder. Another bid raises the price you pay, and an auto-bid doesn't."
         />
       )}
-      <TextField
-        label="Your bid"
-        prefix={currency}
-        inputMode="decimal"
-        autoComplete="off"
-        selectTextOnFocus
-        value={typed}
-        onChangeText={(text) => {
-          setTyped(text);
-          setProblem(undefined);
-        }}
-        hint={`Minimum ${formatMoney(auction.minimumBid, currency)}`}
-        error={problem}
+      <View className="gap-1">
+        <TextField
+          label={auto ? 'Your maximum' : 'Your bid'}
+          prefix={currency}
+          inputMode="decimal"
+          autoComplete="off"
+          selectTextOnFocus
+          value={typed}
+          onChangeText={type}
+          hint={
+            changingMaximum
+              ? 'Raise it, or lower it as far as the price. The price stays as it is.'
+              : `Minimum ${formatMoney(minimumBid, currency)}`
+          }
+          error={problem}
+        />
+        <ChipGroup
+          label="Quick amounts"
+          options={quickAmounts(minimumBid).map((value) => ({ value, label: formatMoney(value, '').trim() }))}
+          value={reading.amount}
+          onChange={type}
+        />
+      </View>
+      <SwitchRow
+        label="Auto-bid"
+        description="We bid just enough to keep you ahead, up to a maximum that nobody else sees."
+        value={auto}
+        onChange={setAuto}
       />
-      {failure && newMinimum === undefined && <Notice tone="danger" message={failure.message} />}
-      {failure && newMinimum !== undefined && (
-        <Notice
-          tone="danger"
-          message={failure.message}
-          action={{
-            label: `Bid ${formatMoney(newMinimum, currency)}`,
-            onPress: () => void send(newMinimum),
-            disabled: !online,
-          }}
-        />
-      )}
-      <Text variant="small" tone="secondary">
+      {setback && <SetbackNotice setback={setback} currency={currency} disabled={!online} onBid={place} />}
+      <Button
+        label={reading.amount ? `${action} · ${formatMoney(reading.amount, currency)}` : action}
+        onPress={submit}
+        loading={sending}
+        disabled={!online}
+      />
+      <Text variant="caption" tone="secondary" className="text-center">
         {online
-          ? 'If you win, you pay the seller at handover. No money moves in the app.'
+          ? 'A bid is a promise to buy. You pay the seller at handover.'
           : 'Bidding needs a connection.'}
       </Text>
-      <Button label="Place bid" onPress={() => void send(typed)} loading={isLoading} disabled={!online} />
     </>
   );
 }

@@ -1,0 +1,10 @@
+import { yardSaleEndpoints } from '@social-commerce/domain/yard-sales/endpoints';
+
+import { addEndpoints, mutation, query } from './resource';
+
+export const { useYardSaleQuery, useCreateYardSaleMutation } = addEndpoints({
+  endpoints: (build) => ({
+    yardSale: query(build, yardSaleEndpoints.get, ['listings']),
+    createYardSale: mutation(build, yardSaleEndpoints.create, ['listings']),
+  }),
+});

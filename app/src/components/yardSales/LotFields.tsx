@@ -1,0 +1,89 @@
+import { readTypedAmount } from '@social-commerce/domain/money/typed-amount';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { AddPhotoTile } from '@/components/media/AddPhotoTile';
+import { PhotoPreview } from '@/components/media/PhotoPreview';
+import { discardPhotos } from '@/components/media/photos';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { usePhotoPicker } from '@/hooks/usePhotoPicker';
+import type { DraftLot } from '@/redux/yardSaleDraftSlice';
+
+interface Props {
+  lot: DraftLot;
+  number: number;
+  currency: string;
+  errorOf: (field: 'title' | 'startBid' | 'photoUrl') => string | undefined;
+  onChange: (changes: Partial<DraftLot>) => void;
+  onRemove: () => void;
+}
+
+export function LotFields({ lot, number, currency, errorOf, onChange, onRemove }: Props): ReactElement {
+  const { pick, picking, problem } = usePhotoPicker(([photo = null]) => {
+    onChange({ photo });
+    discardPhotos([lot.photo]);
+  });
+  const photoProblem = problem ?? errorOf('photoUrl');
+  return (
+    <View
+      role="group"
+      aria-label={`Lot ${number}`}
+      className="rounded-xl border border-divider bg-card px-3 pb-3"
+    >
+      <View className="-mr-2 flex-row items-center justify-between">
+        <Text variant="strong">Lot {number}</Text>
+        <IconButton
+          icon="delete-outline"
+          color="secondary"
+          label={`Remove lot ${number}`}
+          onPress={onRemove}
+        />
+      </View>
+      <View className="flex-row items-start gap-3">
+        {lot.photo ? (
+          <Pressable
+            role="button"
+            aria-label="Change photo"
+            disabled={picking}
+            onPress={() => pick('library', 1)}
+            className="active:opacity-70"
+          >
+            <PhotoPreview photo={lot.photo} className="h-24 w-24 rounded-xl" />
+          </Pressable>
+        ) : (
+          <AddPhotoTile
+            icon="add-photo-alternate"
+            label="Add photo"
+            disabled={picking}
+            onPress={() => pick('library', 1)}
+          />
+        )}
+        <View className="flex-1 gap-2">
+          <TextField
+            label="Title"
+            value={lot.title}
+            onChangeText={(title) => onChange({ title })}
+            error={errorOf('title')}
+          />
+          <TextField
+            label="Starting bid"
+            inputMode="decimal"
+            autoComplete="off"
+            placeholder="0.00"
+            prefix={currency}
+            value={lot.startBid}
+            onChangeText={(startBid) => onChange({ startBid })}
+            error={errorOf('startBid') && readTypedAmount(lot.startBid, currency).problem}
+          />
+        </View>
+      </View>
+      {photoProblem ? (
+        <Text role="alert" variant="small" tone="danger" className="pt-2">
+          {photoProblem}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,83 @@
+import { MAX_LOTS } from '@social-commerce/domain/yard-sales/new-yard-sale';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { newClientId } from '@/api/clientId';
+import { AddPhotoTile } from '@/components/media/AddPhotoTile';
+import { discardPhotos, type Photo } from '@/components/media/photos';
+import { UploadFailure } from '@/components/media/UploadFailure';
+import { FieldFrame } from '@/components/ui/FieldFrame';
+import { useConfirm } from '@/hooks/useConfirm';
+import { usePhotoPicker } from '@/hooks/usePhotoPicker';
+import type { DraftLot } from '@/redux/yardSaleDraftSlice';
+
+import { LotFields } from './LotFields';
+import type { YardSaleFormState } from './useYardSaleForm';
+
+export function LotsField({ form, currency }: { form: YardSaleFormState; currency: string }): ReactElement {
+  const confirm = useConfirm();
+  const { lots } = form.values;
+  const room = MAX_LOTS - lots.length;
+
+  function add(photos: (Photo | null)[]): void {
+    const added = photos.map((photo) => ({ key: newClientId(), photo, title: '', startBid: '' }));
+    form.set('lots', [...lots, ...added]);
+  }
+
+  function change(changed: DraftLot): void {
+    form.set(
+      'lots',
+      lots.map((lot) => (lot.key === changed.key ? changed : lot)),
+    );
+  }
+
+  async function remove({ key, title, photo }: DraftLot): Promise<void> {
+    const question = { title: 'Remove this lot?', message: title, confirmLabel: 'Remove', destructive: true };
+    if (title.trim() !== '' && !(await confirm(question))) return;
+    form.set(
+      'lots',
+      lots.filter((lot) => lot.key !== key),
+    );
+    discardPhotos([photo]);
+  }
+
+  const { pick, picking, problem } = usePhotoPicker(add);
+  const full = picking || room <= 0;
+  return (
+    <>
+      {lots.map((lot, index) => (
+        <LotFields
+          key={lot.key}
+          lot={lot}
+          number={index + 1}
+          currency={currency}
+          errorOf={(field) => form.errorOf(`lots.${index}.${field}`)}
+          onChange={(changes) => change({ ...lot, ...changes })}
+          onRemove={() => void remove(lot)}
+        />
+      ))}
+      <UploadFailure photos={lots.flatMap((lot) => lot.photo ?? [])} />
+      <FieldFrame
+        label={lots.length === 0 ? 'Add lots' : 'Add more lots'}
+        hint={`Each photo becomes a lot. ${lots.length} of ${MAX_LOTS} added.`}
+        error={problem ?? (lots.length === 0 ? form.errorOf('lots') : undefined)}
+      >
+        <View className="flex-row flex-wrap gap-2">
+          <AddPhotoTile
+            icon="photo-library"
+            label="Add photos"
+            disabled={full}
+            onPress={() => pick('library', room)}
+          />
+          <AddPhotoTile
+            icon="photo-camera"
+            label="Take a photo"
+            disabled={full}
+            onPress={() => pick('camera', 1)}
+          />
+          <AddPhotoTile icon="add" label="No photo" disabled={full} onPress={() => add([null])} />
+        </View>
+      </FieldFrame>
+    </>
+  );
+}

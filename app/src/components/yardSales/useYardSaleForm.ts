@@ -1,0 +1,63 @@
+import { readTypedAmount } from '@social-commerce/domain/money/typed-amount';
+import type { YardSale } from '@social-commerce/domain/yard-sales/endpoints';
+import { newYardSaleSchema, type NewYardSale } from '@social-commerce/domain/yard-sales/new-yard-sale';
+import { useEffect, useState } from 'react';
+
+import { newClientId } from '@/api/clientId';
+import { useCreateYardSaleMutation } from '@/api/yardSales';
+import { discardPhotos, uploadPhoto } from '@/components/media/photos';
+import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
+import { useToast } from '@/hooks/useToast';
+import { useAppDispatch, useAppSelector } from '@/redux/hooks';
+import { yardSaleDraftKept, type YardSaleDraft } from '@/redux/yardSaleDraftSlice';
+
+export type YardSaleFormState = SchemaForm<YardSaleDraft>;
+
+export function blankYardSale(): YardSaleDraft {
+  return { clientId: newClientId(), lots: [], auctionDays: 3, deliveryOptions: ['pickup'], location: null };
+}
+
+function holdsTheSameLots(sale: YardSale, sent: NewYardSale): boolean {
+  const spelled = ({ lots }: YardSale | NewYardSale): string =>
+    JSON.stringify(lots.map(({ title, startBid }) => [title, startBid]));
+  return spelled(sale) === spelled(sent);
+}
+
+/** Every change is saved on the device, so thirty lots outlive a closed app. */
+export function useYardSaleForm(currency: string, onPublished: (id: string) => void): YardSaleFormState {
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const [createYardSale] = useCreateYardSaleMutation();
+  const saved = useAppSelector((state) => state.yardSaleDraft);
+  const [initialValues] = useState(() => saved ?? blankYardSale());
+
+  const form = useSchemaForm({
+    schema: newYardSaleSchema,
+    initialValues,
+    toInput: (values) => ({
+      ...values,
+      lots: values.lots.map(({ title, startBid }) => ({
+        title,
+        startBid: readTypedAmount(startBid, currency).amount,
+      })),
+    }),
+    async onSubmit(body, { values }): Promise<void> {
+      const photos = values.lots.map((lot) => lot.photo);
+      const urls = await Promise.all(photos.map(async (photo) => photo && uploadPhoto(photo)));
+      const lots = body.lots.map((lot, index) => ({ ...lot, photoUrl: urls[index] }));
+      const sale = await createYardSale({ body: { ...body, lots } }).unwrap();
+      // A try whose answer was lost may have gone through, and then that is the one that stands.
+      if (!holdsTheSameLots(sale, body))
+        toast('Your earlier try was published, without your latest changes.', 'danger');
+      dispatch(yardSaleDraftKept(null));
+      onPublished(sale.id);
+      discardPhotos(photos);
+    },
+  });
+
+  const { values } = form;
+  useEffect(() => {
+    dispatch(yardSaleDraftKept(values));
+  }, [dispatch, values]);
+  return form;
+}
