@@ -1,0 +1,63 @@
+import { useEvent } from 'expo';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { ActivityIndicator, Pressable, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { startPlaying } from '@/platform/playback';
+
+const FILL = { position: 'absolute', width: '100%', height: '100%' } as const;
+
+interface Props {
+  uri: string;
+  muted?: boolean;
+  /** Offered when the video fails to load. */
+  onRetry?: () => void;
+}
+
+/** Fills its parent and plays for as long as it is mounted. A tap pauses it. */
+export function LoopingVideo({ uri, muted = false, onRetry }: Props): ReactElement {
+  const view = useRef<VideoView>(null);
+  const player = useVideoPlayer(uri, (created) => {
+    created.loop = true;
+  });
+  const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: false });
+  const { status } = useEvent(player, 'statusChange', { status: 'loading' });
+
+  useEffect(() => void Object.assign(player, { muted }), [player, muted]);
+  useEffect(() => startPlaying(player, view.current), [player]);
+
+  if (status === 'error')
+    return (
+      <Pressable
+        role="button"
+        disabled={!onRetry}
+        onPress={() => onRetry?.()}
+        className="absolute inset-0 items-center justify-center gap-2 bg-black/75 px-16"
+      >
+        <Icon name="videocam-off" size={32} color="white" />
+        <Text variant="small" tone="white" className="text-center">
+          {onRetry ? "This video didn't load. Tap to try again." : "This video can't be shown here."}
+        </Text>
+      </Pressable>
+    );
+  return (
+    <>
+      <VideoView ref={view} player={player} nativeControls={false} contentFit="contain" playsInline surfaceType="textureView" style={FILL} />
+      <Pressable
+        role="button"
+        aria-label={isPlaying ? 'Pause' : 'Play'}
+        onPress={() => (isPlaying ? player.pause() : startPlaying(player, view.current))}
+        className="absolute inset-0 items-center justify-center"
+      >
+        {status === 'loading' && <ActivityIndicator aria-label="Loading the video" size="large" color="white" />}
+        {status !== 'loading' && !isPlaying && (
+          <View className="h-16 w-16 items-center justify-center rounded-full bg-black/60">
+            <Icon name="play-arrow" size={40} color="white" />
+          </View>
+        )}
+      </Pressable>
+    </>
+  );
+}
