@@ -12,4 +12,5 @@ export const commentsApi = addEndpoints({
   }),
 });
 
-export const { usePostCommentsInfiniteQuery, useReelCommentsInfiniteQuery, useRemoveCommentMutation } = commentsApi;
+export const { usePostCommentsInfiniteQuery, useReelCommentsInfiniteQuery, useRemoveCommentMutation } =
+  commentsApi;

@@ -26,14 +26,16 @@ function markPosts(dispatch: AppDispatch, state: RootState, id: string, mark: Ma
   for (const list of cached(state, 'homeFeed'))
     dispatch(update('homeFeed', list, (data) => itemsIn(data).forEach((item) => mark(item.post))));
   for (const name of ['memberPosts', 'groupPosts'] as const)
-    for (const list of cached(state, name)) dispatch(update(name, list, (data) => itemsIn(data).forEach(mark)));
+    for (const list of cached(state, name))
+      dispatch(update(name, list, (data) => itemsIn(data).forEach(mark)));
 }
 
 function markReels(dispatch: AppDispatch, state: RootState, id: string, mark: Mark): void {
   const { selectCachedArgsForQuery: cached, updateQueryData: update } = reelsApi.util;
   dispatch(update('reel', { params: { id } }, mark));
   for (const name of ['reels', 'memberReels'] as const)
-    for (const list of cached(state, name)) dispatch(update(name, list, (data) => itemsIn(data).forEach(mark)));
+    for (const list of cached(state, name))
+      dispatch(update(name, list, (data) => itemsIn(data).forEach(mark)));
 }
 
 /** Shows the change at once in every cached copy, and takes it back on failure. No list is fetched again. */

@@ -6,3 +6,5 @@ export { storeRoutes } from '@/screens/stores/routes';
 export { searchRoutes } from '@/screens/search/routes';
 export { inboxRoutes } from '@/screens/inbox/routes';
 export { auctionRoutes } from '@/screens/auctions/routes';
+export { postRoutes } from '@/screens/posts/routes';
+export { reelRoutes } from '@/screens/reels/routes';

@@ -4,3 +4,4 @@ export { PushListener } from '@/components/notifications/PushListener';
 export {};
 export { LostBidChecker } from '@/components/auctions/LostBidChecker';
 export { EndingReminders } from '@/components/auctions/EndingReminders';
+export { DraftSender } from '@/components/composer/DraftSender';

@@ -38,7 +38,7 @@ export type RootStackParamList = {
   Notifications: undefined;
   NotificationChoices: undefined;
 
-  Composer: { groupId?: string } | undefined;
+  Composer: { groupId?: string; draftId?: string } | undefined;
   Post: ById;
   People: undefined;
   Profile: { id?: string } | undefined;
@@ -54,6 +54,7 @@ export type RootStackParamList = {
   GroupInvite: ById;
 
   Reel: ById;
+  ReelComments: ById;
   ReelEditor: undefined;
 
   Promote: { targetType: 'post' | 'reel' | 'listing' | 'store'; targetId: string; againId?: string };

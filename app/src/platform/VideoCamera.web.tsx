@@ -28,7 +28,13 @@ function recorderOf(stream: MediaStream): Recorder {
         recorder.onerror = reject;
         recorder.ondataavailable = ({ data }): void => {
           if (data.size === 0) reject(new Error('The camera saved no video.'));
-          else resolve({ uri: URL.createObjectURL(data), contentType: data.type, bytes: data.size, durationSec: undefined });
+          else
+            resolve({
+              uri: URL.createObjectURL(data),
+              contentType: data.type,
+              bytes: data.size,
+              durationSec: undefined,
+            });
         };
         recorder.start();
       }),

@@ -6,7 +6,10 @@ export async function firstFrameJpeg(uri: string, longestSide: number): Promise<
   const player = createVideoPlayer(null);
   try {
     await player.replaceAsync(uri);
-    const [frame] = await player.generateThumbnailsAsync([0], { maxWidth: longestSide, maxHeight: longestSide });
+    const [frame] = await player.generateThumbnailsAsync([0], {
+      maxWidth: longestSide,
+      maxHeight: longestSide,
+    });
     if (!frame) throw new Error('The video gave no frame.');
     const image = await ImageManipulator.manipulate(frame).renderAsync();
     return (await image.saveAsync({ format: SaveFormat.JPEG })).uri;

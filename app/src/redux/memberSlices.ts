@@ -1,6 +1,7 @@
 import { marketReducer } from './marketSlice';
 import { chatReducer } from './chatSlice';
 import { sentBidsReducer } from './sentBidsSlice';
+import { postDraftsReducer } from './postDraftsSlice';
 import { sessionReducer } from './sessionSlice';
 import { yardSaleDraftReducer } from './yardSaleDraftSlice';
 
@@ -9,6 +10,7 @@ export const memberSlices = {
   market: marketReducer,
   chat: chatReducer,
   sentBids: sentBidsReducer,
+  postDrafts: postDraftsReducer,
   session: sessionReducer,
   yardSaleDraft: yardSaleDraftReducer,
 };

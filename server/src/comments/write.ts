@@ -3,7 +3,7 @@ import type { Subject } from '@social-commerce/domain/posts/schemas';
 import { sql } from 'kysely';
 
 import { commentVisible } from '../access/comments';
-import { follows, isTeenMember } from '../access/members';
+import { reaches } from '../access/contact';
 import type { Viewer } from '../access/viewer';
 import { notify, type Notice } from '../notifications/notify';
 import { createOnce } from '../platform/create-once';
@@ -24,9 +24,7 @@ function findAnswered(tx: Tx, viewer: Viewer, subject: Subject, id: string): Pro
     .select([
       'thread_id',
       'author_id',
-      sql<boolean>`(not ${isTeenMember(sql.ref('comments.author_id'), viewer.adultsBornBy)} or ${follows(sql.ref('comments.author_id'), viewer.id)})`.as(
-        'reachable',
-      ),
+      reaches(viewer.id, sql.ref('comments.author_id'), viewer.adultsBornBy).as('reachable'),
     ])
     .where('id', '=', id)
     .where(SUBJECTS[subject.type].column, '=', subject.id)

@@ -27,8 +27,16 @@ interface Props {
   onSent: () => void;
 }
 
-export function CommentBox({ subject, canComment, answering, inputRef, onStopAnswering, onSent }: Props): ReactElement {
-  const [send] = commentsApi.endpoints[subject.type === 'post' ? 'commentOnPost' : 'commentOnReel'].useMutation();
+export function CommentBox({
+  subject,
+  canComment,
+  answering,
+  inputRef,
+  onStopAnswering,
+  onSent,
+}: Props): ReactElement {
+  const [send] =
+    commentsApi.endpoints[subject.type === 'post' ? 'commentOnPost' : 'commentOnReel'].useMutation();
   const form = useSchemaForm({
     schema: newCommentSchema,
     initialValues: { text: '' },
@@ -76,10 +84,21 @@ export function CommentBox({ subject, canComment, answering, inputRef, onStopAns
           onChangeText={(next) => form.submitting || form.set('text', next)}
           className="max-h-32 flex-1 rounded-3xl border border-outline bg-field px-4 py-2.5"
         />
-        <IconButton icon="arrow-upward" label="Send comment" variant="primary" disabled={used === 0 || form.submitting} onPress={form.submit} />
+        <IconButton
+          icon="arrow-upward"
+          label="Send comment"
+          variant="primary"
+          disabled={used === 0 || form.submitting}
+          onPress={form.submit}
+        />
       </View>
       {used > COUNTER_FROM && (
-        <Text variant="caption" tone={used > MAX_COMMENT_CHARACTERS ? 'danger' : 'secondary'} tabular className="text-right">
+        <Text
+          variant="caption"
+          tone={used > MAX_COMMENT_CHARACTERS ? 'danger' : 'secondary'}
+          tabular
+          className="text-right"
+        >
           {`${used} / ${MAX_COMMENT_CHARACTERS}`}
         </Text>
       )}

@@ -23,7 +23,11 @@ export function CommentRow({ comment, onReply }: { comment: Comment; onReply?: (
     >
       <View className="flex-row items-center">
         <Byline author={author} createdAt={comment.createdAt} avatarSize={32} />
-        <ContentMenu type="comment" author={author} onDelete={isOwn ? () => remove({ params: { id: comment.id } }) : undefined} />
+        <ContentMenu
+          type="comment"
+          author={author}
+          onDelete={isOwn ? () => remove({ params: { id: comment.id } }) : undefined}
+        />
       </View>
       <View className={classes('pl-11 pr-3', !onReply && 'pb-2')}>
         {comment.hidden && <UnderReviewTag />}

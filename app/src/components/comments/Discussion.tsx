@@ -25,7 +25,13 @@ interface Props<Item> {
 }
 
 /** A whole screen: a post or a reel, its comments, and the box to add one. */
-export function Discussion<Item extends Published>({ title, subject, query, comments, children }: Props<Item>): ReactElement {
+export function Discussion<Item extends Published>({
+  title,
+  subject,
+  query,
+  comments,
+  children,
+}: Props<Item>): ReactElement {
   const [answering, setAnswering] = useState<Comment>();
   const [input, setInput] = useState<TextInput | null>(null);
   const list = useRef<FlashListRef<Comment>>(null);
@@ -61,7 +67,11 @@ export function Discussion<Item extends Published>({ title, subject, query, comm
             query={comments}
             header={children(loaded, () => startComment())}
             renderItem={(comment) => (
-              <CommentRow key={comment.id} comment={comment} onReply={loaded.viewer.canComment ? () => startComment(comment) : undefined} />
+              <CommentRow
+                key={comment.id}
+                comment={comment}
+                onReply={loaded.viewer.canComment ? () => startComment(comment) : undefined}
+              />
             )}
             empty={
               <EmptyState

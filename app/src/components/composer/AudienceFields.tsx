@@ -50,7 +50,12 @@ export function AudienceFields({ form }: { form: SchemaForm<PostValues> }): Reac
         <Notice icon="lock-outline" message="This group is private, so only its members can see the post." />
       ) : (
         <FieldFrame label="Visibility" hint={whoSees(visibility, groupId !== null, approveFollowers)}>
-          <ChipGroup label="Visibility" options={VISIBILITIES} value={visibility} onChange={(next) => form.set('visibility', next)} />
+          <ChipGroup
+            label="Visibility"
+            options={VISIBILITIES}
+            value={visibility}
+            onChange={(next) => form.set('visibility', next)}
+          />
         </FieldFrame>
       )}
       <Sheet open={choosing} onClose={() => setChoosing(false)} title="Post to" className="gap-2">

@@ -46,7 +46,13 @@ export function DraftCard({ draft }: { draft: PostDraft }): ReactElement {
               onPress={() => navigation.navigate('Composer', { draftId: draft.clientId })}
             />
           ) : null}
-          <Button label="Discard" variant="ghost" size="sm" accessibilityLabel="Discard draft" onPress={() => void discard()} />
+          <Button
+            label="Discard"
+            variant="ghost"
+            size="sm"
+            accessibilityLabel="Discard draft"
+            onPress={() => void discard()}
+          />
         </View>
       </View>
       {draft.text ? <Text numberOfLines={4}>{draft.text}</Text> : null}

@@ -17,7 +17,12 @@ export function GroupChoice({ value, onChange }: Props): ReactElement {
   const query = useOwnGroupsInfiniteQuery({ query: {} });
   return (
     <>
-      <OptionCard title="Your profile" icon="person-outline" selected={value === null} onPress={() => onChange(null)} />
+      <OptionCard
+        title="Your profile"
+        icon="person-outline"
+        selected={value === null}
+        onPress={() => onChange(null)}
+      />
       <Loaded query={query} banner={false}>
         {(data) => {
           const groups = itemsOf(data);
@@ -39,7 +44,12 @@ export function GroupChoice({ value, onChange }: Props): ReactElement {
         }}
       </Loaded>
       {query.hasNextPage && (
-        <Button label="More groups" variant="ghost" loading={query.isFetchingNextPage} onPress={() => void query.fetchNextPage()} />
+        <Button
+          label="More groups"
+          variant="ghost"
+          loading={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+        />
       )}
     </>
   );

@@ -24,7 +24,8 @@ export function ContentMenu({ type, author, onDelete }: Props): ReactElement {
 
   async function askToDelete(): Promise<void> {
     const message = `Any ${type === 'comment' ? 'replies' : 'likes and comments'} go with it. This can't be undone.`;
-    if (await confirm({ title: `${verb} this ${type}?`, message, confirmLabel: verb, destructive: true })) onDelete?.();
+    if (await confirm({ title: `${verb} this ${type}?`, message, confirmLabel: verb, destructive: true }))
+      onDelete?.();
   }
 
   return (
@@ -39,8 +40,18 @@ export function ContentMenu({ type, author, onDelete }: Props): ReactElement {
         open={open}
         onClose={() => setOpen(false)}
         actions={[
-          onDelete && { label: `${verb} ${type}`, icon: 'delete-outline', destructive: true, onPress: () => void askToDelete() },
-          !isOwn && { label: `Block ${author.displayName}`, icon: 'block', destructive: true, onPress: () => void block(author) },
+          onDelete && {
+            label: `${verb} ${type}`,
+            icon: 'delete-outline',
+            destructive: true,
+            onPress: () => void askToDelete(),
+          },
+          !isOwn && {
+            label: `Block ${author.displayName}`,
+            icon: 'block',
+            destructive: true,
+            onPress: () => void block(author),
+          },
         ]}
       />
     </>

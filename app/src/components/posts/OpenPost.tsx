@@ -20,7 +20,9 @@ export function OpenPost({ post, onComment }: { post: Post; onComment: () => voi
           {post.text}
         </Text>
       ) : null}
-      {post.mediaUrls.length > 0 && <PhotoCarousel urls={post.mediaUrls} title={`Post by ${post.author.displayName}`} />}
+      {post.mediaUrls.length > 0 && (
+        <PhotoCarousel urls={post.mediaUrls} title={`Post by ${post.author.displayName}`} />
+      )}
       <View className="flex-row border-y border-divider">
         <Reactions item={post} onComment={onComment} />
       </View>

@@ -15,7 +15,12 @@ export function PhotoMosaic({ urls }: { urls: string[] }): ReactElement {
     />
   ));
   const columns =
-    photos.length === 4 ? [[photos[0], photos[2]], [photos[1], photos[3]]] : [photos.slice(0, 1), photos.slice(1)];
+    photos.length === 4
+      ? [
+          [photos[0], photos[2]],
+          [photos[1], photos[3]],
+        ]
+      : [photos.slice(0, 1), photos.slice(1)];
   return (
     <View className="aspect-[4/3] w-full flex-row gap-0.5 overflow-hidden rounded-lg">
       {columns

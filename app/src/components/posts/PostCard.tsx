@@ -17,7 +17,12 @@ export function PostCard({ post, showGroup }: { post: Post; showGroup?: boolean 
   return (
     <View role="article" className="mx-4 mt-3 overflow-hidden rounded-xl border border-divider bg-card">
       <PostHeading post={post} showGroup={showGroup} />
-      <Pressable role="button" accessibilityHint="Opens the post" onPress={open} className="min-h-11 gap-3 px-4 pb-3 active:opacity-70">
+      <Pressable
+        role="button"
+        accessibilityHint="Opens the post"
+        onPress={open}
+        className="min-h-11 gap-3 px-4 pb-3 active:opacity-70"
+      >
         {post.text ? <Text numberOfLines={LINES_IN_A_LIST}>{post.text}</Text> : null}
         {post.mediaUrls.length > 0 && <PhotoMosaic urls={post.mediaUrls} />}
       </Pressable>

@@ -36,7 +36,11 @@ export function PostHeading({ post, showGroup = true, onRemoved }: Props): React
     <View className="pb-2 pl-4 pr-1 pt-3">
       <View className="flex-row items-center">
         <Byline author={post.author} createdAt={post.createdAt} note={audienceOf(post)} />
-        <ContentMenu type="post" author={post.author} onDelete={post.viewer.canDelete ? removePost : undefined} />
+        <ContentMenu
+          type="post"
+          author={post.author}
+          onDelete={post.viewer.canDelete ? removePost : undefined}
+        />
       </View>
       {group && showGroup && (
         <Pressable
@@ -45,7 +49,11 @@ export function PostHeading({ post, showGroup = true, onRemoved }: Props): React
           onPress={() => navigation.navigate('Group', { id: group.id })}
           className="-mb-2 min-h-11 max-w-full justify-center self-start pr-3 active:opacity-70"
         >
-          <Tag tone="accent" icon={group.privacy === 'private' ? 'lock-outline' : 'groups'} label={group.name} />
+          <Tag
+            tone="accent"
+            icon={group.privacy === 'private' ? 'lock-outline' : 'groups'}
+            label={group.name}
+          />
         </Pressable>
       )}
       {post.hidden && (

@@ -17,7 +17,12 @@ interface Props {
 }
 
 /** One member's or one group's posts, under the viewer's unsent drafts that belong there. */
-export function PostStream({ source: { userId, groupId }, header, empty, floatingButton = true }: Props): ReactElement {
+export function PostStream({
+  source: { userId, groupId },
+  header,
+  empty,
+  floatingButton = true,
+}: Props): ReactElement {
   const ofMember = useMemberPostsInfiniteQuery(userId ? { params: { id: userId } } : skipToken);
   const ofGroup = useGroupPostsInfiniteQuery(groupId ? { params: { id: groupId } } : skipToken);
   const isOwnProfile = useMe().id === userId;

@@ -47,12 +47,18 @@ export function ClipCapture({ onClip }: { onClip: (clip: Clip) => void }): React
   const timer = `${formatCountdown(seconds ?? 0)} / ${formatCountdown(MAX_VIDEO_SECONDS)}`;
   return (
     <DarkScreen className="justify-between">
-      {hasCamera && <VideoCamera facing={facing} onReady={setRecorder} onUnavailable={() => setHasCamera(false)} />}
+      {hasCamera && (
+        <VideoCamera facing={facing} onReady={setRecorder} onUnavailable={() => setHasCamera(false)} />
+      )}
       <View className="gap-3 p-3">
         <View className="flex-row items-center justify-between pr-11">
           <IconButton icon="close" label="Close" variant="overlay" onPress={goBack} />
           <View role="timer">
-            <Tag tone="overlay" icon={recording ? 'fiber-manual-record' : undefined} label={preparing ? 'Preparing…' : timer} />
+            <Tag
+              tone="overlay"
+              icon={recording ? 'fiber-manual-record' : undefined}
+              label={preparing ? 'Preparing…' : timer}
+            />
           </View>
           <View />
         </View>
@@ -69,8 +75,18 @@ export function ClipCapture({ onClip }: { onClip: (clip: Clip) => void }): React
       <View className="flex-row items-center justify-evenly pb-8">
         {hasCamera && (
           <>
-            <IconButton icon="video-library" label="Choose a video" variant="overlay" disabled={recording || preparing} onPress={() => void take(pickVideo)} />
-            <Shutter recording={recording} disabled={!recorder || preparing} onPress={() => (recording ? recorder?.stop() : void take(record))} />
+            <IconButton
+              icon="video-library"
+              label="Choose a video"
+              variant="overlay"
+              disabled={recording || preparing}
+              onPress={() => void take(pickVideo)}
+            />
+            <Shutter
+              recording={recording}
+              disabled={!recorder || preparing}
+              onPress={() => (recording ? recorder?.stop() : void take(record))}
+            />
             <IconButton
               icon="flip-camera-android"
               label="Flip camera"

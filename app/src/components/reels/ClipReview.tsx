@@ -46,11 +46,15 @@ export function ClipReview({ clip, caption, onRetake }: Props): ReactElement {
     schema: captionSchema,
     initialValues: { caption },
     async onSubmit(body, { clientId }): Promise<void> {
-      videoUrl.current ??= (await uploadFile(clip.video, 'video', (sent) => setPercent(Math.round(sent * 100)))).url;
+      videoUrl.current ??= (
+        await uploadFile(clip.video, 'video', (sent) => setPercent(Math.round(sent * 100)))
+      ).url;
       const thumbUrl = clip.cover && (await uploadPhoto(clip.cover));
       // The member may have left, and discarded the reel, during the upload.
       if (!navigation.isFocused()) return;
-      const { id } = await publish({ body: { ...body, clientId, thumbUrl, videoUrl: videoUrl.current } }).unwrap();
+      const { id } = await publish({
+        body: { ...body, clientId, thumbUrl, videoUrl: videoUrl.current },
+      }).unwrap();
       showToast('Reel published');
       allowLeaving();
       navigation.dispatch(StackActions.replace('Reel', { id }));
@@ -71,7 +75,12 @@ export function ClipReview({ clip, caption, onRetake }: Props): ReactElement {
         </View>
       ) : (
         form.notice && (
-          <Notice tone="danger" title="Not published" message={form.notice} action={{ label: 'Try again', onPress: form.submit }} />
+          <Notice
+            tone="danger"
+            title="Not published"
+            message={form.notice}
+            action={{ label: 'Try again', onPress: form.submit }}
+          />
         )
       )}
       <View className="aspect-[9/16] w-48 self-center overflow-hidden rounded-xl border border-divider bg-card">
@@ -92,7 +101,11 @@ export function ClipReview({ clip, caption, onRetake }: Props): ReactElement {
         label="Caption"
         multiline
         maxCharacters={MAX_CAPTION_CHARACTERS}
-        hint={abilities.reachStrangers ? 'Anyone can watch this reel.' : 'Only your followers can watch your reels.'}
+        hint={
+          abilities.reachStrangers
+            ? 'Anyone can watch this reel.'
+            : 'Only your followers can watch your reels.'
+        }
       />
     </DarkScreen>
   );

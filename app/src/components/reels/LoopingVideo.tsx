@@ -23,7 +23,7 @@ export function LoopingVideo({ uri, muted = false, onRetry }: Props): ReactEleme
     created.loop = true;
   });
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: false });
-  const { status } = useEvent(player, 'statusChange', { status: 'loading' });
+  const status = useEvent(player, 'statusChange')?.status ?? 'loading';
 
   useEffect(() => void Object.assign(player, { muted }), [player, muted]);
   useEffect(() => startPlaying(player, view.current), [player]);
@@ -44,14 +44,24 @@ export function LoopingVideo({ uri, muted = false, onRetry }: Props): ReactEleme
     );
   return (
     <>
-      <VideoView ref={view} player={player} nativeControls={false} contentFit="contain" playsInline surfaceType="textureView" style={FILL} />
+      <VideoView
+        ref={view}
+        player={player}
+        nativeControls={false}
+        contentFit="contain"
+        playsInline
+        surfaceType="textureView"
+        style={FILL}
+      />
       <Pressable
         role="button"
         aria-label={isPlaying ? 'Pause' : 'Play'}
         onPress={() => (isPlaying ? player.pause() : startPlaying(player, view.current))}
         className="absolute inset-0 items-center justify-center"
       >
-        {status === 'loading' && <ActivityIndicator aria-label="Loading the video" size="large" color="white" />}
+        {status === 'loading' && (
+          <ActivityIndicator aria-label="Loading the video" size="large" color="white" />
+        )}
         {status !== 'loading' && !isPlaying && (
           <View className="h-16 w-16 items-center justify-center rounded-full bg-black/60">
             <Icon name="play-arrow" size={40} color="white" />

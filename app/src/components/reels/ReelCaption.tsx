@@ -15,7 +15,13 @@ export function ReelCaption({ reel }: { reel: Reel }): ReactElement {
       </View>
       {reel.hidden && <UnderReviewTag />}
       {reel.caption ? (
-        <Pressable role="button" aria-expanded={whole} hitSlop={12} onPress={() => setWhole(!whole)} className="pb-1">
+        <Pressable
+          role="button"
+          aria-expanded={whole}
+          hitSlop={12}
+          onPress={() => setWhole(!whole)}
+          className="pb-1"
+        >
           <Text variant="small" tone="white" numberOfLines={whole ? 14 : 2}>
             {reel.caption}
           </Text>

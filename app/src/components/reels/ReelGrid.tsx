@@ -41,7 +41,9 @@ export function ReelGrid({ userId, header }: { userId: string; header?: ReactNod
           icon="movie"
           title="No reels yet"
           message={isOwn ? 'Share a video of up to a minute.' : 'Their reels will show here.'}
-          action={isOwn ? { label: 'Make a reel', onPress: () => navigation.navigate('ReelEditor') } : undefined}
+          action={
+            isOwn ? { label: 'Make a reel', onPress: () => navigation.navigate('ReelEditor') } : undefined
+          }
         />
       }
     />

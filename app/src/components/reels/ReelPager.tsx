@@ -1,21 +1,24 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { Reel } from '@social-commerce/domain/reels/schemas';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, View, type ViewToken } from 'react-native';
 
 import { ReelView } from './ReelView';
 
 const MOSTLY_IN_VIEW = { itemVisiblePercentThreshold: 60 };
+const LOAD_AHEAD = 4;
 const KEEP_PLACE = { minIndexForVisible: 0 };
 
 interface Props {
   reels: Reel[];
-  onNearEnd: () => void;
+  /** Whether another page can be asked for now. */
+  hasMore: boolean;
+  onLoadMore: () => unknown;
   onRefresh: () => PromiseLike<unknown>;
 }
 
 /** One reel a page. It is a FlatList because a browser can't snap to FlashList's rows. */
-export function ReelPager({ reels, onNearEnd, onRefresh }: Props): ReactElement {
+export function ReelPager({ reels, hasMore, onLoadMore, onRefresh }: Props): ReactElement {
   const list = useRef<FlatList<Reel>>(null);
   const [height, setHeight] = useState(0);
   const [seenId, setSeenId] = useState<string>();
@@ -26,7 +29,16 @@ export function ReelPager({ reels, onNearEnd, onRefresh }: Props): ReactElement 
   const noteSeen = useCallback(({ viewableItems: [seen] }: { viewableItems: ViewToken<Reel>[] }) => {
     if (seen) setSeenId(seen.item.id);
   }, []);
-  const shownId = (reels.find(({ id }) => id === seenId) ?? reels[0])?.id;
+  const shown = Math.max(
+    0,
+    reels.findIndex(({ id }) => id === seenId),
+  );
+  const shownId = reels[shown]?.id;
+
+  const wantsMore = hasMore && shown >= reels.length - LOAD_AHEAD;
+  useEffect(() => {
+    if (wantsMore) onLoadMore();
+  }, [wantsMore, onLoadMore]);
 
   async function refresh(): Promise<void> {
     setRefreshing(true);
@@ -37,7 +49,10 @@ export function ReelPager({ reels, onNearEnd, onRefresh }: Props): ReactElement 
 
   return (
     // A hidden tab measures 0 in a browser, which would lose the member's place.
-    <View className="flex-1" onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}>
+    <View
+      className="flex-1"
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
+    >
       {height > 0 && (
         <FlatList
           ref={list}
@@ -57,8 +72,6 @@ export function ReelPager({ reels, onNearEnd, onRefresh }: Props): ReactElement 
           viewabilityConfig={MOSTLY_IN_VIEW}
           onViewableItemsChanged={noteSeen}
           maintainVisibleContentPosition={KEEP_PLACE}
-          onEndReached={onNearEnd}
-          onEndReachedThreshold={3}
           refreshing={refreshing}
           onRefresh={() => void refresh()}
           tabIndex={0}

@@ -34,10 +34,19 @@ export function ReelView({ reel, inView, muted, onMute, onRemoved }: Props): Rea
   }
 
   return (
-    <View role="article" aria-label={`Reel by ${reel.author.displayName}`} className="flex-1 justify-end bg-black">
+    <View
+      role="article"
+      aria-label={`Reel by ${reel.author.displayName}`}
+      className="flex-1 justify-end bg-black"
+    >
       <Picture uri={reel.thumbUrl} fit="contain" fallbackIcon="movie" className="absolute inset-0 bg-black" />
       {inView && focused && (
-        <LoopingVideo key={tries} uri={mediaUri(reel.videoUrl)} muted={muted} onRetry={() => setTries(tries + 1)} />
+        <LoopingVideo
+          key={tries}
+          uri={mediaUri(reel.videoUrl)}
+          muted={muted}
+          onRetry={() => setTries(tries + 1)}
+        />
       )}
       <View pointerEvents="box-none" className="flex-row items-end gap-3 p-3">
         <ReelCaption reel={reel} />
@@ -49,7 +58,11 @@ export function ReelView({ reel, inView, muted, onMute, onRemoved }: Props): Rea
             variant="overlay"
             onPress={() => onMute(!muted)}
           />
-          <ContentMenu type="reel" author={reel.author} onDelete={reel.viewer.canDelete ? removeReel : undefined} />
+          <ContentMenu
+            type="reel"
+            author={reel.author}
+            onDelete={reel.viewer.canDelete ? removeReel : undefined}
+          />
         </View>
       </View>
     </View>

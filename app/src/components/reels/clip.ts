@@ -18,7 +18,9 @@ export interface Clip {
 
 /** Refuses what is known to be past the limits before anything is copied or sent. */
 export async function keepClip({ uri, contentType, bytes = 0, durationSec = 0 }: PickedVideo): Promise<Clip> {
-  const problem = isVideoTooLong(durationSec) ? videoTooLongMessage(durationSec) : sizeProblem('video', bytes);
+  const problem = isVideoTooLong(durationSec)
+    ? videoTooLongMessage(durationSec)
+    : sizeProblem('video', bytes);
   if (problem) throw refusal('past_limit', problem);
   const [video, cover] = await Promise.all([
     keepFile(uri, contentType),

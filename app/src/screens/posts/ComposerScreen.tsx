@@ -36,7 +36,12 @@ export function ComposerScreen({ route }: ScreenProps<'Composer'>): ReactElement
         autoFocus
         maxCharacters={MAX_POST_CHARACTERS}
       />
-      <PhotosField label="Photos" max={MAX_POST_IMAGES} value={form.values.photos} onChange={(photos) => form.set('photos', photos)} />
+      <PhotosField
+        label="Photos"
+        max={MAX_POST_IMAGES}
+        value={form.values.photos}
+        onChange={(photos) => form.set('photos', photos)}
+      />
       <AudienceFields form={form} />
     </Screen>
   );

@@ -22,7 +22,9 @@ export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   const feed = useHomeFeedInfiniteQuery();
   useOnReturn(feed.refetch);
-  const search = <IconButton icon="person-search" label="Find people" onPress={() => navigation.navigate('People')} />;
+  const search = (
+    <IconButton icon="person-search" label="Find people" onPress={() => navigation.navigate('People')} />
+  );
   return (
     <Screen header={<TabHeader title="Home" right={search} />}>
       <PagedList

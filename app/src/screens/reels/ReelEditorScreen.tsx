@@ -15,5 +15,9 @@ export function ReelEditorScreen(): ReactElement {
     setClip(undefined);
   }
 
-  return clip ? <ClipReview clip={clip} caption={caption} onRetake={retake} /> : <ClipCapture onClip={setClip} />;
+  return clip ? (
+    <ClipReview clip={clip} caption={caption} onRetake={retake} />
+  ) : (
+    <ClipCapture onClip={setClip} />
+  );
 }

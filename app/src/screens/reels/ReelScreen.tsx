@@ -16,7 +16,9 @@ export function ReelScreen({ route }: ScreenProps<'Reel'>): ReactElement {
   return (
     <DarkScreen header={<Header title="Reel" />}>
       <Loaded query={query} skeleton={<Skeleton shape="detail" />}>
-        {(reel) => <ReelView key={reel.id} reel={reel} inView muted={muted} onMute={setMuted} onRemoved={goBack} />}
+        {(reel) => (
+          <ReelView key={reel.id} reel={reel} inView muted={muted} onMute={setMuted} onRemoved={goBack} />
+        )}
       </Loaded>
     </DarkScreen>
   );

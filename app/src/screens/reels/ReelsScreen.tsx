@@ -19,7 +19,14 @@ export function ReelsScreen(): ReactElement {
   useOnReturn(query.refetch);
   const openEditor = (): void => navigation.navigate('ReelEditor');
   return (
-    <DarkScreen header={<TabHeader title="Reels" right={<IconButton icon="video-call" label="New reel" onPress={openEditor} />} />}>
+    <DarkScreen
+      header={
+        <TabHeader
+          title="Reels"
+          right={<IconButton icon="video-call" label="New reel" onPress={openEditor} />}
+        />
+      }
+    >
       <Loaded query={query} skeleton={<Skeleton shape="detail" />}>
         {(data) => {
           const reels = itemsOf(data);
