@@ -1,0 +1,86 @@
+import { execFile } from 'node:child_process';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { listingEndpoints } from '@social-commerce/domain/listings/endpoints';
+import { sql } from 'kysely';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+
+import { startTestServer, type TestServer } from '../../../testing/harness';
+import { bid, listAuction } from '../../../testing/market';
+import { CLI } from '../../../testing/process';
+import { createStorage, POSTGRES_URL } from '../../../testing/storage';
+import type { Environment } from '../../platform/settings';
+
+function admin(env: Environment, ...args: string[]) {
+  return new Promise<string>((resolve) => {
+    execFile(process.execPath, [CLI, 'admin', ...args], { env }, (error, output, problem) =>
+      resolve(error ? `refused: ${problem}` : output),
+    );
+  });
+}
+
+async function everyRow({ db }: TestServer) {
+  const { rows: tables } = await sql<{ name: string }>`
+    select tablename as name from pg_tables where schemaname = 'public' and tablename not like 'kysely%'`.execute(db);
+  const contents: Record<string, string[]> = {};
+  for (const { name } of tables) {
+    const { rows } = await sql`select * from ${sql.id(name)}`.execute(db);
+    contents[name] = rows.map((row) => JSON.stringify(row)).sort();
+  }
+  return contents;
+}
+
+const original = await createStorage(null);
+afterAll(() => original.remove());
+const first = await startTestServer({ settings: original.settings });
+const [seller, bidder] = [await first.member(), await first.member()];
+const photo = await seller.upload();
+const lot = await listAuction(seller, {
+  title: 'Chair "№ 1" \\ 🪑',
+  photoUrls: [photo.url],
+  location: { lat: 13.0975123456, lng: -59.6145, label: 'Bridgetown' },
+});
+await bid(bidder, lot.id, '60');
+const archive = path.join(original.settings.DATA_DIR, 'backup.tgz');
+const whileRunning = await admin(original.settings, 'backup', archive);
+await first.runJobs();
+const rowsBefore = await everyRow(first);
+await first.stop();
+
+async function expectWhole(settings: Environment) {
+  const server = await startTestServer({ settings });
+  onTestFinished(server.stop);
+  expect(await everyRow(server)).toEqual(rowsBefore);
+  // The signing secret came along, so the member is still signed in.
+  bidder.url = server.url;
+  expect(await bidder.call(listingEndpoints.get, { params: { id: lot.id } })).toMatchObject({ highBid: '60.00' });
+  expect((await bidder.fetch(photo.url)).status).toBe(200);
+  expect((await bid(bidder, lot.id, '70')).status).toBe(201);
+}
+
+test('a backup restores to the same rows and media, and overwrites nothing', async () => {
+  expect(whileRunning).toMatch(/^refused: .*Stop the server/);
+  expect(await admin(original.settings, 'backup', archive)).toMatch(/^Saved/);
+  expect(await admin(original.settings, 'backup', archive)).toMatch(/^refused: .* exists/);
+  expect(await admin(original.settings, 'restore', archive)).toMatch(/^refused: .*holds data already/);
+
+  const restored = { DATA_DIR: path.join(original.settings.DATA_DIR, 'restored') };
+  expect(await admin(restored, 'backup', `${archive}2`)).toMatch(/^refused: There is no database/);
+  const bytes = await readFile(archive);
+  await writeFile(`${archive}.cut`, bytes.subarray(0, bytes.length / 2));
+  expect(await admin(restored, 'restore', `${archive}.cut`)).toMatch(/^refused: .*can't be unpacked/);
+  expect(await readdir(restored.DATA_DIR)).toEqual(['database.lock']);
+
+  expect(await admin(restored, 'restore', archive)).toMatch(/^Restored/);
+  await expectWhole(restored);
+}, 120_000);
+
+test.runIf(POSTGRES_URL)('the embedded database moves into an empty PostgreSQL database, whole', async () => {
+  const target = await createStorage();
+  onTestFinished(() => target.remove());
+  const DATABASE_URL = String(target.settings.DATABASE_URL);
+  expect(await admin(original.settings, 'move-to-postgres', DATABASE_URL)).toMatch(/^Copied \d+ rows/);
+  expect(await admin(original.settings, 'move-to-postgres', DATABASE_URL)).toMatch(/^refused: .*has members/);
+  await expectWhole({ ...original.settings, DATABASE_URL });
+}, 120_000);
