@@ -1,15 +1,17 @@
 import { randomBytes } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
 import { sizeProblem, type MediaKind } from '@social-commerce/domain/media/schemas';
 
+import { after, DAY } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { invalid, tooLarge } from '../platform/http/failure';
 import { cleanImage } from './image';
+import { incomingFolder } from './incoming';
 import { keysOfUrl, urlOfKey } from './urls';
 import { cleanVideo } from './video';
 
@@ -51,14 +53,18 @@ export async function receiveFile(
   request: IncomingMessage,
 ): Promise<CleanFile> {
   checkSize(kind, Number(request.headers['content-length'] ?? 0));
-  const incoming = path.join(context.settings.DATA_DIR, 'incoming');
-  await mkdir(incoming, { recursive: true });
-  const folder = await mkdtemp(incoming + path.sep);
+  const folder = await mkdtemp((await incomingFolder(context)) + path.sep);
   try {
     const original = path.join(folder, 'original');
     await pipeline(limited(request, kind), createWriteStream(original));
     const clean = await CLEANERS[kind](original, randomBytes(16).toString('hex'));
-    for (const key of keysOfUrl(urlOfKey(clean.key))) await context.media.put(key, path.join(folder, key));
+    const url = urlOfKey(clean.key);
+    // Listed as discarded until an upload claims it, so that a kill from here on leaves no stray file.
+    await context.db
+      .insertInto('discarded_media')
+      .values({ url, keep_until: after(context.clock(), DAY) })
+      .execute();
+    for (const key of keysOfUrl(url)) await context.media.put(key, path.join(folder, key));
     return clean;
   } finally {
     await rm(folder, { recursive: true, force: true });

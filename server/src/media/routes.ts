@@ -8,6 +8,7 @@ import { route } from '../platform/http/route';
 import { transact } from '../platform/transaction';
 import { downloadRoute } from './download';
 import { checkSize } from './receive';
+import { mediaSweepJob } from './sweep';
 import { finishUpload } from './uploads';
 
 const UPLOADS_A_MINUTE = 120;
@@ -41,5 +42,6 @@ export function mediaFeature(context: Context): Feature {
       ),
       downloadRoute(context),
     ],
+    jobs: [mediaSweepJob(context)],
   };
 }

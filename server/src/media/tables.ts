@@ -11,5 +11,8 @@ export interface MediaTables {
     height: number | null;
     duration_sec: number | null;
     created_at: Date;
+    seen_in_use_at: Date | null;
   };
+  /** Files that no upload holds, waiting for the sweep. */
+  discarded_media: { url: string; keep_until: Date };
 }

@@ -6,8 +6,9 @@ import type { Selectable } from 'kysely';
 import type { Context } from '../platform/context';
 import type { Db, Tables } from '../platform/database/tables';
 import { invalid, notFound } from '../platform/http/failure';
+import { transact } from '../platform/transaction';
 import { receiveFile } from './receive';
-import { keysOfUrl, urlOfKey } from './urls';
+import { urlOfKey } from './urls';
 
 type UploadRow = Selectable<Tables['uploads']>;
 
@@ -41,15 +42,18 @@ export async function finishUpload(
 
   const { key, width, height, durationSec } = await receiveFile(context, upload.kind, request);
   const url = urlOfKey(key);
-  const saved = await context.db
-    .updateTable('uploads')
-    .set({ url, width, height, duration_sec: durationSec })
-    .where('id', '=', id)
-    .where('url', 'is', null)
-    .returningAll()
-    .executeTakeFirst();
-  // A retry that overtook this request has already answered with its own file.
-  if (!saved) await context.media.remove(keysOfUrl(url));
+  const saved = await transact(context, async ({ db }) => {
+    const row = await db
+      .updateTable('uploads')
+      .set({ url, width, height, duration_sec: durationSec })
+      .where('id', '=', id)
+      .where('url', 'is', null)
+      .returningAll()
+      .executeTakeFirst();
+    // Otherwise a retry overtook this request and answered with its own file, and the sweep takes this one.
+    if (row) await db.deleteFrom('discarded_media').where('url', '=', url).execute();
+    return row;
+  });
   const media = finished(saved ?? (await find()));
   if (!media) throw notFound('upload');
   return media;

@@ -22,7 +22,9 @@ function admin(env: Environment, ...args: string[]) {
 
 async function everyRow({ db }: TestServer) {
   const { rows: tables } = await sql<{ name: string }>`
-    select tablename as name from pg_tables where schemaname = 'public' and tablename not like 'kysely%'`.execute(db);
+    select tablename as name from pg_tables where schemaname = 'public' and tablename not like 'kysely%'`.execute(
+    db,
+  );
   const contents: Record<string, string[]> = {};
   for (const { name } of tables) {
     const { rows } = await sql`select * from ${sql.id(name)}`.execute(db);
@@ -54,7 +56,9 @@ async function expectWhole(settings: Environment) {
   expect(await everyRow(server)).toEqual(rowsBefore);
   // The signing secret came along, so the member is still signed in.
   bidder.url = server.url;
-  expect(await bidder.call(listingEndpoints.get, { params: { id: lot.id } })).toMatchObject({ highBid: '60.00' });
+  expect(await bidder.call(listingEndpoints.get, { params: { id: lot.id } })).toMatchObject({
+    highBid: '60.00',
+  });
   expect((await bidder.fetch(photo.url)).status).toBe(200);
   expect((await bid(bidder, lot.id, '70')).status).toBe(201);
 }
@@ -76,11 +80,17 @@ test('a backup restores to the same rows and media, and overwrites nothing', asy
   await expectWhole(restored);
 }, 120_000);
 
-test.runIf(POSTGRES_URL)('the embedded database moves into an empty PostgreSQL database, whole', async () => {
-  const target = await createStorage();
-  onTestFinished(() => target.remove());
-  const DATABASE_URL = String(target.settings.DATABASE_URL);
-  expect(await admin(original.settings, 'move-to-postgres', DATABASE_URL)).toMatch(/^Copied \d+ rows/);
-  expect(await admin(original.settings, 'move-to-postgres', DATABASE_URL)).toMatch(/^refused: .*has members/);
-  await expectWhole({ ...original.settings, DATABASE_URL });
-}, 120_000);
+test.runIf(POSTGRES_URL)(
+  'the embedded database moves into an empty PostgreSQL database, whole',
+  async () => {
+    const target = await createStorage();
+    onTestFinished(() => target.remove());
+    const DATABASE_URL = String(target.settings.DATABASE_URL);
+    expect(await admin(original.settings, 'move-to-postgres', DATABASE_URL)).toMatch(/^Copied \d+ rows/);
+    expect(await admin(original.settings, 'move-to-postgres', DATABASE_URL)).toMatch(
+      /^refused: .*has members/,
+    );
+    await expectWhole({ ...original.settings, DATABASE_URL });
+  },
+  120_000,
+);

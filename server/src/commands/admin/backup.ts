@@ -38,6 +38,15 @@ async function writeBackup(file: string): Promise<string> {
   return `Saved ${DATA_DIR} to ${file}.${S3_BUCKET ? ' The media in the S3 bucket is not in it.' : ''}`;
 }
 
+function unpack(file: string, folder: string): void {
+  try {
+    // Synchronous, so that nothing is still being written when a failure is cleaned up.
+    extract({ file, cwd: folder, sync: true, strict: true, preserveOwner: false });
+  } catch (error) {
+    throw new OperatorError(`${file} can't be unpacked: ${(error as Error).message}`);
+  }
+}
+
 async function restoreBackup(file: string): Promise<string> {
   const { DATA_DIR } = embeddedSettings();
   if (!existsSync(file)) throw new OperatorError(`There is no file ${file}.`);
@@ -46,9 +55,7 @@ async function restoreBackup(file: string): Promise<string> {
   try {
     if (partsOf(DATA_DIR).length > 0)
       throw new OperatorError(`${DATA_DIR} holds data already. Set DATA_DIR to a new folder.`);
-    await extract({ file, cwd: unpacked, strict: true, preserveOwner: false }).catch((error: Error) => {
-      throw new OperatorError(`${file} can't be unpacked: ${error.message}`);
-    });
+    unpack(file, unpacked);
     if (!existsSync(databaseFolder(unpacked))) throw new OperatorError(`${file} is not a backup.`);
     for (const part of partsOf(unpacked)) await rename(part, path.join(DATA_DIR, path.basename(part)));
   } finally {

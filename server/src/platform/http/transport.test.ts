@@ -57,7 +57,9 @@ test('with a certificate, pages, the API and the socket are encrypted and carry 
     expect(answer.headers).toMatchObject({
       'strict-transport-security': 'max-age=31536000',
       'x-content-type-options': 'nosniff',
-      'content-security-policy': expect.stringMatching(answer === refusal ? "^default-src 'none'" : "^default-src 'self'"),
+      'content-security-policy': expect.stringMatching(
+        answer === refusal ? "^default-src 'none'" : "^default-src 'self'",
+      ),
     });
   }
 

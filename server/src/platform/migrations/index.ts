@@ -16,6 +16,7 @@ import listingNotes from './016-listing-notes';
 import search from './017-search';
 import peopleAndGroups from './018-people-and-groups';
 import comments from './019-comments';
+import mediaSweep from './020-media-sweep';
 
 /** Applied in order, once each. A released migration is never edited: add the next number. */
 export const migrations: Record<string, string> = {
@@ -37,4 +38,5 @@ export const migrations: Record<string, string> = {
   '017-search': search,
   '018-people-and-groups': peopleAndGroups,
   '019-comments': comments,
+  '020-media-sweep': mediaSweep,
 };
