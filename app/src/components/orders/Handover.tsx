@@ -1,6 +1,7 @@
 import type { Order } from '@social-commerce/domain/orders/schemas';
 import type { ReactElement } from 'react';
 
+import { PinMap } from '@/components/map/PinMap';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -19,6 +20,7 @@ export function Handover({ order, onChange }: { order: Order; onChange: () => vo
   const canChange = !order.awaitsAddress && order.deliveryChoices.some((choice) => choice !== 'pickup');
   return (
     <Section title={DELIVERY_LABELS[order.delivery]} className="gap-3">
+      {order.location && <PinMap pin={order.location} exact={order.locationIsExact} />}
       <Text selectable>{order.awaitsAddress ? 'No address yet.' : describe(order)}</Text>
       {canChange && <Button label="Change delivery" variant="secondary" onPress={onChange} />}
     </Section>

@@ -17,6 +17,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useThinkAgain } from '@/hooks/useThinkAgain';
 import { useToast } from '@/hooks/useToast';
 
 import { withoutUnusedAddress, withTerms } from './deliveryForm';
@@ -35,6 +36,7 @@ interface Props {
 export function OrderSheet({ listing, offer, open, onClose }: Props): ReactElement {
   const navigation = useNavigation();
   const showToast = useToast();
+  const thinkAgain = useThinkAgain();
   const [placeOrder] = usePlaceOrderMutation();
   const words = OFFER_WORDS[listing.type];
 
@@ -47,6 +49,7 @@ export function OrderSheet({ listing, offer, open, onClose }: Props): ReactEleme
       expectedPrice: offer.unitPrice,
     }),
     onSubmit: async (body, { clientId }) => {
+      if (!(await thinkAgain(body.note ?? ''))) return;
       const { id } = await placeOrder({ body: { ...body, clientId } }).unwrap();
       form.reset();
       onClose();
