@@ -3,6 +3,7 @@ import { listingsFeature } from './listings/routes';
 import { auctionsFeature } from './auctions/routes';
 import { chatFeature } from './chat/routes';
 import { notificationsFeature } from './notifications/routes';
+import { groupsFeature } from './groups/routes';
 import { peopleFeature } from './people/routes';
 import { mediaFeature } from './media/routes';
 import { ordersFeature } from './orders/routes';
@@ -25,6 +26,7 @@ export const features: ((context: Context) => Feature)[] = [
   healthFeature,
   accountsFeature,
   peopleFeature,
+  groupsFeature,
   mediaFeature,
   chatFeature,
   notificationsFeature,
