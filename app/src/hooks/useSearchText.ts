@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
-const PAUSE_MS = 250;
+import { useDebounced } from './useDebounced';
 
 export interface SearchText {
   text: string;
@@ -11,10 +11,5 @@ export interface SearchText {
 
 export function useSearchText(): SearchText {
   const [text, setText] = useState('');
-  const [settled, setSettled] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text.trim()), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return { text, setText, q: settled || undefined };
+  return { text, setText, q: useDebounced(text.trim()) || undefined };
 }

@@ -8,3 +8,5 @@ export { inboxRoutes } from '@/screens/inbox/routes';
 export { auctionRoutes } from '@/screens/auctions/routes';
 export { postRoutes } from '@/screens/posts/routes';
 export { reelRoutes } from '@/screens/reels/routes';
+export { groupRoutes } from '@/screens/groups/routes';
+export { settingsRoutes } from '@/screens/settings/routes';

@@ -15,7 +15,7 @@ export type RootStackParamList = {
 
   SignIn: undefined;
   SignUp: undefined;
-  ResetPassword: { email?: string; token?: string } | undefined;
+  ResetPassword: undefined;
 
   Listing: ById;
   ListingForm: { editId?: string; copyId?: string } | undefined;

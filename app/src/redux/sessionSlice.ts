@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { Me } from '@social-commerce/domain/accounts/schemas';
 
 import { meApi } from '@/api/me';
@@ -17,7 +17,8 @@ const sessionSlice = createSlice({
     signedOut: () => initialState,
   },
   extraReducers(builder): void {
-    builder.addMatcher(meApi.endpoints.me.matchFulfilled, (state, action) => {
+    const { me, editMe } = meApi.endpoints;
+    builder.addMatcher(isAnyOf(me.matchFulfilled, editMe.matchFulfilled), (state, action) => {
       if (state.me?.id === action.payload.id) state.me = action.payload;
     });
   },

@@ -34,6 +34,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       <FormNotice form={form} />
       <Button label="Sign in" onPress={form.submit} loading={form.submitting} />
       <Button label="Create an account" variant="outline" onPress={() => navigation.navigate('SignUp')} />
+      <Button
+        label="Forgot your password?"
+        variant="ghost"
+        onPress={() => navigation.navigate('ResetPassword')}
+      />
     </Screen>
   );
 }

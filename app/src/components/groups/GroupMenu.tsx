@@ -1,0 +1,40 @@
+import type { Group } from '@social-commerce/domain/groups/schemas';
+import { isGroupMember } from '@social-commerce/domain/groups/standing';
+import { useState, type ReactElement } from 'react';
+
+import { useLeaveGroupMutation } from '@/api/groups';
+import { ActionSheet } from '@/components/ui/ActionSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { useAction } from '@/hooks/useAction';
+import { useConfirm } from '@/hooks/useConfirm';
+
+export function GroupMenu({ group }: { group: Group }): ReactElement | null {
+  const confirm = useConfirm();
+  const [open, setOpen] = useState(false);
+  const [leave] = useAction(useLeaveGroupMutation(), { success: `You left ${group.name}` });
+  if (!isGroupMember(group)) return null;
+
+  async function askAndLeave(): Promise<void> {
+    const agreed = await confirm({
+      title: `Leave ${group.name}?`,
+      message: group.needsApproval ? "Your posts stay. You'll have to ask to come back." : 'Your posts stay.',
+      confirmLabel: 'Leave',
+      destructive: true,
+    });
+    if (agreed) await leave({ params: { id: group.id } });
+  }
+
+  return (
+    <>
+      <IconButton icon="more-vert" label="More" onPress={() => setOpen(true)} />
+      <ActionSheet
+        open={open}
+        onClose={() => setOpen(false)}
+        title={group.name}
+        actions={[
+          { label: 'Leave group', icon: 'logout', destructive: true, onPress: () => void askAndLeave() },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { accountEndpoints } from '@social-commerce/domain/accounts/endpoints';
+import { MAX_BIO_LENGTH } from '@social-commerce/domain/accounts/schemas';
+import type { ReactElement } from 'react';
+
+import { useEditMeMutation } from '@/api/me';
+import { FormNotice } from '@/components/forms/FormNotice';
+import { FormText } from '@/components/forms/FormText';
+import { ImageField } from '@/components/media/ImageField';
+import { discardPhotos, uploadPhoto, type Photo } from '@/components/media/photos';
+import { FormHeader } from '@/components/ui/FormHeader';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useMe } from '@/hooks/useSession';
+
+export function EditProfileScreen(): ReactElement {
+  const { displayName, handle, bio, avatarUrl } = useMe();
+  const goBack = useGoBack();
+  const [editMe] = useEditMeMutation();
+  const form = useSchemaForm({
+    schema: accountEndpoints.editMe.body,
+    initialValues: { displayName, handle, bio, avatar: avatarUrl as Photo | null },
+    async onSubmit(body, { values: { avatar } }): Promise<void> {
+      await editMe({ body: { ...body, avatarUrl: avatar && (await uploadPhoto(avatar)) } }).unwrap();
+      discardPhotos([avatar]);
+      allowLeaving();
+      goBack();
+    },
+  });
+  const allowLeaving = useLeaveGuard(form.dirty);
+
+  return (
+    <Screen
+      scroll
+      header={
+        <FormHeader
+          title="Edit profile"
+          action={{ label: 'Save', onPress: form.submit, loading: form.submitting }}
+        />
+      }
+    >
+      <FormNotice form={form} />
+      <ImageField
+        label="Picture"
+        shape="circle"
+        value={form.values.avatar}
+        onChange={(avatar) => form.set('avatar', avatar)}
+      />
+      <FormText form={form} name="displayName" label="Name" autoCapitalize="words" autoComplete="name" />
+      <FormText
+        form={form}
+        name="handle"
+        label="Handle"
+        prefix="@"
+        hint="People can find you by it."
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FormText form={form} name="bio" label="Bio" maxCharacters={MAX_BIO_LENGTH} multiline />
+      <Text variant="small" tone="secondary">
+        Every member can see these, so leave out your address, school and phone number.
+      </Text>
+    </Screen>
+  );
+}

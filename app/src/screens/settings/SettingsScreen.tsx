@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import { AppearanceChoice } from '@/components/settings/AppearanceChoice';
+import { FollowerApproval } from '@/components/settings/FollowerApproval';
+import { SignOutButton } from '@/components/settings/SignOutButton';
+import { Header } from '@/components/ui/Header';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { useMe } from '@/hooks/useSession';
+import type { ScreenProps } from '@/navigation/types';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const me = useMe();
+  return (
+    <Screen scroll header={<Header title="Settings" />}>
+      <Section flush title="Account" description={me.email}>
+        <Row icon="person-outline" title="Edit profile" onPress={() => navigation.navigate('EditProfile')} />
+        <Row
+          icon="notifications-none"
+          title="Notifications"
+          onPress={() => navigation.navigate('NotificationChoices')}
+        />
+        <Row
+          icon="lock-outline"
+          title="Change password"
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+      </Section>
+      <Section flush title="Buying and selling">
+        <Row icon="receipt-long" title="Orders" onPress={() => navigation.navigate('Orders')} />
+        <Row icon="gavel" title="My bids" onPress={() => navigation.navigate('MyBids')} />
+        <Row icon="storefront" title="My store" onPress={() => navigation.navigate('MyStore')} />
+      </Section>
+      <Section flush title="Privacy">
+        <FollowerApproval />
+        <Row
+          icon="how-to-reg"
+          title="Follow requests"
+          onPress={() => navigation.navigate('FollowerRequests')}
+        />
+        <Row icon="block" title="Blocked people" onPress={() => navigation.navigate('Blocked')} />
+      </Section>
+      <Section title="Appearance">
+        <AppearanceChoice />
+      </Section>
+      <SignOutButton />
+    </Screen>
+  );
+}
