@@ -1,3 +1,5 @@
+import { listingEndpoints } from '@social-commerce/domain/listings/endpoints';
+
 import { choosePhotos, expect, expectAccessible, screenshot, test } from './support/test';
 
 const EARLIER_TRY = 'Your earlier try was published';
@@ -67,6 +69,7 @@ test('a newcomer opens a store and lists an auction that others see', async ({ s
   await test.step('it is in the store, and in the Market of another member', async () => {
     await button('Back').click();
     await expect(page.getByRole('heading', { name: 'Oistins Finds' })).toBeVisible();
+    await page.getByRole('tab', { name: 'Listings' }).click();
     await expect(page.getByText(TITLE).filter({ visible: true })).toBeVisible();
     await screenshot(page, 'my-store');
 
@@ -106,8 +109,12 @@ test('a teen without a store names one first, and is told why auctions are missi
   await expect(page).toHaveURL(/\/listings\//);
 });
 
-test('a seller whose answer was lost is told that the earlier try stands', async ({ server, openAs }) => {
-  const page = await openAs(await server.member(), '/sell');
+test('a seller whose answer was lost can update the earlier try, even after a restart', async ({
+  server,
+  openAs,
+}) => {
+  const seller = await server.member();
+  const page = await openAs(seller, '/sell');
   await page.getByRole('textbox', { name: 'Store name' }).fill('Book nook');
   await page.getByRole('button', { name: 'Open store' }).click();
   await page.getByRole('radio', { name: 'Free' }).click();
@@ -127,7 +134,13 @@ test('a seller whose answer was lost is told that the earlier try stands', async
     publish.click(),
   ]);
 
+  await page.reload();
   await page.getByRole('textbox', { name: 'Title' }).fill('School atlas');
   await publish.click();
   await expect(page.getByText(EARLIER_TRY)).toBeVisible();
+  await page.getByRole('button', { name: 'Update it' }).click();
+  await expect(page).toHaveURL(/\/listings\//);
+  expect((await seller.call(listingEndpoints.mine, { query: {} })).items).toMatchObject([
+    { title: 'School atlas' },
+  ]);
 });

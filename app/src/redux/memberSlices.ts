@@ -2,6 +2,7 @@ import { marketReducer } from './marketSlice';
 import { chatReducer } from './chatSlice';
 import { sentBidsReducer } from './sentBidsSlice';
 import { postDraftsReducer } from './postDraftsSlice';
+import { listingDraftsReducer } from './listingDraftsSlice';
 import { sessionReducer } from './sessionSlice';
 import { yardSaleDraftReducer } from './yardSaleDraftSlice';
 
@@ -11,6 +12,7 @@ export const memberSlices = {
   chat: chatReducer,
   sentBids: sentBidsReducer,
   postDrafts: postDraftsReducer,
+  listingDrafts: listingDraftsReducer,
   session: sessionReducer,
   yardSaleDraft: yardSaleDraftReducer,
 };

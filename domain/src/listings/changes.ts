@@ -29,11 +29,10 @@ export const noteSchema = z.object({
 /** Every field, spelled so that equal terms compare equal. */
 function spelledOut(terms: NewListing): ListingChanges {
   return listingChangesSchema.parse({
-    buyNowPrice: null,
     ...terms,
+    buyNowPrice: (terms.type === 'auction' && terms.buyNowPrice) || null,
     location: terms.location ?? null,
     deliveryOptions: [...new Set(terms.deliveryOptions)].sort(),
-    ...(terms.type === 'auction' && { buyNowPrice: terms.buyNowPrice ?? null }),
   });
 }
 

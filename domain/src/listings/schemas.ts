@@ -4,12 +4,14 @@ import { memberSummarySchema } from '../accounts/schemas';
 import { idSchema, timestampSchema } from '../api/fields';
 import { auctionFieldsSchema } from '../auctions/schemas';
 import { amountSchema } from '../money/amount';
+import { sellerRecordSchema } from '../reviews/schemas';
 import { categorySchema, deliverySchema, listingStatusSchema } from './kinds';
 import { pinSchema } from './pin';
 
-/** What only the answers about one listing carry, so that lists stay light. */
+/** Left out of the lists that buyers browse, so that those stay light. */
 const detailFields = z.object({
   storeLogoUrl: z.string().nullable(),
+  sellerRecord: sellerRecordSchema,
   /** The seller's dated notes, oldest first. */
   notes: z.array(z.object({ id: idSchema, text: z.string(), createdAt: timestampSchema })),
   /** For its seller: its text names adult or banned goods, so teens don't see it. */

@@ -1,3 +1,4 @@
+import { isFlagged } from '@social-commerce/domain/goods/flag';
 import type { NewListing } from '@social-commerce/domain/listings/new-listing';
 import type { Viewer } from '../access/viewer';
 import { requireOwnUploads } from '../media/uploads';
@@ -5,6 +6,7 @@ import { after, DAY } from '../platform/clock';
 import { createOnce } from '../platform/create-once';
 import { conflict } from '../platform/http/failure';
 import type { Tx } from '../platform/transaction';
+import { listingChanged } from '../search/listing-changed';
 import { columnsOf, requireOldEnough } from './terms';
 
 interface Placement {
@@ -13,6 +15,8 @@ interface Placement {
   endsAt?: Date;
   /** In place of the store's. */
   currency?: string;
+  /** In place of what its words give, for words that a moderator may have judged already. */
+  flagged?: boolean;
 }
 
 export async function insertListing(
@@ -20,7 +24,7 @@ export async function insertListing(
   viewer: Viewer,
   id: string,
   terms: NewListing,
-  { yardSaleId, endsAt, currency }: Placement,
+  { yardSaleId, endsAt, currency, flagged }: Placement,
 ): Promise<void> {
   requireOldEnough(viewer.abilities, terms);
   const store = await tx.db
@@ -45,9 +49,11 @@ export async function insertListing(
       currency: currency ?? store.currency,
       auction_ends_at: terms.type === 'auction' ? (endsAt ?? after(tx.now, terms.auctionDays * DAY)) : null,
       yard_sale_id: yardSaleId,
+      flagged: flagged ?? isFlagged({ category: terms.category, texts: [terms.title, terms.description] }),
       created_at: tx.now,
     })
     .execute();
+  await listingChanged(tx, id);
 }
 
 /** Returns the listing's id. */

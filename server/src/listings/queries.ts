@@ -4,13 +4,13 @@ import type { Listing } from '@social-commerce/domain/listings/schemas';
 import { toAmount, toOptionalAmount } from '@social-commerce/domain/money/amount';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 
-import { listingVisible, seesExactPin } from '../access/listings';
+import { seesExactPin } from '../access/listings';
 import type { Viewer } from '../access/viewer';
 import { memberSummary } from '../accounts/queries';
 import { presentAuctionFields } from '../auctions/present';
-import { PREPARED } from '../platform/database/prepared';
 import type { Db, Tables } from '../platform/database/tables';
-import { notFound } from '../platform/http/failure';
+
+export const NEWEST_FIRST = { time: 'listings.created_at', id: 'listings.id' };
 
 export interface ListingRow extends Selectable<Tables['listings']> {
   store_name: string;
@@ -72,13 +72,4 @@ export function presentListing(row: ListingRow, viewer: Viewer): Listing {
     yardSaleId: row.yard_sale_id,
     ...presentAuctionFields(auction, viewer.id),
   };
-}
-
-export async function loadListing(db: Db, viewer: Viewer, id: string): Promise<Listing> {
-  const row = await selectListings(db, viewer)
-    .where('listings.id', '=', id)
-    .where(listingVisible(viewer))
-    .modifyEnd(PREPARED)
-    .executeTakeFirstOrThrow(() => notFound('listing'));
-  return presentListing(row, viewer);
 }

@@ -1,15 +1,15 @@
 import type { Listing } from '@social-commerce/domain/listings/schemas';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-
-import { Avatar } from '@/components/ui/Avatar';
+import { PinMap } from '@/components/map/PinMap';
+import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { formatDayAndClock } from '@/lib/dates';
+import { formatDay, formatDayAndClock } from '@/lib/dates';
 import { CATEGORY_LABELS, DELIVERY_LABELS, TYPE_LABELS } from '@/lib/listingLabels';
-
 import { PhotoCarousel } from './PhotoCarousel';
+import { SellerSection } from './SellerSection';
 
 /** `children` is the price, under the title. */
 export function ListingDetails({
@@ -19,33 +19,56 @@ export function ListingDetails({
   listing: Listing;
   children: ReactNode;
 }): ReactElement {
-  const { seller, location } = listing;
+  const { location, notes = [] } = listing;
   return (
     <ScrollView tabIndex={0} className="flex-1">
-      <PhotoCarousel urls={listing.photoUrls} title={listing.title} />
+      {listing.photoUrls.length > 0 && (
+        <PhotoCarousel key={listing.photoUrls.join()} urls={listing.photoUrls} title={listing.title} />
+      )}
       <View className="gap-4 p-4">
         <View className="gap-1">
           <Text variant="heading" role="heading">
             {listing.title}
           </Text>
           <Text variant="small" tone="secondary">
-            {TYPE_LABELS[listing.type]} · {CATEGORY_LABELS[listing.category]}
-            {listing.quantity > 1 && ` · ${listing.quantity.toLocaleString('en')} available`}
+            {TYPE_LABELS[listing.type]} · {CATEGORY_LABELS[listing.category]} · Listed{' '}
+            {formatDay(listing.createdAt)}
           </Text>
         </View>
         {children}
-        <Section flush>
-          <Row
-            leading={<Avatar name={seller.displayName} uri={seller.avatarUrl} />}
-            title={listing.storeName}
-            subtitle={`${seller.displayName} · @${seller.handle}`}
+        {listing.underReview && (
+          <Notice
+            tone="warning"
+            title="Under review"
+            message="Only you can see this listing until a moderator has looked at it."
           />
+        )}
+        {listing.flagged && (
+          <Notice
+            tone="warning"
+            title="Hidden from under-18s"
+            message="Its words suggest adult or banned goods, so a moderator will check it. Adults can still see it."
+          />
+        )}
+        {notes.length > 0 && (
+          <Section title="Notes from the seller">
+            {notes.map((note) => (
+              <View key={note.id} className="gap-0.5 border-l-2 border-accent pl-3">
+                <Text variant="caption" tone="secondary">
+                  {formatDayAndClock(note.createdAt)}
+                </Text>
+                <Text selectable>{note.text}</Text>
+              </View>
+            ))}
+          </Section>
+        )}
+        <SellerSection listing={listing} />
+        <Section flush>
           <Row
             icon="local-shipping"
             title="Handover"
             subtitle={listing.deliveryOptions.map((option) => DELIVERY_LABELS[option]).join(', ')}
           />
-          {location?.label ? <Row icon="place" title="Area" subtitle={location.label} /> : null}
           {listing.type === 'auction' && (
             <Row icon="schedule" title="Closing time" subtitle={formatDayAndClock(listing.auctionEndsAt)} />
           )}
@@ -53,6 +76,18 @@ export function ListingDetails({
         {listing.description !== '' && (
           <Section title="Description">
             <Text selectable>{listing.description}</Text>
+          </Section>
+        )}
+        {location && (
+          <Section
+            title={location.label || 'Where it is'}
+            description={
+              listing.locationIsExact
+                ? 'The exact spot. Only the seller and buyers with an accepted order see it.'
+                : 'Shown to about 100 m. You get the exact spot once your order is accepted.'
+            }
+          >
+            <PinMap pin={location} exact={listing.locationIsExact} />
           </Section>
         )}
       </View>

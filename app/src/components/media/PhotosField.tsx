@@ -16,11 +16,13 @@ interface Props {
   max: number;
   value: Photo[];
   onChange: (photos: Photo[]) => void;
+  /** The leading photos that can no longer be moved or removed. */
+  fixed?: readonly Photo[];
   hint?: string;
   error?: string;
 }
 
-export function PhotosField({ label, max, value, onChange, hint, error }: Props): ReactElement {
+export function PhotosField({ label, max, value, onChange, fixed = [], hint, error }: Props): ReactElement {
   const { pick, picking, problem } = usePhotoPicker((files) => onChange([...value, ...files]));
   const [menu, setMenu] = useState({ open: false, index: 0 });
   const room = max - value.length;
@@ -45,27 +47,31 @@ export function PhotosField({ label, max, value, onChange, hint, error }: Props)
       counter={{ used: value.length, limit: max }}
     >
       <View className="flex-row flex-wrap gap-2">
-        {value.map((photo, index) => (
-          <View key={photoKey(photo)}>
-            <Pressable
-              role="button"
-              aria-label={`Photo ${index + 1} options`}
-              onPress={() => setMenu({ open: true, index })}
-              className="active:opacity-60"
-            >
-              <PhotoPreview photo={photo} className="h-24 w-24 rounded-xl" />
-            </Pressable>
-            <View className="absolute right-0 top-0">
-              <View className="absolute inset-2 rounded-full bg-black/60" />
-              <IconButton
-                icon="close"
-                color="white"
-                label={`Remove photo ${index + 1}`}
-                onPress={() => remove(index)}
-              />
+        {value.map((photo, index) =>
+          index < fixed.length ? (
+            <PhotoPreview key={photoKey(photo)} photo={photo} className="h-24 w-24 rounded-xl" />
+          ) : (
+            <View key={photoKey(photo)}>
+              <Pressable
+                role="button"
+                aria-label={`Photo ${index + 1} options`}
+                onPress={() => setMenu({ open: true, index })}
+                className="active:opacity-60"
+              >
+                <PhotoPreview photo={photo} className="h-24 w-24 rounded-xl" />
+              </Pressable>
+              <View className="absolute right-0 top-0">
+                <View className="absolute inset-2 rounded-full bg-black/60" />
+                <IconButton
+                  icon="close"
+                  color="white"
+                  label={`Remove photo ${index + 1}`}
+                  onPress={() => remove(index)}
+                />
+              </View>
             </View>
-          </View>
-        ))}
+          ),
+        )}
         {room > 0 && (
           <>
             <AddPhotoTile
@@ -89,8 +95,9 @@ export function PhotosField({ label, max, value, onChange, hint, error }: Props)
         onClose={() => setMenu({ ...menu, open: false })}
         title={`Photo ${chosen + 1}`}
         actions={[
-          chosen > 1 && { label: 'Show first', icon: 'first-page', onPress: () => move(chosen, 0) },
-          chosen > 0 && {
+          chosen > 1 &&
+            fixed.length === 0 && { label: 'Show first', icon: 'first-page', onPress: () => move(chosen, 0) },
+          chosen > fixed.length && {
             label: 'Move earlier',
             icon: 'arrow-back',
             onPress: () => move(chosen, chosen - 1),

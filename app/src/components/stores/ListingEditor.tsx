@@ -1,91 +1,85 @@
-import type { Delivery } from '@social-commerce/domain/listings/kinds';
 import { MAX_LISTING_PHOTOS } from '@social-commerce/domain/listings/new-listing';
-import type { ReactElement } from 'react';
-
+import { useState, type ReactElement } from 'react';
 import { FormNotice } from '@/components/forms/FormNotice';
-import { FormText } from '@/components/forms/FormText';
 import { PhotosField } from '@/components/media/PhotosField';
+import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
-import { ChipGroup } from '@/components/ui/ChipGroup';
-import { FieldFrame } from '@/components/ui/FieldFrame';
 import { FormHeader } from '@/components/ui/FormHeader';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { useMe } from '@/hooks/useSession';
+import { useGoBack } from '@/hooks/useGoBack';
+import { ListingFields } from './ListingFields';
+import { useListingForm, type ListingFormOptions } from './useListingForm';
 
-import { categoryChoices, deliveryChoices, typeChoices } from './listingChoices';
-import { ListingTerms } from './ListingTerms';
-import { useListingForm } from './useListingForm';
-
-interface Props {
-  currency: string;
-  onCreated: (id: string) => void;
-}
-
-export function ListingEditor({ currency, onCreated }: Props): ReactElement {
-  const { abilities } = useMe();
-  const form = useListingForm(currency, onCreated);
-  const { photos, type, category, deliveryOptions } = form.values;
-  const types = typeChoices(abilities);
-  const categories = categoryChoices(abilities);
-  const deliveries = deliveryChoices(abilities);
-
-  function toggleDelivery(pressed: Delivery): void {
-    const others = deliveryOptions.filter((option) => option !== pressed);
-    form.set('deliveryOptions', deliveryOptions.includes(pressed) ? others : [...others, pressed]);
-  }
+export function ListingEditor({ title, ...options }: ListingFormOptions & { title: string }): ReactElement {
+  const { editing, currency } = options;
+  const { form, hasDraft, resumed, discardDraft } = useListingForm(options);
+  const goBack = useGoBack();
+  const [leaving, setLeaving] = useState(false);
+  const frozen = editing?.type === 'auction' && editing.highBid !== null;
+  // A first bid may arrive while other fields hold changes, and the seller must still be able to undo those.
+  const [onlyPhotos] = useState(frozen);
 
   return (
     <Screen
       scroll
-      header={<FormHeader title="New listing" />}
+      header={<FormHeader title={title} onCancel={hasDraft ? (): void => setLeaving(true) : goBack} />}
       footer={
         <>
           <FormNotice form={form} />
-          <Button label="Publish listing" onPress={form.submit} loading={form.submitting} />
+          <Button
+            label={editing ? 'Save changes' : 'Publish listing'}
+            onPress={form.submit}
+            loading={form.submitting}
+          />
         </>
       }
     >
+      {resumed && hasDraft && (
+        <Notice
+          icon="history"
+          message="This is your draft, as you left it."
+          action={{ label: 'Start over', onPress: discardDraft }}
+        />
+      )}
+      {frozen && (
+        <Notice
+          icon="lock-outline"
+          title="Bidding has started"
+          message="The terms that people bid on stay as they are. You can add photos here, and a dated note from the listing."
+        />
+      )}
       <PhotosField
         label="Photos"
+        hint={frozen ? undefined : 'The first is the cover. Tap a photo to move it.'}
         max={MAX_LISTING_PHOTOS}
-        value={photos}
-        onChange={(next) => form.set('photos', next)}
+        fixed={frozen ? editing.photoUrls : undefined}
+        value={form.values.photos}
+        onChange={(photos) => form.set('photos', photos)}
       />
-      <FieldFrame label="Type" hint={types.hint} error={form.errorOf('type')}>
-        <ChipGroup
-          label="Type"
-          options={types.options}
-          value={type}
-          onChange={(next) => form.set('type', next)}
-        />
-      </FieldFrame>
-      <FormText form={form} name="title" label="Title" />
-      <FormText
-        form={form}
-        name="description"
-        label="Description"
-        placeholder="Condition, size and any faults"
-        multiline
+      {!onlyPhotos && <ListingFields form={form} currency={currency} editing={editing} />}
+      <ActionSheet
+        open={leaving}
+        onClose={() => setLeaving(false)}
+        title="Finish this later?"
+        actions={[
+          {
+            label: 'Keep draft',
+            description: 'It waits in My store.',
+            icon: 'bookmark-border',
+            onPress: goBack,
+          },
+          {
+            label: 'Discard',
+            icon: 'delete-outline',
+            destructive: true,
+            onPress(): void {
+              discardDraft();
+              goBack();
+            },
+          },
+        ]}
       />
-      <FieldFrame label="Category" hint={categories.hint} error={form.errorOf('category')}>
-        <ChipGroup
-          label="Category"
-          options={categories.options}
-          value={category}
-          onChange={(next) => form.set('category', next)}
-        />
-      </FieldFrame>
-      <ListingTerms form={form} currency={currency} />
-      <FieldFrame label="Delivery" hint={deliveries.hint} error={form.errorOf('deliveryOptions')}>
-        <ChipGroup
-          label="Delivery"
-          options={deliveries.options}
-          value={deliveryOptions}
-          onChange={toggleDelivery}
-        />
-      </FieldFrame>
-      <Notice icon="block" message="Firearms, drugs, tobacco and vapes are banned." />
     </Screen>
   );
 }

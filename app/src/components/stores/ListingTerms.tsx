@@ -1,47 +1,60 @@
-import { AUCTION_DAYS } from '@social-commerce/domain/listings/new-listing';
-import { millisecondsInDay } from 'date-fns/constants';
+import type { ListingType } from '@social-commerce/domain/listings/kinds';
+import type { Listing } from '@social-commerce/domain/listings/schemas';
 import type { ReactElement } from 'react';
-
-import { serverNow } from '@/api/serverClock';
 import { FormAmount } from '@/components/forms/FormAmount';
 import { FormText } from '@/components/forms/FormText';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { FieldFrame } from '@/components/ui/FieldFrame';
-import { formatDayAndClock } from '@/lib/dates';
-import { plural } from '@/lib/plural';
-
+import { useMe } from '@/hooks/useSession';
+import { AuctionTerms } from './AuctionTerms';
+import { typeChoices } from './listingChoices';
 import type { ListingFormState } from './useListingForm';
 
-const DURATIONS = AUCTION_DAYS.map((days) => ({ value: days, label: plural(days, 'day') }));
+const TYPE_HINTS: Record<ListingType, string> = {
+  sale: 'Buyers order at your price, and pay you at handover.',
+  trade: 'People offer something in exchange, and you choose.',
+  auction: 'The highest bid wins, and pays you at handover.',
+  free: 'People ask for it, and you choose who gets it.',
+};
 
-/** The fields that depend on the type of listing. */
-export function ListingTerms({ form, currency }: { form: ListingFormState; currency: string }): ReactElement {
-  const { type, auctionDays } = form.values;
-  if (type !== 'auction') {
-    return (
-      <>
-        {type === 'sale' && <FormAmount form={form} name="price" label="Price" currency={currency} />}
-        <FormText form={form} name="quantity" label="Quantity" inputMode="numeric" />
-      </>
-    );
-  }
+interface Props {
+  form: ListingFormState;
+  currency: string;
+  editing?: Listing;
+}
 
-  const end = formatDayAndClock(serverNow() + auctionDays * millisecondsInDay);
+/** The type of listing, and the fields that depend on it. */
+export function ListingTerms({ form, currency, editing }: Props): ReactElement {
+  const { type } = form.values;
+  const types = typeChoices(useMe().abilities);
+  if (editing?.type === 'auction') return <AuctionTerms form={form} currency={currency} editing={editing} />;
+
   return (
     <>
-      <FormAmount form={form} name="startBid" label="Starting bid" currency={currency} />
       <FieldFrame
-        label="Duration"
-        hint={`Ends about ${end}. A bid in the last 2 minutes extends it.`}
-        error={form.errorOf('auctionDays')}
+        label="Type"
+        hint={`${TYPE_HINTS[type]} ${types.hint ?? ''}`.trim()}
+        error={form.errorOf('type')}
       >
         <ChipGroup
-          label="Duration"
-          options={DURATIONS}
-          value={auctionDays}
-          onChange={(days) => form.set('auctionDays', days)}
+          label="Type"
+          options={types.options.filter(({ value }) => !editing || value !== 'auction')}
+          value={type}
+          onChange={(next) => form.set('type', next)}
         />
       </FieldFrame>
+      {type === 'sale' && <FormAmount form={form} name="price" label="Price" currency={currency} />}
+      {type === 'auction' ? (
+        <AuctionTerms form={form} currency={currency} />
+      ) : (
+        <FormText
+          form={form}
+          name="quantity"
+          label="Quantity"
+          hint={editing && '0 marks it as sold out.'}
+          inputMode="numeric"
+        />
+      )}
     </>
   );
 }

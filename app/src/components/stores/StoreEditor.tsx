@@ -1,5 +1,6 @@
 import { DEFAULT_CURRENCY } from '@social-commerce/domain/money/amount';
-import { storeEndpoints, type Store } from '@social-commerce/domain/stores/endpoints';
+import { storeEndpoints } from '@social-commerce/domain/stores/endpoints';
+import type { Store } from '@social-commerce/domain/stores/schemas';
 import type { ReactElement } from 'react';
 
 import { useSaveStoreMutation } from '@/api/stores';

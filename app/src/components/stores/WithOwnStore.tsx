@@ -1,4 +1,4 @@
-import type { Store } from '@social-commerce/domain/stores/endpoints';
+import type { Store } from '@social-commerce/domain/stores/schemas';
 import type { ReactElement } from 'react';
 
 import { useOwnStoreQuery } from '@/api/stores';

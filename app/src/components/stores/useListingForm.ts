@@ -1,84 +1,94 @@
-import type { Category, Delivery, ListingType } from '@social-commerce/domain/listings/kinds';
-import {
-  newListingSchema,
-  type AUCTION_DAYS,
-  type NewListing,
-} from '@social-commerce/domain/listings/new-listing';
+import { editedListingSchema, newListingSchema } from '@social-commerce/domain/listings/new-listing';
 import type { Listing } from '@social-commerce/domain/listings/schemas';
-
-import { useCreateListingMutation } from '@/api/listings';
-import { discardPhotos, uploadPhotos, type Photo } from '@/components/media/photos';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useEffect, useRef, useState } from 'react';
+import { newClientId } from '@/api/clientId';
+import { discardPhotos, startUpload, uploadPhotos } from '@/components/media/photos';
 import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
-import { useToast } from '@/hooks/useToast';
-
-interface ListingValues {
-  photos: Photo[];
-  type: ListingType;
-  title: string;
-  description: string;
-  category: Category | undefined;
-  price: string;
-  startBid: string;
-  auctionDays: (typeof AUCTION_DAYS)[number];
-  quantity: string;
-  deliveryOptions: Delivery[];
-}
+import { useMe } from '@/hooks/useSession';
+import { useAppDispatch, useAppSelector } from '@/redux/hooks';
+import {
+  draftKey,
+  listingDraftDropped,
+  listingDraftSaved,
+  type DraftOrigin,
+} from '@/redux/listingDraftsSlice';
+import { readQuantity, typedOver, withinAbilities, type ListingValues } from './listingValues';
+import { useSaveListing } from './useSaveListing';
 
 export type ListingFormState = SchemaForm<ListingValues>;
 
-const BLANK_LISTING: ListingValues = {
-  photos: [],
-  type: 'sale',
-  title: '',
-  description: '',
-  category: undefined,
-  price: '',
-  startBid: '',
-  auctionDays: 3,
-  quantity: '1',
-  deliveryOptions: ['pickup'],
-};
-
-const WHOLE_NUMBER = /^(\d+|\d{1,3}([, ]\d{3})+)$/;
-
-/** Anything but a whole number stays text, which the schema then refuses. */
-function readQuantity(typed: string): number | string {
-  return WHOLE_NUMBER.test(typed.trim()) ? Number(typed.replace(/\D/g, '')) : typed;
+export interface ListingFormOptions {
+  origin: DraftOrigin;
+  /** What the form holds before the seller types. */
+  start: ListingValues;
+  editing?: Listing;
+  currency: string;
+  onSaved: (id: string) => void;
 }
 
-function saysTheSame(listing: Listing, sent: NewListing): boolean {
-  const published = new Map<string, unknown>(Object.entries(listing));
-  const spelled = (value: unknown): string => String(Array.isArray(value) ? [...value].sort() : value);
-  return Object.entries(sent).every(
-    ([field, value]) => value === undefined || spelled(value) === spelled(published.get(field)),
-  );
+interface DraftedForm {
+  form: ListingFormState;
+  hasDraft: boolean;
+  /** The form opened with a draft from an earlier visit. */
+  resumed: boolean;
+  discardDraft: () => void;
 }
 
-export function useListingForm(currency: string, onCreated: (id: string) => void): ListingFormState {
-  const [createListing] = useCreateListingMutation();
-  const toast = useToast();
+/** The listing form, which keeps a draft of whatever is typed until it is saved or discarded. */
+export function useListingForm(options: ListingFormOptions): DraftedForm {
+  const { abilities } = useMe();
+  const dispatch = useAppDispatch();
+  const save = useSaveListing(options.editing);
+  const draft = useAppSelector((state) => state.listingDrafts[draftKey(options.origin)]);
+  const [{ origin, start, restored }] = useState(() => ({
+    origin: options.origin,
+    start: withinAbilities(options.start, abilities),
+    restored: withinAbilities({ ...options.start, ...draft?.typed }, abilities),
+  }));
+  const [resumed, setResumed] = useState(draft !== undefined);
+  const [clientId, setClientId] = useState(() => draft?.clientId ?? newClientId());
+  const saved = useRef(false);
+
   const form = useSchemaForm({
-    schema: newListingSchema,
-    initialValues: BLANK_LISTING,
-    amounts: ['price', 'startBid'],
-    currency,
+    schema: options.editing ? editedListingSchema : newListingSchema,
+    initialValues: restored,
+    amounts: ['price', 'startBid', 'buyNowPrice'],
+    currency: options.currency,
     toInput: (values) => ({
       ...values,
       quantity: values.type === 'auction' ? 1 : readQuantity(values.quantity),
     }),
-    async onSubmit(body, { clientId, values }): Promise<void> {
-      const photoUrls = await uploadPhotos(values.photos);
-      const sent = { ...body, photoUrls };
-      const listing = await createListing({ body: { ...sent, clientId } }).unwrap();
-      // A try whose answer was lost may have gone through, and then that is the one that stands.
-      if (!saysTheSame(listing, sent))
-        toast('Your earlier try was published, without your latest changes.', 'danger');
-      allowLeaving();
-      onCreated(listing.id);
+    async onSubmit(terms, { values }): Promise<void> {
+      const id = await save({ ...terms, photoUrls: await uploadPhotos(values.photos) }, clientId);
+      if (id === undefined) return setClientId(newClientId());
+      saved.current = true;
+      dispatch(listingDraftDropped(origin));
+      options.onSaved(id);
       discardPhotos(values.photos);
     },
   });
-  const allowLeaving = useLeaveGuard(form.dirty);
-  return form;
+
+  const { values } = form;
+  useEffect(() => {
+    if (saved.current) return;
+    const typed = typedOver(start, values);
+    const untouched = Object.keys(typed).length === 0;
+    dispatch(
+      untouched
+        ? listingDraftDropped(origin)
+        : listingDraftSaved({ origin, title: values.title, typed, clientId }),
+    );
+  }, [dispatch, origin, start, values, clientId]);
+
+  useEffect(() => restored.photos.forEach(startUpload), [restored]);
+
+  function discardDraft(): void {
+    dispatch(listingDraftDropped(origin));
+    form.reset(start);
+    setResumed(false);
+    setClientId(newClientId());
+    discardPhotos(values.photos);
+  }
+
+  return { form, hasDraft: draft !== undefined, resumed, discardDraft };
 }

@@ -1,17 +1,30 @@
-import type { ReactElement } from 'react';
-
+import type { Shelf } from '@social-commerce/domain/listings/shelves';
+import { useState, type ReactElement } from 'react';
 import { OwnListings } from '@/components/stores/OwnListings';
-import { StoreSummary } from '@/components/stores/StoreSummary';
+import { StoreDashboard } from '@/components/stores/StoreDashboard';
 import { WithOwnStore } from '@/components/stores/WithOwnStore';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
+import { TopTabs } from '@/components/ui/TopTabs';
 import type { ScreenProps } from '@/navigation/types';
+
+const TABS = [
+  { value: 'overview', label: 'Overview' },
+  { value: 'listings', label: 'Listings' },
+] as const;
 
 export function MyStoreScreen({ navigation }: ScreenProps<'MyStore'>): ReactElement {
   const header = <Header title="My store" />;
-  const openStoreForm = (): void => navigation.navigate('StoreForm');
+  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('overview');
+  const [shelf, setShelf] = useState<Shelf>('active');
+
+  function showShelf(next: Shelf): void {
+    setShelf(next);
+    setTab('listings');
+  }
+
   return (
     <WithOwnStore header={header}>
       {(store) =>
@@ -22,7 +35,12 @@ export function MyStoreScreen({ navigation }: ScreenProps<'MyStore'>): ReactElem
               <Button label="Create listing" icon="add" onPress={() => navigation.navigate('ListingForm')} />
             }
           >
-            <OwnListings header={<StoreSummary store={store} onEdit={openStoreForm} />} />
+            <TopTabs tabs={TABS} value={tab} onChange={setTab} />
+            {tab === 'overview' ? (
+              <StoreDashboard store={store} onShelf={showShelf} />
+            ) : (
+              <OwnListings shelf={shelf} onShelf={setShelf} />
+            )}
           </Screen>
         ) : (
           <Screen header={header}>
@@ -30,7 +48,7 @@ export function MyStoreScreen({ navigation }: ScreenProps<'MyStore'>): ReactElem
               icon="storefront"
               title="You have no store yet"
               message="A store holds everything that you list. It only needs a name."
-              action={{ label: 'Open a store', onPress: openStoreForm }}
+              action={{ label: 'Open a store', onPress: () => navigation.navigate('StoreForm') }}
             />
           </Screen>
         )

@@ -1,0 +1,29 @@
+import type { Store } from '@social-commerce/domain/stores/schemas';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '@/components/ui/Avatar';
+import { Text } from '@/components/ui/Text';
+
+interface Props {
+  store: Store;
+  subtitle: string;
+  /** A button at the end of the row. */
+  children?: ReactNode;
+}
+
+export function StoreHeading({ store, subtitle, children }: Props): ReactElement {
+  return (
+    <View className="flex-row items-center gap-3">
+      <Avatar name={store.name} uri={store.logoUrl} size={64} />
+      <View className="flex-1">
+        <Text role="heading" aria-level={2} variant="heading">
+          {store.name}
+        </Text>
+        <Text variant="small" tone="secondary">
+          {subtitle}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}

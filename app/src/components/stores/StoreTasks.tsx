@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Shelf } from '@social-commerce/domain/listings/shelves';
+import type { StoreOverview } from '@social-commerce/domain/stores/schemas';
+import type { ReactElement } from 'react';
+import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { plural } from '@/lib/plural';
+import { useAppSelector } from '@/redux/hooks';
+import { DraftRow } from './DraftRow';
+
+interface Props {
+  overview: StoreOverview;
+  onShelf: (shelf: Shelf) => void;
+}
+
+export function StoreTasks({
+  overview: { ordersToAccept, ordersToHandOver, shelves },
+  onShelf,
+}: Props): ReactElement {
+  const navigation = useNavigation();
+  const drafts = Object.entries(useAppSelector((state) => state.listingDrafts));
+  const openOrders = (): void => navigation.navigate('Orders', { role: 'seller' });
+  const allDone = ordersToAccept + ordersToHandOver + shelves.ending + shelves.sold_out + drafts.length === 0;
+
+  return (
+    <Section flush title="Needs doing">
+      {ordersToAccept > 0 && (
+        <Row
+          icon="move-to-inbox"
+          title={`${plural(ordersToAccept, 'order')} to accept`}
+          onPress={openOrders}
+        />
+      )}
+      {ordersToHandOver > 0 && (
+        <Row
+          icon="handshake"
+          title={`${plural(ordersToHandOver, 'order')} to hand over`}
+          onPress={openOrders}
+        />
+      )}
+      {shelves.ending > 0 && (
+        <Row
+          icon="schedule"
+          title={`${plural(shelves.ending, 'auction')} ending within a day`}
+          onPress={() => onShelf('ending')}
+        />
+      )}
+      {shelves.sold_out > 0 && (
+        <Row
+          icon="inventory"
+          title={`${plural(shelves.sold_out, 'listing')} sold out`}
+          onPress={() => onShelf('sold_out')}
+        />
+      )}
+      {drafts.map(([key, draft]) => (
+        <DraftRow key={key} draft={draft} />
+      ))}
+      {allDone && (
+        <Row
+          icon="check-circle-outline"
+          title="You're up to date"
+          subtitle="New orders and ending auctions show here."
+        />
+      )}
+    </Section>
+  );
+}
