@@ -1,4 +1,5 @@
 import { groupEndpoints } from '@social-commerce/domain/groups/endpoints';
+import { peopleEndpoints } from '@social-commerce/domain/people/endpoints';
 
 import type { TestServer } from './harness';
 import type { Member } from './member';
@@ -10,6 +11,12 @@ export function about({ id }: { id: string }) {
 
 export function idsOf({ items }: { items: { id: string }[] }) {
   return items.map((item) => item.id);
+}
+
+/** Follows, and has the follow approved where that is needed. */
+export async function follow(follower: Member, followee: Member) {
+  await follower.call(peopleEndpoints.follow, about(followee));
+  await followee.attempt(peopleEndpoints.approveFollower, about(follower));
 }
 
 export function startGroup(admin: Member, changes: object = {}) {

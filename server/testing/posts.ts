@@ -4,6 +4,7 @@ import type { NewPost } from '@social-commerce/domain/posts/schemas';
 import { reelEndpoints } from '@social-commerce/domain/reels/endpoints';
 
 import type { Member } from './member';
+import { startGroup } from './people';
 import { makeVideo } from './video';
 
 export function publish(author: Member, text: string, more: Partial<NewPost> = {}) {
@@ -17,13 +18,12 @@ export async function publishReel(author: Member, caption = '', background?: str
 
 /** A group that `members` have already joined. */
 export async function groupOf(admin: Member, privacy: 'public' | 'private', members: Member[] = []) {
-  const group = await admin.call(groupEndpoints.create, {
-    body: { name: 'Oistins gardeners', topic: 'community', description: 'Seeds and cuttings.', privacy },
-  });
+  const group = await startGroup(admin, { name: 'Oistins gardeners', privacy });
   const params = { id: group.id };
   for (const member of members) {
-    await member.call(groupEndpoints.join, { params } as never);
-    if (privacy === 'private') await admin.call(groupEndpoints.approve, { params: { ...params, userId: member.id } });
+    await member.call(groupEndpoints.join, { params });
+    if (privacy === 'private')
+      await admin.call(groupEndpoints.approve, { params: { ...params, userId: member.id } });
   }
   return group;
 }

@@ -18,7 +18,12 @@ const FRAMES_A_SECOND = 2;
 
 // An AAC frame of silence, and the headers of a Baseline H.264 stream.
 const AAC_SILENCE = Uint8Array.of(0x21, 0x10, 0x04, 0x60, 0x8c, 0x1c);
-const AAC_CONFIG = { codec: 'mp4a.40.2', sampleRate: 48_000, numberOfChannels: 2, description: Uint8Array.of(0x11, 0x90) };
+const AAC_CONFIG = {
+  codec: 'mp4a.40.2',
+  sampleRate: 48_000,
+  numberOfChannels: 2,
+  description: Uint8Array.of(0x11, 0x90),
+};
 const AAC_FRAME_SECONDS = 1024 / AAC_CONFIG.sampleRate;
 const AVC_HEADERS = Buffer.from('0142001effe100086742001eda0b14c401000468ce3880', 'hex');
 
@@ -62,7 +67,9 @@ export async function makeVideo({
   for (let at = 0; at < seconds; at += 1 / FRAMES_A_SECOND)
     await frames.add(new EncodedPacket(frame, 'key', at, 1 / FRAMES_A_SECOND), { decoderConfig });
   for (let at = 0; likeAPhone && at < seconds; at += AAC_FRAME_SECONDS)
-    await sound.add(new EncodedPacket(AAC_SILENCE, 'key', at, AAC_FRAME_SECONDS), { decoderConfig: AAC_CONFIG });
+    await sound.add(new EncodedPacket(AAC_SILENCE, 'key', at, AAC_FRAME_SECONDS), {
+      decoderConfig: AAC_CONFIG,
+    });
   await output.finalize();
   return Buffer.from(output.target.buffer!);
 }

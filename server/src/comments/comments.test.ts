@@ -42,8 +42,12 @@ test('threads have one level and read the same at any page size', async () => {
   await say(ben, post, 'first', undefined, 'once');
   await say(cat, post, 'second');
   const reply = (await say(ann, post, 'reply', first)).body;
-  expect((await say(cat, post, 'to the reply', reply)).body).toMatchObject({ parentId: first.id, postId: post.id });
-  for (const limit of [1, 2, 20]) expect(await read(ann, post, limit)).toEqual(['second', 'first', '> reply', '> to the reply']);
+  expect((await say(cat, post, 'to the reply', reply)).body).toMatchObject({
+    parentId: first.id,
+    postId: post.id,
+  });
+  for (const limit of [1, 2, 20])
+    expect(await read(ann, post, limit)).toEqual(['second', 'first', '> reply', '> to the reply']);
   expect(await told(ben)).toEqual([`${ann.user.displayName} replied to your comment.`]);
   expect(await told(ann)).toHaveLength(1);
 
@@ -98,7 +102,9 @@ test("only followers and the group comment on a teen's post, and the refusal is 
   expect((await say(friend, post, 'hello')).status).toBe(201);
 
   const group = await groupOf(stranger, 'public', [teen]);
-  expect((await say(stranger, await publish(teen, 'in a group', { groupId: group.id }), 'hello')).status).toBe(201);
+  expect(
+    (await say(stranger, await publish(teen, 'in a group', { groupId: group.id }), 'hello')).status,
+  ).toBe(201);
   expect((await say(stranger, post, 'sharing a group opens nothing else')).status).toBe(403);
 });
 

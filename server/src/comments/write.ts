@@ -6,6 +6,7 @@ import { commentVisible } from '../access/comments';
 import { reaches } from '../access/contact';
 import type { Viewer } from '../access/viewer';
 import { notify, type Notice } from '../notifications/notify';
+import { displayNameOf } from '../people/queries';
 import { createOnce } from '../platform/create-once';
 import { forbidden, invalid, notFound } from '../platform/http/failure';
 import type { Tx } from '../platform/transaction';
@@ -37,11 +38,7 @@ function findAnswered(tx: Tx, viewer: Viewer, subject: Subject, id: string): Pro
 
 /** A notice never quotes the comment, which may be deleted or hidden before it is read. */
 async function tell(tx: Tx, viewer: Viewer, subject: Subject, deeds: Map<string, string>): Promise<void> {
-  const { display_name: name } = await tx.db
-    .selectFrom('users')
-    .select('display_name')
-    .where('id', '=', viewer.id)
-    .executeTakeFirstOrThrow();
+  const name = await displayNameOf(tx.db, viewer.id);
   const notices = [...deeds]
     .filter(([userId]) => userId !== viewer.id)
     .map(([userId, deed]): Notice => ({

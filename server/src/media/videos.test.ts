@@ -2,7 +2,14 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import { mediaEndpoints } from '@social-commerce/domain/media/endpoints';
-import { ALL_FORMATS, BufferSource, Input, MovOutputFormat, Mp4OutputFormat, WebMOutputFormat } from 'mediabunny';
+import {
+  ALL_FORMATS,
+  BufferSource,
+  Input,
+  MovOutputFormat,
+  Mp4OutputFormat,
+  WebMOutputFormat,
+} from 'mediabunny';
 import { afterAll, expect, test } from 'vitest';
 
 import { startTestServer } from '../../testing/harness';
@@ -16,7 +23,11 @@ const PLACE = '+13.0975-059.6145/';
 
 async function served(url: string, range?: string) {
   const response = await server.anonymous.fetch(url, { headers: range ? { range } : {} });
-  return { status: response.status, headers: response.headers, bytes: Buffer.from(await response.arrayBuffer()) };
+  return {
+    status: response.status,
+    headers: response.headers,
+    bytes: Buffer.from(await response.arrayBuffer()),
+  };
 }
 
 async function refusalOf(bytes: Uint8Array) {
@@ -27,20 +38,28 @@ async function refusalOf(bytes: Uint8Array) {
 test.each([
   ['MP4', new Mp4OutputFormat({ metadataFormat: 'udta' }), '©xyz'],
   ['MOV', new MovOutputFormat({ metadataFormat: 'mdta' }), 'com.apple.quicktime.location.ISO6709'],
-])('a geotagged %s is served without its location, upright and with its sound', async (_name, format, tag) => {
-  const original = await makeVideo({ format, likeAPhone: true, rotation: 90, tags: { raw: { [tag]: PLACE } } });
-  expect(original.includes(PLACE)).toBe(true);
-  const video = await member.upload(original, 'video');
-  expect(video).toMatchObject({ width: 320, height: 180, durationSec: expect.closeTo(3, 1) });
+])(
+  'a geotagged %s is served without its location, upright and with its sound',
+  async (_name, format, tag) => {
+    const original = await makeVideo({
+      format,
+      likeAPhone: true,
+      rotation: 90,
+      tags: { raw: { [tag]: PLACE } },
+    });
+    expect(original.includes(PLACE)).toBe(true);
+    const video = await member.upload(original, 'video');
+    expect(video).toMatchObject({ width: 320, height: 180, durationSec: expect.closeTo(3, 1) });
 
-  const { bytes, headers } = await served(video.url);
-  expect(headers.get('content-type')).toBe('video/mp4');
-  expect(bytes.includes('13.0975')).toBe(false);
-  expect(bytes.indexOf('moov')).toBeLessThan(bytes.indexOf('mdat'));
-  const input = new Input({ source: new BufferSource(bytes), formats: ALL_FORMATS });
-  expect((await input.getPrimaryVideoTrack())?.rotation).toBe(90);
-  expect((await input.getPrimaryAudioTrack())?.codec).toBe('aac');
-});
+    const { bytes, headers } = await served(video.url);
+    expect(headers.get('content-type')).toBe('video/mp4');
+    expect(bytes.includes('13.0975')).toBe(false);
+    expect(bytes.indexOf('moov')).toBeLessThan(bytes.indexOf('mdat'));
+    const input = new Input({ source: new BufferSource(bytes), formats: ALL_FORMATS });
+    expect((await input.getPrimaryVideoTrack())?.rotation).toBe(90);
+    expect((await input.getPrimaryAudioTrack())?.codec).toBe('aac');
+  },
+);
 
 test.each([
   ['MP4', () => ({ format: new Mp4OutputFormat(), likeAPhone: true })],
@@ -88,7 +107,8 @@ test('byte ranges are served', async () => {
     expect([part.status, part.headers.get('content-range')]).toEqual([206, `bytes ${start}-${end}/${size}`]);
     expect(part.bytes).toEqual(whole.bytes.subarray(start, end + 1));
   }
-  for (const range of ['bytes=9-2', 'bytes=0-1,5-6', 'lines=1-2']) expect((await served(url, range)).bytes).toEqual(whole.bytes);
+  for (const range of ['bytes=9-2', 'bytes=0-1,5-6', 'lines=1-2'])
+    expect((await served(url, range)).bytes).toEqual(whole.bytes);
   const beyond = await served(url, `bytes=${size}-`);
   expect([beyond.status, beyond.headers.get('content-range')]).toEqual([416, `bytes */${size}`]);
 });

@@ -7,15 +7,15 @@ import { afterAll, expect, test } from 'vitest';
 
 import { startTestServer } from '../../testing/harness';
 import type { Member } from '../../testing/member';
-import { follow } from '../../testing/people';
+import { about, follow } from '../../testing/people';
 import { groupOf, publish } from '../../testing/posts';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
 
-const at = ({ id }: { id: string }) => ({ params: { id }, query: {} });
 const three = () => Promise.all([server.member(), server.member(), server.member()]);
-const statusOf = async (reader: Member, post: { id: string }) => (await reader.attempt(endpoints.get, at(post))).status;
+const statusOf = async (reader: Member, post: { id: string }) =>
+  (await reader.attempt(endpoints.get, about(post))).status;
 
 async function home(reader: Member, limit = 20) {
   const texts: string[] = [];
@@ -34,11 +34,13 @@ test("a post with photos tops its author's profile and a follower's Home, and is
   await follow(ben, ann);
   await publish(ann, 'older');
   const mediaUrls = [(await ann.upload()).url, (await ann.upload()).url];
-  const text = '<b>Crop Over</b> 👩🏾‍🌾 مرحبا \'); --';
-  const [post, repeat] = await Promise.all([1, 2].map(() => publish(ann, text, { mediaUrls, clientId: 'one' })));
+  const text = "<b>Crop Over</b> 👩🏾‍🌾 مرحبا '); --";
+  const [post, repeat] = await Promise.all(
+    [1, 2].map(() => publish(ann, text, { mediaUrls, clientId: 'one' })),
+  );
   expect(repeat).toEqual(post);
   expect(post).toMatchObject({ text, mediaUrls, visibility: 'public', authorId: ann.id, groupId: null });
-  expect((await cat.call(endpoints.byMember, at(ann))).items[0]?.id).toBe(post?.id);
+  expect((await cat.call(endpoints.byMember, about(ann))).items[0]?.id).toBe(post?.id);
   expect(await home(ben)).toEqual([text, 'older']);
   expect(await home(ann)).toEqual([text, 'older']);
   expect(await home(cat)).toEqual([]);
@@ -47,7 +49,8 @@ test("a post with photos tops its author's profile and a follower's Home, and is
 test('a post needs text or a photo, within the limits, and only its own uploads', async () => {
   const [ann, ben] = await three();
   const { url } = await ann.upload();
-  const refused = async (body: object) => Object.keys((await ann.attempt(endpoints.create, { body })).error.fields ?? {});
+  const refused = async (body: object) =>
+    Object.keys((await ann.attempt(endpoints.create, { body })).error.fields ?? {});
   expect(await refused({ text: '  ' })).toEqual(['text']);
   expect(await refused({ text: '🌴'.repeat(2001) })).toEqual(['text']);
   expect(await refused({ text: 'a', mediaUrls: Array(5).fill(url) })).toEqual(['mediaUrls']);
@@ -90,19 +93,23 @@ test("a private group's post reaches a non-member by no route, even a follower o
   const [admin, ben, cat] = await three();
   const group = await groupOf(admin, 'private', [ben]);
   await follow(cat, admin);
-  await cat.attempt(groupEndpoints.join, at(group));
+  await cat.attempt(groupEndpoints.join, about(group));
   const post = await publish(admin, 'members only', { groupId: group.id, visibility: 'public' });
-  expect((await ben.call(endpoints.inGroup, at(group))).items).toMatchObject([{ id: post.id, group: { id: group.id } }]);
-  await ben.attempt(groupEndpoints.leave, at(group));
+  expect((await ben.call(endpoints.inGroup, about(group))).items).toMatchObject([
+    { id: post.id, group: { id: group.id } },
+  ]);
+  await ben.attempt(groupEndpoints.leave, about(group));
 
   for (const outsider of [ben, cat]) {
     expect(await statusOf(outsider, post)).toBe(404);
     expect(await home(outsider)).toEqual([]);
-    expect((await outsider.call(endpoints.byMember, at(admin))).items).toEqual([]);
-    expect((await outsider.attempt(endpoints.inGroup, at(group))).status).toBe(404);
-    expect((await outsider.attempt(reactionEndpoints.likePost, at(post))).status).toBe(404);
-    expect((await outsider.attempt(endpoints.remove, at(post))).status).toBe(404);
-    expect((await outsider.attempt(endpoints.create, { body: { text: 'a', groupId: group.id } })).error.code).toBe('not_member');
+    expect((await outsider.call(endpoints.byMember, about(admin))).items).toEqual([]);
+    expect((await outsider.attempt(endpoints.inGroup, about(group))).status).toBe(404);
+    expect((await outsider.attempt(reactionEndpoints.likePost, about(post))).status).toBe(404);
+    expect((await outsider.attempt(endpoints.remove, about(post))).status).toBe(404);
+    expect(
+      (await outsider.attempt(endpoints.create, { body: { text: 'a', groupId: group.id } })).error.code,
+    ).toBe('not_member');
   }
 });
 
@@ -111,12 +118,14 @@ test("an author or the group's admin deletes a post, and the author is told of a
   const group = await groupOf(admin, 'public', [ben, cat]);
   const inGroup = await publish(ben, 'off topic', { groupId: group.id });
   const own = await publish(ben, 'mine');
-  expect((await cat.attempt(endpoints.remove, at(inGroup))).status).toBe(403);
-  expect((await admin.attempt(endpoints.remove, at(own))).status).toBe(403);
-  await admin.call(endpoints.remove, at(inGroup));
-  await ben.call(endpoints.remove, at(own));
+  expect((await cat.attempt(endpoints.remove, about(inGroup))).status).toBe(403);
+  expect((await admin.attempt(endpoints.remove, about(own))).status).toBe(403);
+  await admin.call(endpoints.remove, about(inGroup));
+  await ben.call(endpoints.remove, about(own));
   expect(await home(ben)).toEqual([]);
-  expect((await ben.call(notificationEndpoints.list, { query: {} })).items[0]?.title).toBe('Your post was removed');
+  expect((await ben.call(notificationEndpoints.list, { query: {} })).items[0]?.title).toBe(
+    'Your post was removed',
+  );
 });
 
 test('a block, either way, and a review take posts out of sight', async () => {
@@ -127,18 +136,24 @@ test('a block, either way, and a review take posts out of sight', async () => {
   await ann.call(peopleEndpoints.block, { params: { id: ben.id } });
   expect([await home(ann), await home(ben), await home(cat)]).toEqual([['ann'], ['ben'], ['ben', 'ann']]);
   expect([await statusOf(ann, bens), await statusOf(ben, anns)]).toEqual([404, 404]);
-  expect((await ben.attempt(endpoints.byMember, at(ann))).status).toBe(404);
+  expect((await ben.attempt(endpoints.byMember, about(ann))).status).toBe(404);
 
   await server.db.updateTable('posts').set({ hidden: true }).where('id', '=', anns.id).execute();
   expect(await home(cat)).toEqual(['ben']);
-  expect((await ann.call(endpoints.get, at(anns))).hidden).toBe(true);
+  expect((await ann.call(endpoints.get, about(anns))).hidden).toBe(true);
 });
 
 test('a like counts once however often it is sent', async () => {
   const [ann, ben] = await three();
   const post = await publish(ann, 'like me');
-  await Promise.all([ben, ben, ben, ann].map((fan) => fan.call(reactionEndpoints.likePost, at(post))));
-  expect(await ben.call(endpoints.get, at(post))).toMatchObject({ reactionCount: 2, viewer: { liked: true } });
-  await Promise.all([ben, ben].map((fan) => fan.call(reactionEndpoints.unlikePost, at(post))));
-  expect(await ben.call(endpoints.get, at(post))).toMatchObject({ reactionCount: 1, viewer: { liked: false } });
+  await Promise.all([ben, ben, ben, ann].map((fan) => fan.call(reactionEndpoints.likePost, about(post))));
+  expect(await ben.call(endpoints.get, about(post))).toMatchObject({
+    reactionCount: 2,
+    viewer: { liked: true },
+  });
+  await Promise.all([ben, ben].map((fan) => fan.call(reactionEndpoints.unlikePost, about(post))));
+  expect(await ben.call(endpoints.get, about(post))).toMatchObject({
+    reactionCount: 1,
+    viewer: { liked: false },
+  });
 });

@@ -1,6 +1,7 @@
 import type { Post } from '@social-commerce/domain/posts/schemas';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 
+import { adminOfGroup } from '../access/groups';
 import { postVisible } from '../access/posts';
 import type { Viewer } from '../access/viewer';
 import { memberSummary } from '../accounts/queries';
@@ -26,10 +27,7 @@ export function selectPosts(db: Db, viewer: Viewer): SelectQueryBuilder<Tables, 
       sql<Post['group']>`(
         select json_build_object('id', id, 'name', name, 'privacy', privacy) from groups where id = posts.group_id
       )`.as('group'),
-      sql<boolean>`exists (
-        select from memberships
-        where group_id = posts.group_id and user_id = ${viewer.id} and state = 'active' and role = 'admin'
-      )`.as('viewer_is_admin'),
+      adminOfGroup(viewer.id, 'posts.group_id').as('viewer_is_admin'),
     ])
     .where(postVisible(viewer));
 }

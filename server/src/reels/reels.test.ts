@@ -6,22 +6,25 @@ import { afterAll, expect, test } from 'vitest';
 
 import { startTestServer } from '../../testing/harness';
 import type { Member } from '../../testing/member';
-import { follow } from '../../testing/people';
+import { about, follow } from '../../testing/people';
 import { publishReel } from '../../testing/posts';
 import { makeVideo } from '../../testing/video';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
 
-const at = ({ id }: { id: string }) => ({ params: { id }, query: {} });
-
 /** Whether the reel comes by each of the routes that could show it. */
 async function sightings(viewer: Member, reel: { id: string; authorId: string }) {
-  const lists = [await viewer.attempt(endpoints.browse), await viewer.attempt(endpoints.byMember, at({ id: reel.authorId }))];
+  const lists = [
+    await viewer.attempt(endpoints.browse),
+    await viewer.attempt(endpoints.byMember, about({ id: reel.authorId })),
+  ];
   const direct = [endpoints.get, commentEndpoints.listForReel, reactionEndpoints.unlikeReel];
   return new Set([
     ...lists.map(({ body }) => body.items?.some(({ id }) => id === reel.id) ?? false),
-    ...(await Promise.all(direct.map(async (route) => (await viewer.attempt(route, at(reel))).status !== 404))),
+    ...(await Promise.all(
+      direct.map(async (route) => (await viewer.attempt(route, about(reel))).status !== 404),
+    )),
   ]);
 }
 
@@ -33,13 +36,19 @@ test('a reel is published once, liked, commented on, and deleted by its author a
   expect(reel).toMatchObject({ videoUrl, thumbUrl: body.thumbUrl, caption: 'Sunset 🌅', durationSec: 12 });
   expect((await ann.call(endpoints.create, { body })).id).toBe(reel.id);
 
-  await ben.call(reactionEndpoints.likeReel, at(reel));
+  await ben.call(reactionEndpoints.likeReel, about(reel));
   await ben.call(commentEndpoints.addToReel, { params: { id: reel.id }, body: { text: 'Lovely' } });
-  expect(await ben.call(endpoints.get, at(reel))).toMatchObject({ likeCount: 1, commentCount: 1, viewer: { liked: true } });
-  expect((await ann.call(commentEndpoints.listForReel, at(reel))).items).toMatchObject([{ text: 'Lovely', reelId: reel.id }]);
+  expect(await ben.call(endpoints.get, about(reel))).toMatchObject({
+    likeCount: 1,
+    commentCount: 1,
+    viewer: { liked: true },
+  });
+  expect((await ann.call(commentEndpoints.listForReel, about(reel))).items).toMatchObject([
+    { text: 'Lovely', reelId: reel.id },
+  ]);
 
-  expect((await ben.attempt(endpoints.remove, at(reel))).status).toBe(403);
-  await ann.call(endpoints.remove, at(reel));
+  expect((await ben.attempt(endpoints.remove, about(reel))).status).toBe(403);
+  await ann.call(endpoints.remove, about(reel));
   expect(await sightings(ann, reel)).toEqual(new Set([false]));
 });
 
