@@ -1,0 +1,107 @@
+import { listingEndpoints } from '@social-commerce/domain/listings/endpoints';
+import { peopleEndpoints } from '@social-commerce/domain/people/endpoints';
+import { MAX_SAVED_SEARCHES, savedSearchEndpoints as endpoints } from '@social-commerce/domain/saved-searches/endpoints';
+import { afterAll, expect, test } from 'vitest';
+
+import { lister } from '../../testing/finding';
+import { startTestServer } from '../../testing/harness';
+import type { Member } from '../../testing/member';
+
+const server = await startTestServer();
+afterAll(() => server.stop());
+
+const seller = await lister(server.member());
+
+async function waitingFor(searches: object[], joining = server.member()) {
+  const member = await joining;
+  for (const body of searches) await member.call(endpoints.save, { body });
+  return member;
+}
+
+async function alerts(member: Member) {
+  const rows = await server.db
+    .selectFrom('notifications')
+    .select('body')
+    .where('user_id', '=', member.id)
+    .where('kind', '=', 'saved_search')
+    .orderBy('id')
+    .execute();
+  return rows.map((row) => row.body);
+}
+
+const edit = (id: string, body: object) => seller.call(listingEndpoints.edit, { params: { id }, body });
+
+test('a new listing alerts only when every filter matches, and once for two searches', async () => {
+  const location = { lat: 13.1, lng: -59.6 };
+  const filters = { q: 'Kayaks', category: 'sports', type: 'sale', minPrice: '5', maxPrice: '100', ...location, radiusKm: 2 };
+  const member = await waitingFor([filters, { q: 'red kayak' }]);
+  const fitting = { category: 'sports', location };
+  await seller.list('Red kayak', fitting);
+  await seller.list('Paddle', fitting);
+  for (const change of [
+    { category: 'other' },
+    { type: 'auction', startBid: '10', auctionDays: 1 },
+    { price: '100.01' },
+    { price: '4' },
+    { location: { lat: 13.2, lng: -59.6 } },
+    { location: null },
+  ])
+    await seller.list('Blue kayak', { ...fitting, ...change });
+  await (await lister(server.member(), 'USD')).list('Green kayak', fitting);
+  await seller.list('Yellow kayak', fitting);
+  expect(await alerts(member)).toEqual(['Red kayak', 'Yellow kayak']);
+});
+
+test('an edit alerts when it makes a new match, and never twice', async () => {
+  const [dear, cheap] = [await seller.list('Oak desk', { price: '90' }), await seller.list('Pine desk')];
+  const member = await waitingFor([{ q: 'desk', maxPrice: '50' }]);
+  await edit(cheap.id, { quantity: 2 });
+  await edit(cheap.id, { price: '9' });
+  for (const price of ['40', '90', '30']) await edit(dear.id, { price });
+  expect(await alerts(member)).toEqual(['Oak desk']);
+});
+
+test('a long misspelt word is mended, and a short word is taken as meant', async () => {
+  await seller.list('Bicycle and coat');
+  const member = await waitingFor([{ q: 'bicylce' }, { q: 'boat' }]);
+  for (const title of ['Bicycle', 'Coat', 'Boat']) await seller.list(title);
+  expect(await alerts(member)).toEqual(['Bicycle', 'Boat']);
+});
+
+test('no alert carries adult goods to a teen, crosses a block or goes to the seller', async () => {
+  const search = [{ q: 'crate' }];
+  const [teen, blocker, adult] = await Promise.all([waitingFor(search, server.teen()), waitingFor(search), waitingFor(search)]);
+  await waitingFor(search, Promise.resolve(seller));
+  await blocker.call(peopleEndpoints.block, { params: { id: seller.id } });
+  await seller.list('Crate of limes');
+  await seller.list('Crate of bottles', { category: 'alcohol' });
+  await seller.list('Crate of rum');
+  expect(await alerts(adult)).toHaveLength(3);
+  expect(await alerts(teen)).toEqual(['Crate of limes']);
+  expect([await alerts(blocker), await alerts(seller)]).toEqual([[], []]);
+  expect((await teen.attempt(endpoints.save, { body: { category: 'blades' } })).status).toBe(403);
+});
+
+test('a search is saved once, with a rounded centre, and only its owner removes it', async () => {
+  const member = await server.member();
+  const place = { lat: 13.097_64, lng: -59.614_21, radiusKm: 5, placeLabel: 'Bridgetown' };
+  const [first, again] = await Promise.all(
+    ['Desk  fan', ' desk fan'].map((q) => member.call(endpoints.save, { body: { q, ...place } })),
+  );
+  expect(again).toEqual(first);
+  expect((await member.call(endpoints.list, { query: {} })).items).toMatchObject([
+    { filters: { lat: 13.098, lng: -59.614, radiusKm: 5 }, placeLabel: 'Bridgetown' },
+  ]);
+  const params = { id: first?.id as string };
+  expect((await seller.attempt(endpoints.remove, { params })).status).toBe(404);
+  await member.call(endpoints.remove, { params });
+  await seller.list('Desk fan', { location: place });
+  expect(await alerts(member)).toEqual([]);
+});
+
+test('a search for everything, or one too many, is refused', async () => {
+  const member = await waitingFor(Array.from({ length: MAX_SAVED_SEARCHES - 1 }, (_, n) => ({ q: `part ${n}` })));
+  const save = async (body: object) => (await member.attempt(endpoints.save, { body })).status;
+  expect([await save({ q: ' ' }), await save({ q: '???' })]).toEqual([422, 422]);
+  expect((await Promise.all([save({ q: 'one' }), save({ q: 'two' })])).sort()).toEqual([201, 409]);
+});
