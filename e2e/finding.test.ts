@@ -3,12 +3,20 @@ import { expect, expectAccessible, screenshot, test } from './support/test';
 
 const BRIDGETOWN = { lat: 13.097, lng: -59.614, label: 'Bridgetown' };
 
-test('a buyer searches, filters, saves the search and finds things on the map', async ({ server, openAs }) => {
+test('a buyer searches, filters, saves the search and finds things on the map', async ({
+  server,
+  openAs,
+}) => {
   const seller = await lister(server.member());
   for (let n = 1; n <= 30; n++)
-    await seller.list(`Plant pot ${n}`, { location: { lat: 13.13 + (n % 6) * 0.004, lng: -59.58 + (n % 5) * 0.004 } });
+    await seller.list(`Plant pot ${n}`, {
+      location: { lat: 13.13 + (n % 6) * 0.004, lng: -59.58 + (n % 5) * 0.004 },
+    });
   await seller.list('Mahogany chair', { category: 'furniture', price: '180', location: BRIDGETOWN });
-  await seller.list('Beach chair', { price: '25', location: { lat: 13.069, lng: -59.543, label: 'Oistins' } });
+  await seller.list('Beach chair', {
+    price: '25',
+    location: { lat: 13.069, lng: -59.543, label: 'Oistins' },
+  });
   await seller.list('Surfboard', { location: { lat: 13.25, lng: -59.641, label: 'Speightstown' } });
 
   const page = await openAs(await server.member(), '/market', {
@@ -89,7 +97,10 @@ test('a buyer searches, filters, saves the search and finds things on the map', 
 
 test('with location denied, the map starts from a pin placed by hand', async ({ server, openAs }) => {
   await (await lister(server.member())).list('Fish pot', { location: { lat: 13.211, lng: -59.525 } });
-  const page = await openAs(await server.member(), '/market', { permissions: [], viewport: { width: 320, height: 568 } });
+  const page = await openAs(await server.member(), '/market', {
+    permissions: [],
+    viewport: { width: 320, height: 568 },
+  });
   await expect(page.getByText('Fish pot')).toBeVisible();
   await screenshot(page, 'market-narrow');
   await page.getByRole('button', { name: 'Show map' }).click();

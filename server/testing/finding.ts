@@ -19,7 +19,11 @@ export async function lister(joining: Promise<Member>, currency = 'BBD'): Promis
 }
 
 /** Scrolls to the end. `betweenPages` runs after each page but the last. */
-export async function scroll(member: Member, query: object, betweenPages?: (page: number) => Promise<unknown>) {
+export async function scroll(
+  member: Member,
+  query: object,
+  betweenPages?: (page: number) => Promise<unknown>,
+) {
   const listings: Listing[] = [];
   for (let page = 0, cursor: string | undefined; ; page++) {
     const { items, nextCursor } = await member.call(searchEndpoints.browse, { query: { ...query, cursor } });

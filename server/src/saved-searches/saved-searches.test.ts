@@ -1,6 +1,9 @@
 import { listingEndpoints } from '@social-commerce/domain/listings/endpoints';
 import { peopleEndpoints } from '@social-commerce/domain/people/endpoints';
-import { MAX_SAVED_SEARCHES, savedSearchEndpoints as endpoints } from '@social-commerce/domain/saved-searches/endpoints';
+import {
+  MAX_SAVED_SEARCHES,
+  savedSearchEndpoints as endpoints,
+} from '@social-commerce/domain/saved-searches/endpoints';
 import { afterAll, expect, test } from 'vitest';
 
 import { lister } from '../../testing/finding';
@@ -33,7 +36,15 @@ const edit = (id: string, body: object) => seller.call(listingEndpoints.edit, { 
 
 test('a new listing alerts only when every filter matches, and once for two searches', async () => {
   const location = { lat: 13.1, lng: -59.6 };
-  const filters = { q: 'Kayaks', category: 'sports', type: 'sale', minPrice: '5', maxPrice: '100', ...location, radiusKm: 2 };
+  const filters = {
+    q: 'Kayaks',
+    category: 'sports',
+    type: 'sale',
+    minPrice: '5',
+    maxPrice: '100',
+    ...location,
+    radiusKm: 2,
+  };
   const member = await waitingFor([filters, { q: 'red kayak' }]);
   const fitting = { category: 'sports', location };
   await seller.list('Red kayak', fitting);
@@ -70,7 +81,11 @@ test('a long misspelt word is mended, and a short word is taken as meant', async
 
 test('no alert carries adult goods to a teen, crosses a block or goes to the seller', async () => {
   const search = [{ q: 'crate' }];
-  const [teen, blocker, adult] = await Promise.all([waitingFor(search, server.teen()), waitingFor(search), waitingFor(search)]);
+  const [teen, blocker, adult] = await Promise.all([
+    waitingFor(search, server.teen()),
+    waitingFor(search),
+    waitingFor(search),
+  ]);
   await waitingFor(search, Promise.resolve(seller));
   await blocker.call(peopleEndpoints.block, { params: { id: seller.id } });
   await seller.list('Crate of limes');
@@ -100,7 +115,9 @@ test('a search is saved once, with a rounded centre, and only its owner removes 
 });
 
 test('a search for everything, or one too many, is refused', async () => {
-  const member = await waitingFor(Array.from({ length: MAX_SAVED_SEARCHES - 1 }, (_, n) => ({ q: `part ${n}` })));
+  const member = await waitingFor(
+    Array.from({ length: MAX_SAVED_SEARCHES - 1 }, (_, n) => ({ q: `part ${n}` })),
+  );
   const save = async (body: object) => (await member.attempt(endpoints.save, { body })).status;
   expect([await save({ q: ' ' }), await save({ q: '???' })]).toEqual([422, 422]);
   expect((await Promise.all([save({ q: 'one' }), save({ q: 'two' })])).sort()).toEqual([201, 409]);

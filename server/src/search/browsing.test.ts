@@ -75,29 +75,43 @@ test('each filter under each sort gives every match once, in order, across ties'
   expect(ids(dollars).sort()).toEqual(ids(all.filter((listing) => listing.currency === 'USD')).sort());
 });
 
-test.each(['price', 'price_desc'])('bids, edits and removals while scrolling by %s move nothing', async (sort) => {
-  const q = `lot${sort.length}`;
-  const lots = [];
-  for (const amount of ['10', '20', '30', '40', '50', '60']) lots.push(await seller.list(q, auction(amount)));
-  const [cheapest, second, , , fifth, dearest] = ids(lots) as [string, string, string, string, string, string];
-  const inOrder = sort === 'price' ? ids(lots) : ids(lots).reverse();
+test.each(['price', 'price_desc'])(
+  'bids, edits and removals while scrolling by %s move nothing',
+  async (sort) => {
+    const q = `lot${sort.length}`;
+    const lots = [];
+    for (const amount of ['10', '20', '30', '40', '50', '60'])
+      lots.push(await seller.list(q, auction(amount)));
+    const [cheapest, second, , , fifth, dearest] = ids(lots) as [
+      string,
+      string,
+      string,
+      string,
+      string,
+      string,
+    ];
+    const inOrder = sort === 'price' ? ids(lots) : ids(lots).reverse();
 
-  const seen = await scroll(buyer, { q, sort, limit: 2 }, async (page) => {
-    if (page > 0) return seller.call(listingEndpoints.remove, { params: { id: inOrder[2] as string } });
-    expect((await bid(buyer, cheapest, '500')).status).toBe(201);
-    await seller.call(listingEndpoints.edit, { params: { id: fifth }, body: { startBid: '1' } });
-    await seller.list(q, { price: '35' });
-    await server.runJobs();
-  });
-  expect(ids(seen)).toEqual(inOrder);
+    const seen = await scroll(buyer, { q, sort, limit: 2 }, async (page) => {
+      if (page > 0) return seller.call(listingEndpoints.remove, { params: { id: inOrder[2] as string } });
+      expect((await bid(buyer, cheapest, '500')).status).toBe(201);
+      await seller.call(listingEndpoints.edit, { params: { id: fifth }, body: { startBid: '1' } });
+      await seller.list(q, { price: '35' });
+      await server.runJobs();
+    });
+    expect(ids(seen)).toEqual(inOrder);
 
-  await bid(buyer, second, '400');
-  const afresh = ids(await scroll(buyer, { q, sort: 'price' }));
-  expect([afresh[0], ...afresh.slice(-3)]).toEqual([fifth, dearest, second, cheapest]);
-});
+    await bid(buyer, second, '400');
+    const afresh = ids(await scroll(buyer, { q, sort: 'price' }));
+    expect([afresh[0], ...afresh.slice(-3)]).toEqual([fifth, dearest, second, cheapest]);
+  },
+);
 
 test('a late bid moves an auction in the ending sort, and replaced entries are swept', async () => {
-  const [first, second] = [await seller.list('Clock', auction('5')), await seller.list('Clock', auction('5'))];
+  const [first, second] = [
+    await seller.list('Clock', auction('5')),
+    await seller.list('Clock', auction('5')),
+  ];
   server.clock.advance(DAY - 60_000);
   await bid(buyer, first.id, '5');
   expect(ids(await scroll(buyer, { q: 'clock', sort: 'ending' }))).toEqual([second.id, first.id]);
@@ -126,12 +140,17 @@ test('radius, order and map reveal only the public pin', async () => {
   const pinned = await seller.list('Ladder', { location: exact });
   const next = await seller.list('Ladder', { location: { lat: 40.000_51, lng: 20.000_49 } });
   expect(await scroll(buyer, { ...exact, radiusKm: 0.02 })).toEqual([]);
-  expect(await scroll(buyer, { ...shown, radiusKm: 0.001 })).toMatchObject([{ id: pinned.id, location: shown }]);
+  expect(await scroll(buyer, { ...shown, radiusKm: 0.001 })).toMatchObject([
+    { id: pinned.id, location: shown },
+  ]);
   // From just south of the midpoint, the second exact pin is the nearer one, but its public pin is not.
   const from = { lat: 40.000_495, lng: 20, radiusKm: 1 };
   expect(ids(await scroll(buyer, { ...from, sort: 'nearest' }))).toEqual([pinned.id, next.id]);
   expect(await seller.call(searchEndpoints.map, { query: from })).toMatchObject({
-    listings: [{ lat: 40.001, lng: 20 }, { ...shown, title: 'Ladder', price: '10.00' }],
+    listings: [
+      { lat: 40.001, lng: 20 },
+      { ...shown, title: 'Ladder', price: '10.00' },
+    ],
     more: false,
   });
 });
@@ -153,8 +172,16 @@ test('every way in keeps to age, blocks and reports', async () => {
   await rival.call(peopleEndpoints.block, { params: { id: teen.id } });
 
   const around = { ...location, radiusKm: 1 };
-  for (const [member, count] of [[teen, 1], [buyer, 4]] as const) {
-    for (const query of [{ q: 'crate' }, around, { ...around, sort: 'nearest' }, { q: 'crate', sort: 'price' }])
+  for (const [member, count] of [
+    [teen, 1],
+    [buyer, 4],
+  ] as const) {
+    for (const query of [
+      { q: 'crate' },
+      around,
+      { ...around, sort: 'nearest' },
+      { q: 'crate', sort: 'price' },
+    ])
       expect(await titlesFound(member, query)).toHaveLength(count);
     expect((await member.call(searchEndpoints.map, { query: around })).listings).toHaveLength(count);
   }
@@ -187,5 +214,7 @@ test.each([
   { lat: 13.1 + 1e-14, lng: 5e-324, radiusKm: 500 },
 ])('an extreme place is no error: %j', async (place) => {
   await abroad.list('Buoy', { location: { lat: 0, lng: 0 } });
-  expect((await buyer.attempt(searchEndpoints.browse, { query: { ...place, sort: 'nearest' } })).status).toBe(200);
+  expect((await buyer.attempt(searchEndpoints.browse, { query: { ...place, sort: 'nearest' } })).status).toBe(
+    200,
+  );
 });

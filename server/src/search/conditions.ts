@@ -16,6 +16,8 @@ export function kindAndPrice(filters: Filters, sortedByPrice: boolean): Conditio
   return allOf([
     category && sql`category = ${category}`,
     type && sql`type = ${type}`,
+    // This follows from the type, but the planner can't know it, and would wade through all that is free.
+    type && sortedByPrice && (type === 'free' || type === 'trade' ? sql`price = 0` : sql`price > 0`),
     (sortedByPrice || limitsPrice(filters)) && sql`currency = ${currency}`,
     minPrice !== undefined && sql`price >= ${toCents(minPrice)}`,
     maxPrice !== undefined && sql`price <= ${toCents(maxPrice)}`,
@@ -31,11 +33,9 @@ export function withinRadius({ lat, lng, radiusKm }: Filters): Condition | undef
 }
 
 /** The function behind `@@` does the same as the operator, but is never sent to the index. */
-export function hasWords({ all, selective }: Terms): Condition {
-  return allOf([
-    sql`words @@ ${selective}::tsquery`,
-    all !== selective && sql`ts_match_vq(words, ${all}::tsquery)`,
-  ]);
+export function hasWords({ all, selective }: Terms, { category, type }: Filters): Condition {
+  const tags = [category, type].flatMap((tag) => (tag ? [`'#${tag}'`] : []));
+  return sql`words @@ ${[selective, ...tags].join(' & ')}::tsquery and ts_match_vq(words, ${all}::tsquery)`;
 }
 
 /** The entries that were current once entry `asOf` had been written, or those that are current now. */

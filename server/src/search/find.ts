@@ -42,7 +42,8 @@ export function closedTo(viewer: Viewer, { category }: Filters): boolean {
  */
 export async function findListings(db: Db, viewer: Viewer, search: Search): Promise<Found[]> {
   const { filters, sort, terms, count, after, pinnedOnly } = search;
-  if (closedTo(viewer, filters)) return [];
+  const type = filters.type ?? (sort === 'ending' ? 'auction' : undefined);
+  if (closedTo(viewer, filters) || (sort === 'ending' && type !== 'auction')) return [];
   const { key, descending, applies, unique } = orderingOf(sort, filters);
   const direction = sql.raw(descending ? 'desc' : 'asc');
   const order = unique ? sql`key` : sql`key ${direction}, listing_id ${direction}`;
@@ -57,7 +58,7 @@ export async function findListings(db: Db, viewer: Viewer, search: Search): Prom
   const others = allOf([
     !byPrice && kindAndPrice(filters, false),
     pinnedOnly && sql`lat is not null`,
-    terms && hasWords(terms),
+    terms && hasWords(terms, { ...filters, type }),
     withinRadius(filters),
   ]);
 

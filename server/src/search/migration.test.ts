@@ -5,7 +5,8 @@ import { migrations } from '../platform/migrations';
 
 test('listings made before the search existed are entered in it', async () => {
   const database = await PGlite.create();
-  for (const [name, statements] of Object.entries(migrations)) if (name < '017') await database.exec(statements);
+  for (const [name, statements] of Object.entries(migrations))
+    if (name < '017') await database.exec(statements);
   await database.exec(`
     insert into users (id, email, handle, password_hash, display_name, birth_date, created_at)
     values (gen_random_uuid(), 'a@example.com', 'ann', '', 'Ann', '1990-01-01', '2027-01-01');
@@ -17,7 +18,7 @@ test('listings made before the search existed are entered in it', async () => {
   await database.exec(migrations['017-search'] as string);
 
   expect((await database.query('select words::text, price, lat from search_entries')).rows).toEqual([
-    { words: "'cafe' 'chair'", price: 4500, lat: 13.1 },
+    { words: "'#home' '#sale' 'cafe' 'chair'", price: 4500, lat: 13.1 },
   ]);
   expect((await database.query('select word from search_words order by word')).rows).toEqual([
     { word: 'cafe' },

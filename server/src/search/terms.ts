@@ -9,6 +9,7 @@ const LONGEST_WORD = 60;
 /** Folding can lengthen text many times over. */
 const LONGEST_FOLDED_TEXT = 150;
 const SHORTEST_INDEXED_PREFIX = 3;
+const MAX_COMPLETIONS = 16;
 
 /** What was typed between two spaces: "t-shirt" is the word "tshirt", with the parts "t" and "shirt". */
 interface Typed {
@@ -20,7 +21,7 @@ interface Typed {
 export interface Terms {
   /** A `tsquery` that a listing's words must satisfy. */
   all: string;
-  /** The part of it that is worth looking up in the index. */
+  /** One that every such listing satisfies too, and that the index answers sooner. */
   selective: string;
   /** The places of the words that were read as typos. */
   typos: number[];
@@ -40,40 +41,38 @@ async function readTyped(db: Db, text: string): Promise<Typed[]> {
     }));
 }
 
-/** Which of `words` are in use, with one more that starts with `prefix` if there is any. */
-async function knownAmong(db: Db, words: string[], prefix = ' '): Promise<Set<string>> {
+/** Which of `words` are in use, and the first few in use that start with `prefix`. */
+async function knownAmong(db: Db, words: string[], prefix?: string): Promise<string[]> {
+  const begun = sql`
+    union (
+      select word from search_words where word >= ${prefix} and word < ${`${prefix}\uffff`}
+      order by word limit ${MAX_COMPLETIONS + 1}
+    )`;
   const { rows } = await sql<{ word: string }>`
-    select word from search_words where word = any(${words}::text[])
-    union all
-    (select word from search_words where word >= ${prefix} and word < ${`${prefix}\uffff`} order by word limit 1)`.execute(
-    db,
-  );
-  return new Set(rows.map((row) => row.word));
+    select word from search_words where word = any(${words}::text[]) ${prefix ? begun : sql``}`.execute(db);
+  return rows.map((row) => row.word);
 }
 
-async function findTypos(db: Db, typed: Typed[]): Promise<number[]> {
-  const asked = typed.flatMap(({ word, parts }) => [word, ...parts]).flatMap(wordForms);
-  const known = await knownAmong(db, asked, typed.at(-1)?.word);
-  const inUse = (word: string): boolean => wordForms(word).some((form) => known.has(form));
+function findTypos(typed: Typed[], known: string[]): number[] {
+  const inUse = (word: string): boolean => wordForms(word).some((form) => known.includes(form));
   return typed.flatMap(({ word, parts, unfinished }, place) => {
-    const begun = unfinished && [...known].some((other) => other.startsWith(word));
+    const begun = unfinished && known.some((other) => other.startsWith(word));
     return begun || inUse(word) || parts.every(inUse) ? [] : [place];
   });
 }
 
-async function mend(db: Db, word: string): Promise<string[]> {
-  return [...(await knownAmong(db, oneSlipAway(word).flatMap(wordForms)))];
-}
-
 // Folded words hold only letters and digits, so quoting them is enough.
 function anyOf(words: string[], prefix?: string): string {
-  const whole = words.filter((word) => prefix === undefined || !word.startsWith(prefix));
-  const choices = [...new Set(whole)].map((word) => `'${word}'`);
+  const choices = [...new Set(words)].map((word) => `'${word}'`);
   return `(${(prefix === undefined ? choices : [`'${prefix}':*`, ...choices]).join(' | ')})`;
 }
 
-function termOf({ word, parts, unfinished }: Typed, mended: string[]): string {
-  const joined = anyOf([word, ...mended].flatMap(wordForms), unfinished ? word : undefined);
+/** `completions`, when given, are all the words in use that an unfinished word could become. */
+function termOf({ word, parts, unfinished }: Typed, mended: string[], completions?: string[]): string {
+  const forms = [word, ...mended].flatMap(wordForms);
+  const joined = completions
+    ? anyOf([...forms, ...completions])
+    : anyOf(forms, unfinished ? word : undefined);
   if (parts.length === 1) return joined;
   const apart = parts.map((part, place) => {
     const open = unfinished && place === parts.length - 1 && part.length >= SHORTEST_INDEXED_PREFIX;
@@ -93,13 +92,22 @@ export async function readTerms(db: Db, text: string, leniency: Leniency = {}): 
   const typed = await readTyped(db, text);
   const last = typed.at(-1);
   if (!last) return null;
-  const typos = leniency.typos ?? (await findTypos(db, typed));
-  const terms: string[] = [];
+  const asked = typed.flatMap(({ word, parts }) => [word, ...parts]).flatMap(wordForms);
+  const known = await knownAmong(db, asked, last.word);
+  const typos = leniency.typos ?? findTypos(typed, known);
+  const completions = known.filter((word) => word.startsWith(last.word));
+
+  const all: string[] = [];
+  const selective: string[] = [];
   for (const [place, chunk] of typed.entries()) {
     const forgiven = typos.includes(place) && chunk.word.length >= (leniency.shortestTypo ?? 0);
-    terms.push(termOf(chunk, forgiven ? await mend(db, chunk.word) : []));
+    const mended = forgiven ? await knownAmong(db, oneSlipAway(chunk.word).flatMap(wordForms)) : [];
+    all.push(termOf(chunk, mended));
+    // The index skips along whole words, but must read all that a prefix matches. A letter or two match much.
+    if (chunk.unfinished && completions.length <= MAX_COMPLETIONS)
+      selective.push(termOf(chunk, mended, completions));
+    else if (!chunk.unfinished || place === 0 || chunk.word.length >= SHORTEST_INDEXED_PREFIX)
+      selective.push(termOf(chunk, mended));
   }
-  // One or two letters begin a large share of all words, so the other words find candidates sooner.
-  const barelyBegun = terms.length > 1 && last.word.length < SHORTEST_INDEXED_PREFIX;
-  return { all: terms.join(' & '), selective: (barelyBegun ? terms.slice(0, -1) : terms).join(' & '), typos };
+  return { all: all.join(' & '), selective: selective.join(' & '), typos };
 }

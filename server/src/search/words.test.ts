@@ -30,7 +30,10 @@ await seller.list('Old stool', { description: `Solid teak. ${'x'.repeat(4000)}` 
 const found = (q: string) => titlesFound(buyer, { q });
 
 test.each([
-  ['Mahogany chair', ['  MAHOGANY   Chair ', 'chair mahogany', 'chairs', 'mahogany ch', 'maho', '"chair"!', 'ｃｈａｉｒ']],
+  [
+    'Mahogany chair',
+    ['  MAHOGANY   Chair ', 'chair mahogany', 'chairs', 'mahogany ch', 'maho', '"chair"!', 'ｃｈａｉｒ'],
+  ],
   ['Mahogany chair', ['chiar', 'chaur', 'chir', 'chaiir', 'chiars', 'mahogony chiar', 'xhair']],
   ['Café table', ['cafe', 'CAFÉ', 'cafe\u0301 tables', 'táble']],
   ['Men’s T-shirt', ["men's", 'mens', 'men´s', 'men', 'tshirt', 't shirt', 't-shirts', 't-shi', 'shirt']],
@@ -56,7 +59,10 @@ test.each(['chxxr', 'maho chair', 'ps5', 'chair table', '%', '🚲'])('%s finds 
 
 test('no text within the limit is an error', async () => {
   const awkward = ["' | !a:* & (", '\\', 'a <-> b', '\uFDFA'.repeat(100), 'a '.repeat(50), '\u0301', "';--"];
-  for (const q of [...awkward, ...fc.sample(fc.string({ unit: 'grapheme', maxLength: 20 }), { seed: 1, numRuns: 60 })])
+  for (const q of [
+    ...awkward,
+    ...fc.sample(fc.string({ unit: 'grapheme', maxLength: 20 }), { seed: 1, numRuns: 60 }),
+  ])
     expect((await buyer.attempt(searchEndpoints.browse, { query: { q } })).status, q).toBe(200);
   const tooLong = await buyer.attempt(searchEndpoints.browse, { query: { q: 'a'.repeat(101) } });
   expect(tooLong).toMatchObject({ status: 422, error: { fields: { q: 'Use at most 100 characters.' } } });
@@ -78,6 +84,9 @@ test('a purged member leaves no word behind, and takes none that others use', as
   await leaver.call(listingEndpoints.edit, { params: { id }, body: { title: 'Wombat hammock' } });
   await seller.list('Hammock');
   await server.db.deleteFrom('users').where('id', '=', leaver.id).execute();
-  const left = server.db.selectFrom('search_words').select('word').where('word', 'in', ['quokka', 'wombat', 'hammock']);
+  const left = server.db
+    .selectFrom('search_words')
+    .select('word')
+    .where('word', 'in', ['quokka', 'wombat', 'hammock']);
   expect(await left.execute()).toEqual([{ word: 'hammock' }]);
 });

@@ -71,7 +71,8 @@ select
   -- A few centimetres taken from the id put listings on one pin in a fixed order.
   mercator(public_lat, public_lng) + point(uuid_hash(id) * 2e-16, uuid_hash_extended(id, 1) * 5e-26) as spot,
   coalesce(price, high_bid, start_bid, 0) as price, currency, category, type,
-  words_of(title || ' ' || description) as words
+  -- Tags that no text can spell let the index of words narrow by category and type as it goes.
+  words_of(title || ' ' || description) || array_to_tsvector(array['#' || category, '#' || type]) as words
 from listings where status = 'active';
 
 -- The caller holds the listings' row locks.
@@ -87,7 +88,8 @@ begin
     where earlier.listing_id = entered.listing_id and earlier.listing_id = any(ids) and earlier.replaced_by is null
   )
   insert into search_words
-  select distinct on (word) word, listing_id from entered, unnest(tsvector_to_array(words)) as word order by word
+  select distinct on (word) word, listing_id from entered, unnest(tsvector_to_array(words)) as word
+  where word not like '#%' order by word
   on conflict do nothing;
 end $$;
 
@@ -125,14 +127,15 @@ end $$;
 insert into search_entries (listing_id, created_at, ends_at, lat, lng, spot, price, currency, category, type, words)
 select * from fresh_search_entries order by created_at;
 insert into search_words
-select distinct on (word) word, listing_id from search_entries, unnest(tsvector_to_array(words)) as word;
+select distinct on (word) word, listing_id from search_entries, unnest(tsvector_to_array(words)) as word
+where word not like '#%';
 
 create index on search_entries (listing_id);
 create index on search_entries (expires_at) where replaced_by is not null;
 create index on search_entries (created_at, listing_id);
 create index on search_entries (ends_at, listing_id) where ends_at is not null;
 create index on search_entries (currency, price, listing_id);
-create index on search_entries (category, currency, price, listing_id);
+create index on search_entries (category, currency, price, listing_id, type, lat, lng);
 create index on search_entries (type, currency, price, listing_id);
 create index on search_entries (lat, lng);
 create index on search_entries using gist (spot) where spot is not null;
