@@ -9,7 +9,6 @@ export const TOWNS: readonly Pin[] = [
   { label: 'Holetown', lat: 13.187, lng: -59.637 },
   { label: 'Speightstown', lat: 13.25, lng: -59.641 },
   { label: 'Warrens', lat: 13.14, lng: -59.606 },
-  { label: 'Worthing', lat: 13.075, lng: -59.586 },
   { label: 'Six Roads', lat: 13.118, lng: -59.477 },
   { label: 'The Glebe', lat: 13.133, lng: -59.558 },
   { label: 'Four Roads', lat: 13.166, lng: -59.51 },

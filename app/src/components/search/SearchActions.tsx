@@ -21,7 +21,7 @@ function sortNote({ sort, choices, place }: MarketSearch): string | undefined {
 
 export function SearchActions({ search }: { search: MarketSearch }): ReactElement {
   const [save, saving] = useAction(useSaveSearchMutation(), {
-    success: "Search saved. You'll be told about new matches.",
+    success: "Saved. You'll hear of new matches.",
   });
   const { filters, choices, place } = search;
   const note = sortNote(search);

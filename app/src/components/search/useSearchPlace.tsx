@@ -44,7 +44,7 @@ export function useSearchPlace(): SearchPlace {
     locating,
     picker: picking && (
       <PlacePicker
-        title="Search around"
+        title="Search near"
         start={place}
         problem={picking.problem}
         onClose={() => setPicking(undefined)}

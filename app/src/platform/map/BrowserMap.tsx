@@ -52,7 +52,7 @@ export function BrowserMap(props: MapProps): ReactElement {
             aria-hidden
             variant="caption"
             tone="secondary"
-            className="pointer-events-none mt-5 select-none"
+            className="pointer-events-none mt-12 select-none"
           >
             {town.label}
           </Text>,
