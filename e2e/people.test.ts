@@ -29,7 +29,7 @@ test('a teen edits their profile, approves a follower, and later blocks them', a
     await screenshot(teen, 'edit-profile');
     await field(teen, 'Handle').fill('kai.b');
     await button(teen, 'Save').click();
-    await expect(teen.getByText('@kai.b').first()).toBeVisible();
+    await expect(teen.getByText('@kai.b', { exact: true })).toBeVisible();
   });
 
   await test.step('the teen is found but not suggested, and a follow waits for them', async () => {
@@ -37,19 +37,21 @@ test('a teen edits their profile, approves a follower, and later blocks them', a
     await expect(adult.getByText('@kai')).toHaveCount(0);
     await screenshot(adult, 'people');
     await adult.getByRole('searchbox').fill('kai brath');
-    await adult.getByText('@kai.b').click();
+    await adult.getByText('@kai.b', { exact: true }).click();
     await expect(adult.getByText('<b>Selling</b> my old bats.')).toBeVisible();
     await button(adult, 'Follow Kaï Brathwaite 🏏').click();
     await expect(adult.getByText('Once they approve your request')).toBeVisible();
     await expectAccessible(adult);
     await screenshot(adult, 'profile-requested');
 
-    await expect(teen.getByText('Ann Alleyne asks to follow you.').first()).toBeVisible();
+    await expect(
+      teen.getByText('Ann Alleyne asks to follow you.').filter({ visible: true }).first(),
+    ).toBeVisible();
     await screenshot(teen, 'profile-own');
     await button(teen, 'See requests').click();
     await screenshot(teen, 'follow-requests');
     await button(teen, 'Approve Ann Alleyne').click();
-    await expect(adult.getByText('Made the school team!')).toBeVisible();
+    await expect(button(adult, 'Made the school team!')).toBeVisible();
     await button(teen, 'Back').click();
   });
 
@@ -66,7 +68,7 @@ test('a teen edits their profile, approves a follower, and later blocks them', a
       .click();
     await expect(teen.getByText('No followers yet')).toBeVisible();
     await expect(adult.getByText("This member isn't available.")).toBeVisible();
-    await expect(adult.getByText('Made the school team!')).toHaveCount(0);
+    await expect(button(adult, 'Made the school team!')).toHaveCount(0);
   });
 
   await test.step('Settings explains the locked switch, and lifts the block', async () => {

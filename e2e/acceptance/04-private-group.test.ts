@@ -32,7 +32,7 @@ test('A invites B to a private group: B sees its feed, and C only the Request bu
     await choosePhotos(a.getByRole('button', { name: 'Choose cover' }), 1);
     await expect(a.getByRole('button', { name: 'Remove cover' })).toBeVisible();
     await a.getByRole('button', { name: 'Create', exact: true }).click();
-    await expect(a.getByRole('heading', { name: GROUP })).toBeVisible();
+    await expect(a.getByRole('heading', { name: GROUP, level: 2 })).toBeVisible();
     await ann.call(postEndpoints.create, { body: { text: POST, groupId: a.url().split('/').at(-1) } });
 
     await a.getByRole('button', { name: 'Invite people' }).click();

@@ -6,11 +6,11 @@ import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { startTestServer } from '../../testing/harness';
 import { startMailbox } from '../../testing/mailbox';
 import type { Member } from '../../testing/member';
+import { createStorage } from '../../testing/storage';
 import { resetCode } from '../commands/admin/reset-code';
 import { MINUTE } from '../platform/clock';
 import { createMailer } from '../platform/mail';
 import { readSettings } from '../platform/settings';
-import { createStorage } from '../../testing/storage';
 import { ResetMail } from './reset-mail';
 
 const mailbox = await startMailbox();

@@ -13,7 +13,7 @@ export function GroupScreen({ route }: ScreenProps<'Group'>): ReactElement {
   const query = useGroupQuery({ params: { id: route.params.id } });
   const shown = showableData(query);
   return (
-    <Screen header={<Header title="Group" right={shown && <GroupMenu group={shown} />} />}>
+    <Screen header={<Header title={shown?.name ?? 'Group'} right={shown && <GroupMenu group={shown} />} />}>
       <Loaded query={query} banner={false}>
         {(group) => <GroupPage key={group.id} group={group} />}
       </Loaded>
