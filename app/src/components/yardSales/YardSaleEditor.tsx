@@ -35,6 +35,9 @@ export function YardSaleEditor({ currency, onPublished }: Props): ReactElement {
     return `Lot 1 closes about ${first}, and lot ${lots.length} at ${formatClock(lotEndMs(nowMs, auctionDays, lots.length - 1))}.`;
   });
 
+  // The marked field may be many screens up.
+  const faulty = lots.flatMap((_, index) => (form.errorOf(`lots.${index}`) ? index + 1 : []));
+
   async function discard(): Promise<void> {
     const message = `${plural(lots.length, 'lot')} will be removed from this device.`;
     if (
@@ -51,7 +54,14 @@ export function YardSaleEditor({ currency, onPublished }: Props): ReactElement {
       header={<FormHeader title="New yard sale" />}
       footer={
         <>
-          <FormNotice form={form} />
+          {form.notice && faulty.length > 0 ? (
+            <Notice
+              tone="danger"
+              message={`Check ${faulty.length > 1 ? 'lots' : 'lot'} ${faulty.join(', ')}.`}
+            />
+          ) : (
+            <FormNotice form={form} />
+          )}
           <Button
             label={lots.length === 0 ? 'Publish' : `Publish ${plural(lots.length, 'lot')}`}
             onPress={form.submit}

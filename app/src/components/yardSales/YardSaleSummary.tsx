@@ -9,7 +9,6 @@ import { Section } from '@/components/ui/Section';
 import { useHasPassed } from '@/hooks/useSecondsLeft';
 import { formatDayAndClock } from '@/lib/dates';
 import { DELIVERY_LABELS } from '@/lib/listingLabels';
-import { plural } from '@/lib/plural';
 
 export function YardSaleSummary({ sale }: { sale: YardSale }): ReactElement {
   const navigation = useNavigation();
@@ -23,21 +22,23 @@ export function YardSaleSummary({ sale }: { sale: YardSale }): ReactElement {
 
   function schedule(): string {
     if (nextEnd === undefined) return 'This yard sale has ended.';
-    return closing
-      ? 'Closing now, a minute apart.'
-      : `Closing a minute apart, from ${formatDayAndClock(nextEnd)}`;
+    return `${closing ? 'Closing since' : 'Closing from'} ${formatDayAndClock(nextEnd)}`;
   }
 
   return (
     <View className="px-2 pb-2 pt-4">
       <Section flush>
         <Row
-          leading={<Avatar name={seller.displayName} uri={seller.avatarUrl} />}
+          leading={<Avatar name={sale.storeName} uri={seller.avatarUrl} />}
           title={sale.storeName}
           subtitle={[area, [...handover].join(', ')].filter(Boolean).join(' · ')}
           onPress={() => navigation.navigate('Store', { id: sale.storeId })}
         />
-        <Row icon="schedule" title={plural(lots.length, 'lot')} subtitle={schedule()} />
+        <Row
+          icon="schedule"
+          title={lots.length > 1 ? `${lots.length} lots, a minute apart` : '1 lot'}
+          subtitle={schedule()}
+        />
       </Section>
     </View>
   );

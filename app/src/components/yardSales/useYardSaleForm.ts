@@ -17,10 +17,8 @@ export function blankYardSale(): YardSaleDraft {
   return { clientId: newClientId(), lots: [], auctionDays: 3, deliveryOptions: ['pickup'], location: null };
 }
 
-function holdsTheSameLots(sale: YardSale, sent: NewYardSale): boolean {
-  const spelled = ({ lots }: YardSale | NewYardSale): string =>
-    JSON.stringify(lots.map(({ title, startBid }) => [title, startBid]));
-  return spelled(sale) === spelled(sent);
+function holds(sale: YardSale, sent: NewYardSale['lots'][number] | undefined): boolean {
+  return sale.lots.some((lot) => lot.title === sent?.title && lot.startBid === sent.startBid);
 }
 
 /** Every change is saved on the device, so thirty lots outlive a closed app. */
@@ -42,16 +40,18 @@ export function useYardSaleForm(currency: string, onPublished: (id: string) => v
       })),
     }),
     async onSubmit(body, { values }): Promise<void> {
-      const photos = values.lots.map((lot) => lot.photo);
-      const urls = await Promise.all(photos.map(async (photo) => photo && uploadPhoto(photo)));
+      const urls = await Promise.all(values.lots.map(async ({ photo }) => photo && uploadPhoto(photo)));
       const lots = body.lots.map((lot, index) => ({ ...lot, photoUrl: urls[index] }));
       const sale = await createYardSale({ body: { ...body, lots } }).unwrap();
       // A try whose answer was lost may have gone through, and then that is the one that stands.
-      if (!holdsTheSameLots(sale, body))
-        toast('Your earlier try was published, without your latest changes.', 'danger');
-      dispatch(yardSaleDraftKept(null));
+      const left = values.lots.filter((_, index) => !holds(sale, lots[index]));
+      if (left.length > 0)
+        toast('Your earlier try was published. Lots changed since then are still a draft.', 'danger');
+      dispatch(
+        yardSaleDraftKept(left.length > 0 ? { ...values, clientId: newClientId(), lots: left } : null),
+      );
       onPublished(sale.id);
-      discardPhotos(photos);
+      discardPhotos(values.lots.map((lot) => (left.includes(lot) ? null : lot.photo)));
     },
   });
 
