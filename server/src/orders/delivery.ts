@@ -29,21 +29,29 @@ export function addressOf({ delivery, shippingAddress }: DeliveryChoice): string
   return delivery === 'pickup' ? null : shippingAddress || null;
 }
 
+/** The choice also covers the buyer's other placed wins from the same yard sale, as they travel together. */
 export async function changeDelivery(
   tx: Tx,
   viewer: Viewer,
   id: string,
   choice: DeliveryChoice,
 ): Promise<void> {
-  const order = await lockOrders(tx.db)
+  const orders = await lockOrders(tx.db)
     .select(
-      sql<Delivery[] | null>`(select delivery_options from listings where id = orders.listing_id)`.as(
-        'offered',
-      ),
+      sql<
+        Delivery[]
+      >`coalesce((select delivery_options from listings where id = orders.listing_id), '{}')`.as('offered'),
     )
-    .where('orders.id', '=', id)
+    .where(
+      sql<boolean>`(orders.id = ${id} or (
+        orders.yard_sale_id = (select yard_sale_id from orders as chosen where chosen.id = ${id})
+        and orders.buyer_id = ${viewer.id} and orders.status = 'placed'
+      ))`,
+    )
     .where(isParty(viewer))
-    .executeTakeFirstOrThrow(() => notFound('order'));
+    .execute();
+  const order = orders.find((candidate) => candidate.id === id);
+  if (!order) throw notFound('order');
   if (order.buyer_id !== viewer.id) throw forbidden('wrong_party', 'Only the buyer can do this.');
   if (order.status !== 'placed') {
     throw conflict('wrong_state', `This order is ${order.status}, so its delivery can't change.`);
@@ -51,18 +59,23 @@ export async function changeDelivery(
   if (order.origin === 'order') {
     throw conflict('wrong_state', 'To change the delivery, cancel this order and place it again.');
   }
-  const lot = { type: 'auction' as const, delivery_options: order.offered ?? [] };
+  const lot = { type: 'auction' as const, delivery_options: order.offered };
   const refusal = refuseTerms(lot, choice, viewer.abilities.useDelivery);
   if (refusal) throw refusal;
 
+  const changed = orders.filter(({ offered }) => offered.includes(choice.delivery));
   await tx.db
     .updateTable('orders')
     .set({ delivery: choice.delivery, shipping_address: addressOf(choice) })
-    .where('id', '=', id)
+    .where(
+      'id',
+      'in',
+      changed.map((each) => each.id),
+    )
     .execute();
   await notify(
     tx,
-    noticesFor([order], ['seller'], () => 'The buyer changed the delivery'),
+    noticesFor(changed, ['seller'], () => 'The buyer changed the delivery'),
   );
-  refreshParties(tx, [order]);
+  refreshParties(tx, changed);
 }

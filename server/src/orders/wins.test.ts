@@ -123,3 +123,15 @@ test("one buyer's yard-sale wins stay together across pages, and move all at onc
     .execute();
   expect(notices).toEqual([{ body: 'Mahogany chair and 1 more' }]);
 });
+
+test("one address covers a buyer's waiting lots from a yard sale, where the seller ships them", async () => {
+  const [[seller, buyer], other] = await Promise.all([pair(), server.member()]);
+  const yardSaleId = newId();
+  const lot = async (winner: Member, deliveryOptions = ['pickup', 'shipping']) =>
+    award(server, (await listAuction(seller, { deliveryOptions })).id, winner, yardSaleId);
+  const lots = await Promise.all([lot(buyer), lot(buyer), lot(buyer), lot(buyer, ['pickup']), lot(other)]);
+  await tryMove(seller, lots[2].id, 'accepted');
+  await choose(buyer, lots[0], 'shipping', ADDRESS);
+  const after = await Promise.all(lots.map((order) => reload(seller, order)));
+  expect(after.map((order) => order.shippingAddress)).toEqual([ADDRESS, ADDRESS, null, null, null]);
+});

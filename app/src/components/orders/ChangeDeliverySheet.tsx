@@ -5,6 +5,7 @@ import { useChangeOrderDeliveryMutation } from '@/api/orders';
 import { FormNotice } from '@/components/forms/FormNotice';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 import { withoutUnusedAddress, withTerms } from './deliveryForm';
@@ -30,6 +31,11 @@ export function ChangeDeliverySheet({ order, open, onClose }: Props): ReactEleme
   return (
     <Sheet open={open && order.deliveryChoices.length > 0} onClose={onClose} title="Delivery">
       <DeliveryPicker form={form} choices={order.deliveryChoices} />
+      {order.yardSaleId !== null && (
+        <Text variant="small" tone="secondary">
+          This also covers your other lots from this yard sale that are not accepted yet.
+        </Text>
+      )}
       <FormNotice form={form} />
       <Button label="Save" loading={form.submitting} onPress={form.submit} />
     </Sheet>
