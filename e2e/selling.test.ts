@@ -41,6 +41,7 @@ test('a newcomer opens a store and lists an auction that others see', async ({ s
     await screenshot(page, 'listing-form');
     await button('Publish listing').click();
     await expect(page.getByText('Choose a category.')).toBeVisible();
+    await expect(page.getByText('Check these fields: category, starting bid.')).toBeVisible();
     await expect(field('Title')).toHaveValue(TITLE);
     await expectAccessible(page);
   });

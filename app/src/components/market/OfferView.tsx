@@ -21,7 +21,9 @@ export function OfferView({ listing }: { listing: Listing }): ReactElement {
             {priceLabel(listing)}
           </Text>
           {listing.quantity !== 1 && (
-            <Tag tone={listing.quantity === 0 ? 'danger' : 'neutral'} label={stockLabel(listing)} />
+            <View>
+              <Tag tone={listing.quantity === 0 ? 'danger' : 'neutral'} label={stockLabel(listing)} />
+            </View>
           )}
         </View>
       </ListingDetails>

@@ -32,6 +32,7 @@ export function AuctionTerms({ form, currency, editing }: Props): ReactElement {
         form={form}
         name="buyNowPrice"
         label="Buy now price"
+        placeholder="None"
         hint="Optional. It goes away at the first bid."
         currency={currency}
       />

@@ -9,6 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useGoBack } from '@/hooks/useGoBack';
 import { ListingFields } from './ListingFields';
+import { noticeNamingFields } from './noticeNamingFields';
 import { useListingForm, type ListingFormOptions } from './useListingForm';
 
 export function ListingEditor({ title, ...options }: ListingFormOptions & { title: string }): ReactElement {
@@ -26,7 +27,7 @@ export function ListingEditor({ title, ...options }: ListingFormOptions & { titl
       header={<FormHeader title={title} onCancel={hasDraft ? (): void => setLeaving(true) : goBack} />}
       footer={
         <>
-          <FormNotice form={form} />
+          <FormNotice form={{ ...form, notice: noticeNamingFields(form) }} />
           <Button
             label={editing ? 'Save changes' : 'Publish listing'}
             onPress={form.submit}

@@ -19,7 +19,6 @@ export function StoreTasks({
 }: Props): ReactElement {
   const navigation = useNavigation();
   const drafts = Object.entries(useAppSelector((state) => state.listingDrafts));
-  const openOrders = (): void => navigation.navigate('Orders', { role: 'seller' });
   const allDone = ordersToAccept + ordersToHandOver + shelves.ending + shelves.sold_out + drafts.length === 0;
 
   return (
@@ -28,14 +27,14 @@ export function StoreTasks({
         <Row
           icon="move-to-inbox"
           title={`${plural(ordersToAccept, 'order')} to accept`}
-          onPress={openOrders}
+          onPress={() => navigation.navigate('Orders', { role: 'seller', status: 'placed' })}
         />
       )}
       {ordersToHandOver > 0 && (
         <Row
           icon="handshake"
           title={`${plural(ordersToHandOver, 'order')} to hand over`}
-          onPress={openOrders}
+          onPress={() => navigation.navigate('Orders', { role: 'seller' })}
         />
       )}
       {shelves.ending > 0 && (
