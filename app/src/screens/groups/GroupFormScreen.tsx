@@ -42,8 +42,8 @@ export function GroupFormScreen({ navigation }: ScreenProps<'GroupForm'>): React
           action={{ label: 'Create', onPress: form.submit, loading: form.submitting }}
         />
       }
+      footer={form.notice && <FormNotice form={form} />}
     >
-      <FormNotice form={form} />
       <FormText form={form} name="name" label="Name" maxCharacters={MAX_GROUP_NAME} autoCapitalize="words" />
       <FieldFrame label="Topic" error={form.errorOf('topic')}>
         <ChipGroup

@@ -40,8 +40,8 @@ export function EditProfileScreen(): ReactElement {
           action={{ label: 'Save', onPress: form.submit, loading: form.submitting }}
         />
       }
+      footer={form.notice && <FormNotice form={form} />}
     >
-      <FormNotice form={form} />
       <ImageField
         label="Picture"
         shape="circle"
