@@ -16,7 +16,7 @@ test('a seller restocks, edits, copies and removes from My store', async ({ serv
   const auction = await listAuction(seller, { photoUrls });
   await bid(buyer, auction.id, '50');
 
-  const page = await openAs(seller, '/my-store');
+  const page = await openAs(seller, '/my-store', { viewport: { width: 320, height: 640 } });
   const button = (name: string) => page.getByRole('button', { name, exact: true });
   const field = (name: string) => page.getByRole('textbox', { name, exact: true });
   const stored = (id: string) => seller.call(listingEndpoints.get, { params: { id } });

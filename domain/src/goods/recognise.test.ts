@@ -1,13 +1,10 @@
-import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { restrictedGoodsIn } from './recognise';
+import titles from './restricted-titles.json';
 
 const termsIn = (text: string) => restrictedGoodsIn('other', [text]).map(({ term }) => term);
 
 test('at least 95 of the 100 restricted titles are caught', () => {
-  const titles = readFileSync(new URL('restricted-titles.txt', import.meta.url), 'utf8')
-    .trim()
-    .split('\n');
   expect(titles).toHaveLength(100);
   expect(titles.filter((title) => termsIn(title).length > 0).length).toBeGreaterThanOrEqual(95);
 });
