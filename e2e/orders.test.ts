@@ -123,6 +123,8 @@ test('a teen picks up, thinks again, tells an adult and disputes a no-show', asy
     /Brass lamp.*Marcia Holder.*Cheapside Market \(13\.09751/s,
   );
   await screenshot(page, 'order-teen');
+  await page.getByText('Exact pin').scrollIntoViewIfNeeded();
+  await expectAccessible(page);
 
   const sellerPage = await openAs(seller, `/orders/${orderId}`);
   await expect(sellerPage.getByText('Saturday suits me')).toBeVisible();

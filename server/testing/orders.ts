@@ -2,29 +2,18 @@ import { listingEndpoints } from '@social-commerce/domain/listings/endpoints';
 import { orderEndpoints } from '@social-commerce/domain/orders/endpoints';
 import type { Order } from '@social-commerce/domain/orders/schemas';
 import type { OrderStatus } from '@social-commerce/domain/orders/steps';
-import { storeEndpoints } from '@social-commerce/domain/stores/endpoints';
 
 import { placeWinningOrders } from '../src/orders/place';
 import { transact } from '../src/platform/transaction';
 import type { TestServer } from './harness';
 import type { Member } from './member';
+import { listItem } from './selling';
 
 export const SHOP_PIN = { lat: 13.097512, lng: -59.616734, label: 'Cheapside Market' };
 
 /** Opens the seller's store and lists one lamp for pickup at 45.00, unless `changes` say otherwise. */
-export async function listGoods(seller: Member, changes: object = {}) {
-  await seller.call(storeEndpoints.save, { body: { name: 'Test store' } });
-  return seller.call(listingEndpoints.create, {
-    body: {
-      type: 'sale',
-      title: 'Brass lamp',
-      category: 'home',
-      deliveryOptions: ['pickup'],
-      price: '45',
-      location: SHOP_PIN,
-      ...changes,
-    },
-  });
+export function listGoods(seller: Member, changes: object = {}) {
+  return listItem(seller, { title: 'Brass lamp', price: '45', location: SHOP_PIN, ...changes });
 }
 
 export function tryOrder(buyer: Member, listingId: string, changes: object = {}) {

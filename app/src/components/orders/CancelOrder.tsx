@@ -11,6 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useOnline } from '@/hooks/useOnline';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useThinkAgain } from '@/hooks/useThinkAgain';
 
 const SELLER_REASONS = [NO_SHOW_REASON, 'Buyer asked to cancel', 'Item is damaged or lost'];
 
@@ -21,6 +22,7 @@ const WIN_WARNINGS: Record<Party, string> = {
 
 export function CancelOrder({ order, role }: { order: Order; role: Party }): ReactElement | null {
   const online = useOnline();
+  const thinkAgain = useThinkAgain();
   const [open, setOpen] = useState(false);
   const [moveOrders] = useMoveOrdersMutation();
   const step = findStep(order.status, 'cancelled', role);
@@ -31,16 +33,23 @@ export function CancelOrder({ order, role }: { order: Order; role: Party }): Rea
     }),
     initialValues: { status: 'cancelled', reason: '' },
     onSubmit: async (move) => {
+      if (!(await thinkAgain(move.reason ?? ''))) return;
       await moveOrders({ body: { ...move, orderIds: [order.id] } }).unwrap();
       setOpen(false);
     },
   });
   if (!step) return null;
 
-  const label = role === 'seller' && order.status === 'placed' ? 'Decline order' : 'Cancel order';
+  const declines = role === 'seller' && order.status === 'placed';
+  const label = declines ? 'Decline order' : 'Cancel order';
   return (
     <>
-      <Button label={label} variant="outline" disabled={!online} onPress={() => setOpen(true)} />
+      <Button
+        label={declines ? 'Decline' : label}
+        variant="outline"
+        disabled={!online}
+        onPress={() => setOpen(true)}
+      />
       <Sheet open={open} onClose={() => setOpen(false)} title={`${label}?`}>
         {step.needsReason && (
           <ChipGroup

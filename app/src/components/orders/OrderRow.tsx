@@ -15,10 +15,11 @@ import { otherName, STATUS_TAGS, titleOf, totalOf } from './orderWords';
 export function OrderRow({ order, role }: { order: Order; role: Party }): ReactElement {
   const navigation = useNavigation();
   const yourTurn = order.awaitsAddress ? role === 'buyer' : forwardStep(order.status, role) !== undefined;
+  const day = formatDay(order.createdAt).replaceAll(' ', '\u00A0');
   return (
     <Row
       title={titleOf(order)}
-      subtitle={`${role === 'buyer' ? 'From' : 'To'} ${otherName(order, role)} · ${formatDay(order.createdAt)}`}
+      subtitle={`${role === 'buyer' ? 'From' : 'To'} ${otherName(order, role)} · ${day}`}
       leading={<Picture uri={order.photoUrl} className="h-16 w-16 rounded-xl" />}
       onPress={() => navigation.navigate('Order', { id: order.id })}
     >

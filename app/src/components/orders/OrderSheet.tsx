@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Listing } from '@social-commerce/domain/listings/schemas';
 import { formatMoney, toAmount, toCents } from '@social-commerce/domain/money/amount';
 import { MAX_NOTE_LENGTH, newOrderSchema } from '@social-commerce/domain/orders/schemas';
-import { defaultDelivery } from '@social-commerce/domain/orders/terms';
+import { defaultDelivery, PICKUP_ONLY_MESSAGE } from '@social-commerce/domain/orders/terms';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -79,6 +79,7 @@ export function OrderSheet({ listing, offer, open, onClose }: Props): ReactEleme
         />
       )}
       <DeliveryPicker form={form} choices={offer.deliveries} />
+      {offer.deliveries.length < listing.deliveryOptions.length && <Notice message={PICKUP_ONLY_MESSAGE} />}
       <FormText
         form={form}
         name="note"

@@ -15,6 +15,7 @@ import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useMe } from '@/hooks/useSession';
+import { DELIVERY_LABELS } from '@/lib/listingLabels';
 
 import { AskModerator } from './AskModerator';
 import { CancelOrder } from './CancelOrder';
@@ -35,7 +36,19 @@ export function OrderView({ order, role }: { order: Order; role: Party }): React
   const { listingId, status } = order;
   const openListing = listingId ? (): void => navigation.navigate('Listing', { id: listingId }) : undefined;
 
+  const decides = role === 'seller' && status === 'placed';
+  const meetingIsNext = status === 'accepted' || status === 'ready';
+  const handover = <Handover order={order} onChange={() => setChangingDelivery(true)} />;
+
   function nextStep(): ReactElement | null {
+    if (decides) {
+      return (
+        <View className="flex-row items-start gap-3">
+          <CancelOrder order={order} role={role} />
+          <NextStepButton orders={[order]} role={role} className="flex-1" />
+        </View>
+      );
+    }
     if (forwardStep(status, role)) return <NextStepButton orders={[order]} role={role} />;
     if (order.awaitsAddress) return <Button label="Add address" onPress={() => setChangingDelivery(true)} />;
     if (order.reviewBy)
@@ -52,6 +65,7 @@ export function OrderView({ order, role }: { order: Order; role: Party }): React
       <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-4">
         <Row
           title={titleOf(order)}
+          subtitle={DELIVERY_LABELS[order.delivery]}
           leading={<Picture uri={order.photoUrl} className="h-20 w-20 rounded-xl" />}
           onPress={openListing}
           className="-my-3 px-0"
@@ -61,25 +75,27 @@ export function OrderView({ order, role }: { order: Order; role: Party }): React
           </Text>
         </Row>
         <Notice {...situationOf(order, role)} />
-        {order.note ? (
-          <Section title={order.isTrade ? 'Offered in exchange' : "Buyer's note"} className="gap-1">
-            <Text selectable>{order.note}</Text>
-          </Section>
-        ) : null}
-        {!abilities.meetUnadvised && (status === 'accepted' || status === 'ready') && (
-          <MeetingAdvice order={order} role={role} />
-        )}
-        {reviews && <OrderReviewPair reviews={reviews} otherName={otherName(order, role)} />}
-        <OrderTimeline order={order} />
-        <View className="flex-row gap-3 rounded-xl bg-chip p-3">
+        <View className="flex-row gap-3 px-3">
           <Icon name="payments" size={20} color="secondary" />
-          <Text variant="small" className="flex-1">
+          <Text variant="small" tone="secondary" className="flex-1">
             {SETTLED_AT_HANDOVER}
           </Text>
         </View>
+        {order.note ? (
+          <Section
+            title={order.isTrade ? 'Offered in exchange' : role === 'buyer' ? 'Your note' : "Buyer's note"}
+            className="gap-1"
+          >
+            <Text selectable>{order.note}</Text>
+          </Section>
+        ) : null}
+        {!abilities.meetUnadvised && meetingIsNext && <MeetingAdvice order={order} role={role} />}
+        {meetingIsNext && handover}
+        {reviews && <OrderReviewPair reviews={reviews} otherName={otherName(order, role)} />}
+        <OrderTimeline order={order} />
         <OtherSide order={order} role={role} records={reviews} />
-        {status !== 'cancelled' && <Handover order={order} onChange={() => setChangingDelivery(true)} />}
-        <CancelOrder order={order} role={role} />
+        {!meetingIsNext && status !== 'cancelled' && handover}
+        {!decides && <CancelOrder order={order} role={role} />}
         <AskModerator order={order} role={role} />
       </ScrollView>
       {footer && <View className="border-t border-divider bg-page px-4 py-3">{footer}</View>}

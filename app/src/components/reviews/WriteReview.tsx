@@ -11,6 +11,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { StarRating } from '@/components/ui/StarRating';
 import { Text } from '@/components/ui/Text';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useThinkAgain } from '@/hooks/useThinkAgain';
 import { formatDay } from '@/lib/dates';
 
 interface Props {
@@ -21,12 +22,14 @@ interface Props {
 }
 
 export function WriteReview({ orderId, name, by }: Props): ReactElement {
+  const thinkAgain = useThinkAgain();
   const [open, setOpen] = useState(false);
   const [write] = useWriteReviewMutation();
   const form = useSchemaForm({
     schema: reviewEndpoints.write.body,
     initialValues: { stars: 0, text: '' },
     onSubmit: async (body, { clientId }) => {
+      if (!(await thinkAgain(body.text))) return;
       await write({ params: { id: orderId }, body: { ...body, clientId } }).unwrap();
       setOpen(false);
     },
