@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { follows, isTeenMember, memberVisible, type Condition } from './members';
+import { approvesFollowers, follows, memberVisible, type Condition } from './members';
 import { inGroup } from './posts';
 import type { Viewer } from './viewer';
 
@@ -24,9 +24,7 @@ export function mayComment(viewer: Viewer, table: 'posts' | 'reels'): Condition 
   const author = sql.ref(`${table}.author_id`);
   return sql`(
     ${author} = ${viewer.id}
-    or not (
-      (select approve_followers from users where users.id = ${author}) or ${isTeenMember(author, viewer.adultsBornBy)}
-    )
+    or not (select ${approvesFollowers(viewer.adultsBornBy)} from users where users.id = ${author})
     or ${follows(viewer.id, author)}
     or ${table === 'posts' ? inGroup(viewer.id, 'posts.group_id') : sql`false`}
   )`;

@@ -27,6 +27,8 @@ export async function openDatabase(settings: Settings, log: Logger): Promise<Dat
   const embedded = serverUrl ? undefined : await startEmbeddedDatabase(url ? null : settings.DATA_DIR);
   const pool = new pg.Pool({
     types,
+    // Compiling a query that is merely estimated to be costly, such as Home's, takes 100 times its run.
+    onConnect: (client) => client.query('set jit = off'),
     ...(embedded?.poolConfig ?? { connectionString: url, max: 10, connectionTimeoutMillis: 10_000 }),
   });
   // Without listeners, a dropped connection would end the process. Its query fails by itself.
