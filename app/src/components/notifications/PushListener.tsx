@@ -24,8 +24,12 @@ export function PushListener(): null {
 
   useFrame('notification.new', ({ notification, quiet }) => {
     if (quiet || !deservesAlert(notification)) return;
-    const { id, title, body, target } = notification;
-    void pushGateway.show({ id: ALERT_PREFIX + id, title, body, target });
+    const { id, kind, title, body, target } = notification;
+    void pushGateway.show({ id: kind === 'message' ? target.id : ALERT_PREFIX + id, title, body, target });
+  });
+  // A thread has one alert, under its own id, which goes when it is read here or on another device.
+  useFrame('thread.unread', ({ threadId, count }) => {
+    if (count === 0) void pushGateway.cancel(threadId);
   });
 
   useEffect(() => {
