@@ -6,6 +6,7 @@ const TRANSFORMED = [
   'standard-navigation',
   '@sentry',
   '@gorhom',
+  '@notifee',
   '@shopify',
   '@reduxjs',
   'react-redux',
