@@ -33,6 +33,7 @@ test('at a high bid of 100, 104 is refused with the minimum 105, and 105 is acce
     await sheet.getByRole('button', { name: 'Place bid' }).click();
     await expect(sheet.getByText('Outbid, the new minimum is BBD 105.00')).toBeVisible();
     await expect(annPage.getByTestId('high-bid')).toHaveText('BBD 100.00');
+    await expect(sheet.getByRole('button', { name: 'Place bid' })).toBeDisabled();
     await screenshot(benPage, 'bid-sheet');
   });
 

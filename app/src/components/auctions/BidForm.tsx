@@ -61,6 +61,8 @@ export function BidForm({ auction, onDone }: { auction: AuctionListing; onDone: 
   }
 
   const changingMaximum = viewer.leading && auto;
+  // Refilling this button with the new minimum would let a double tap bid more than was meant.
+  const beaten = setback?.kind === 'outbid' && setback.amount === reading.amount;
   const action = auto ? 'Set maximum' : 'Place bid';
   return (
     <>
@@ -105,7 +107,7 @@ export function BidForm({ auction, onDone }: { auction: AuctionListing; onDone: 
         label={reading.amount ? `${action} · ${formatMoney(reading.amount, currency)}` : action}
         onPress={submit}
         loading={sending}
-        disabled={!online}
+        disabled={!online || beaten}
       />
       <Text variant="caption" tone="secondary" className="text-center">
         {online

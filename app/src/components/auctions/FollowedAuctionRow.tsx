@@ -35,7 +35,7 @@ export function FollowedAuctionRow({ listing, order, list, trailing }: Props): R
     <Row
       title={auction.title}
       leading={<Picture uri={photo && thumbnailUrl(photo)} className="h-20 w-20 rounded-xl" />}
-      trailing={trailing}
+      trailing={trailing ?? null}
       className="border-b border-divider"
       onPress={() =>
         order ? navigation.navigate('Order', { id: order.id }) : navigation.navigate('Listing', { id })

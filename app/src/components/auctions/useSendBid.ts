@@ -9,7 +9,8 @@ import { bidForgotten, bidTracked } from '@/redux/sentBidsSlice';
 
 export type Setback =
   /** `byMaximum`: the bid counted, and the leader's maximum answered it at once. */
-  { kind: 'outbid'; minimum: string; byMaximum: boolean } | { kind: 'refused'; message: string };
+  | { kind: 'outbid'; amount: string; minimum: string; byMaximum: boolean }
+  | { kind: 'refused'; message: string };
 
 interface BidSender {
   send: (amount: string, auto: boolean) => void;
@@ -43,9 +44,9 @@ export function useSendBid({ id, title, currency }: AuctionListing, onDone: () =
 
     dispatch(bidForgotten(id));
     if (data?.viewer.leading) onDone();
-    else if (data) setSetback({ kind: 'outbid', minimum: data.minimumBid, byMaximum: true });
+    else if (data) setSetback({ kind: 'outbid', amount, minimum: data.minimumBid, byMaximum: true });
     else if (failure.code === 'outbid')
-      setSetback({ kind: 'outbid', minimum: String(failure.extras.minimum), byMaximum: false });
+      setSetback({ kind: 'outbid', amount, minimum: String(failure.extras.minimum), byMaximum: false });
     else setSetback({ kind: 'refused', message: failure.message });
   }
 
