@@ -4,29 +4,37 @@ import { perServer, type Context } from '../platform/context';
 import { Failure } from '../platform/http/failure';
 import { transact } from '../platform/transaction';
 import { commitBids } from './commit-bids';
-import type { Bid } from './judge';
+import type { BidRequest } from './judge';
 
 const MAX_BIDS_A_COMMIT = 500;
 
-interface WaitingBid extends Bid {
+interface WaitingBid extends BidRequest {
   resolve(fields: AuctionFields): void;
   reject(error: unknown): void;
 }
 
-/** Group commit: the bids that arrive during one transaction share the next. */
+/** Group commit: the bids that arrive during one transaction share the next, whichever auctions they are for. */
 class BidQueue {
   private readonly waiting: WaitingBid[] = [];
   private committing: WaitingBid[] = [];
   private draining = false;
+  private newest?: Promise<unknown>;
 
   constructor(private readonly context: Context) {}
 
   /** Settles only after the commit, so an acknowledged bid is on disk. */
-  place(bid: Omit<Bid, 'receivedAt'>): Promise<AuctionFields> {
-    return new Promise((resolve, reject) => {
+  place(bid: Omit<BidRequest, 'receivedAt'>): Promise<AuctionFields> {
+    const answer = new Promise<AuctionFields>((resolve, reject) => {
       this.waiting.push({ ...bid, receivedAt: this.context.clock(), resolve, reject });
       if (!this.draining) void this.drain();
     });
+    this.newest = answer;
+    return answer;
+  }
+
+  /** Waits until every bid that this process has received so far is decided. */
+  async settled(): Promise<void> {
+    await Promise.allSettled([this.newest]);
   }
 
   /** Every bid that this process received before this time has been decided. */

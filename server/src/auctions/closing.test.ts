@@ -22,7 +22,13 @@ test.runIf(POSTGRES_URL)(
     const blocker = await server.db.startTransaction().execute();
     await blocker.selectFrom('listings').select('id').where('id', '=', busy.id).forUpdate().execute();
     const bids = [busy, ending].map(({ id }) =>
-      bidQueue(server.context).place({ bidder, listingId: id, amount: 5000, clientId: undefined }),
+      bidQueue(server.context).place({
+        bidder,
+        listingId: id,
+        kind: 'plain',
+        amount: 5000,
+        clientId: undefined,
+      }),
     );
     server.clock.advance(MINUTE + 1000);
     await server.runJobs();

@@ -1,106 +1,140 @@
+import { adultsBornBy } from '@social-commerce/domain/age/policy';
 import type { AuctionFields } from '@social-commerce/domain/auctions/schemas';
 import { sql } from 'kysely';
 
-import { listingVisible } from '../access/listings';
+import { notify, type Notice } from '../notifications/notify';
 import { PREPARED } from '../platform/database/prepared';
-import type { Tables } from '../platform/database/tables';
 import { Failure, notFound } from '../platform/http/failure';
-import { newId } from '../platform/ids';
 import type { Tx } from '../platform/transaction';
-import { applyBid, type Bid } from './judge';
-import { presentAuctionFields } from './present';
-import { selectAuctions, stateFrame, type Auction } from './queries';
+import { visibleToMember } from './bidder-access';
+import { markInFlight } from './in-flight';
+import { applyBid, BIDDING_COLUMNS, type BidRequest, type LiveAuction } from './judge';
+import { outbidNotice, refreshBidders } from './notices';
+import { presentBidAnswer, type BidAnswer } from './present';
+import { stateFrame, type BidRow } from './queries';
 
 interface Standing {
   visible: boolean;
-  /** An earlier commit accepted this very request. */
-  repeated: boolean;
+  /** What an earlier commit answered to this very request. */
+  first: BidAnswer | null;
 }
 
+/** One auction's part in a commit. */
+interface Change {
+  before: LiveAuction;
+  after: LiveAuction;
+  /** Everyone who led at some point. */
+  leaders: Set<string>;
+}
+
+const COLUMN_LIST = sql.raw(BIDDING_COLUMNS.join(', '));
+
 /** In id order, so that two processes never wait for each other. */
-async function lockAuctions(tx: Tx, bids: readonly Bid[]): Promise<Map<string, Auction>> {
-  const rows = await selectAuctions(tx.db)
-    .where(sql<boolean>`id = any(${bids.map((bid) => bid.listingId)}::uuid[])`)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .modifyEnd(PREPARED)
-    .execute();
+async function lockAuctions(tx: Tx, bids: readonly BidRequest[]): Promise<Map<string, LiveAuction>> {
+  const ids = [...new Set(bids.map((bid) => bid.listingId))];
+  const { rows } = await sql<LiveAuction>`
+    select ${COLUMN_LIST} from listings
+    where ${markInFlight(bids[0]?.receivedAt ?? tx.now)} and id = any(${ids}::uuid[]) and type = 'auction'
+    order by id for no key update ${PREPARED}`.execute(tx.db);
   return new Map(rows.map((row) => [row.id, row]));
 }
 
 /** One row for each bid, in order. Read after the locks, so it sees what another process just committed. */
-async function readStandings(tx: Tx, bids: readonly Bid[]): Promise<Standing[]> {
-  const visible = (seeAdultGoods: boolean): unknown =>
-    listingVisible({ id: sql.ref('asked.bidder_id'), abilities: { seeAdultGoods } });
+async function readStandings(tx: Tx, bids: readonly BidRequest[]): Promise<Standing[]> {
+  const asked = bids.map((bid) => ({
+    listing_id: bid.listingId,
+    bidder_id: bid.bidder.id,
+    client_id: bid.clientId,
+  }));
+  const visible = visibleToMember(sql.ref('asked.bidder_id'), adultsBornBy(tx.today));
   const { rows } = await sql<Standing>`
     select
-      coalesce((
-        select case when asked.sees_adult_goods then ${visible(true)} else ${visible(false)} end
-        from listings where listings.id = asked.listing_id
-      ), false) as visible,
-      exists (
-        select from bids
+      coalesce((select ${visible} from listings where listings.id = asked.listing_id), false) as visible,
+      (
+        select to_json(bids) from bids
         where (bids.bidder_id, bids.listing_id, bids.client_id) = (asked.bidder_id, asked.listing_id, asked.client_id)
-      ) as repeated
-    from unnest(
-      ${bids.map((bid) => bid.listingId)}::uuid[],
-      ${bids.map((bid) => bid.bidder.id)}::uuid[],
-      ${bids.map((bid) => bid.bidder.abilities.seeAdultGoods)}::boolean[],
-      ${bids.map((bid) => bid.clientId ?? null)}::text[]
-    ) with ordinality as asked (listing_id, bidder_id, sees_adult_goods, client_id, turn)
-    order by asked.turn ${PREPARED}`.execute(tx.db);
+        limit 1
+      ) as first
+    from rows from (json_to_recordset(${JSON.stringify(asked)}) as (listing_id uuid, bidder_id uuid, client_id text))
+      with ordinality as asked
+    order by asked.ordinality ${PREPARED}`.execute(tx.db);
   return rows;
 }
 
-async function save(tx: Tx, accepted: Tables['bids'][], changed: Auction[]): Promise<void> {
-  await tx.db.insertInto('bids').values(accepted).execute();
+async function save(tx: Tx, accepted: BidRow[], changed: LiveAuction[]): Promise<void> {
+  const latest = changed.map((auction) => ({
+    id: auction.id,
+    high_bid: auction.high_bid,
+    high_bidder_id: auction.high_bidder_id,
+    high_ceiling: auction.high_ceiling,
+    auction_ends_at: auction.auction_ends_at,
+    bid_count: auction.bid_count,
+    last_bid_position: auction.last_bid_position,
+    version: auction.version,
+  }));
+  // The second test of the id keeps the planner on the primary key, however many rows it expects.
   await sql`
+    with recorded as (
+      insert into bids select * from json_populate_recordset(null::bids, ${JSON.stringify(accepted)})
+    )
     update listings set
       high_bid = latest.high_bid, high_bidder_id = latest.high_bidder_id, high_ceiling = latest.high_ceiling,
-      auction_ends_at = latest.auction_ends_at, bid_count = latest.bid_count, version = latest.version
-    from unnest(
-      ${changed.map((row) => row.id)}::uuid[],
-      ${changed.map((row) => row.high_bid)}::integer[],
-      ${changed.map((row) => row.high_bidder_id)}::uuid[],
-      ${changed.map((row) => row.high_ceiling)}::integer[],
-      ${changed.map((row) => row.auction_ends_at.toISOString())}::timestamptz[],
-      ${changed.map((row) => row.bid_count)}::integer[],
-      ${changed.map((row) => row.version)}::integer[]
-    ) as latest (id, high_bid, high_bidder_id, high_ceiling, auction_ends_at, bid_count, version)
-    where listings.id = latest.id ${PREPARED}`.execute(tx.db);
-  for (const auction of changed) tx.emit(stateFrame(auction));
+      auction_ends_at = latest.auction_ends_at, bid_count = latest.bid_count,
+      last_bid_position = latest.last_bid_position, version = latest.version
+    from json_to_recordset(${JSON.stringify(latest)}) as latest (
+      id uuid, high_bid integer, high_bidder_id uuid, high_ceiling integer, auction_ends_at timestamptz,
+      bid_count integer, last_bid_position integer, version integer
+    )
+    where listings.id = latest.id and listings.id = any(${changed.map(({ id }) => id)}::uuid[])
+    ${PREPARED}`.execute(tx.db);
+}
+
+async function announce(tx: Tx, accepted: BidRow[], changes: Change[]): Promise<void> {
+  const outbid: Notice[] = [];
+  for (const { before, after, leaders } of changes) {
+    if (after.version !== before.version) tx.emit(stateFrame(after));
+    for (const userId of leaders) {
+      if (userId !== after.high_bidder_id) outbid.push(outbidNotice(after, userId, after.high_bid ?? 0));
+    }
+  }
+  await notify(tx, outbid);
+  refreshBidders(tx, [...accepted.map((row) => row.bidder_id), ...outbid.map((notice) => notice.userId)]);
 }
 
 /** Judges the bids in order, each against the state that the earlier ones left, and gives each its answer. */
-export async function commitBids(tx: Tx, bids: readonly Bid[]): Promise<(AuctionFields | Failure)[]> {
+export async function commitBids(tx: Tx, bids: readonly BidRequest[]): Promise<(AuctionFields | Failure)[]> {
   const auctions = await lockAuctions(tx, bids);
   const standings = await readStandings(tx, bids);
-  const accepted = new Map<string, Tables['bids']>();
-  const changed = new Map<string, Auction>();
+  const accepted = new Map<string | number, BidRow>();
+  const changes = new Map<string, Change>();
 
   const answers = bids.map((bid, turn) => {
-    const { bidder, listingId, amount, clientId } = bid;
-    const before = changed.get(listingId) ?? auctions.get(listingId);
-    const standing = standings[turn];
-    if (!before || !standing?.visible) return notFound('auction');
-    const request = JSON.stringify([listingId, bidder.id, clientId ?? turn]);
-    if (standing.repeated || accepted.has(request)) return presentAuctionFields(before, bidder.id);
+    const { bidder, listingId, clientId } = bid;
+    const before = auctions.get(listingId);
+    if (!before) return notFound('auction');
+    const request = clientId === undefined ? turn : listingId + bidder.id + clientId;
+    const first = standings[turn]?.first ?? accepted.get(request);
+    if (first) return presentBidAnswer(first);
+    if (!standings[turn]?.visible) return notFound('auction');
 
-    const after = applyBid(before, bid);
-    if (after instanceof Failure) return after;
-    changed.set(listingId, after);
-    accepted.set(request, {
-      id: newId(),
-      listing_id: listingId,
-      bidder_id: bidder.id,
-      position: after.version,
-      amount,
-      client_id: clientId ?? null,
-      created_at: bid.receivedAt,
-    });
-    return presentAuctionFields(after, bidder.id);
+    const change = changes.get(listingId) ?? { before, after: before, leaders: new Set<string>() };
+    const outcome = applyBid(change.after, bid);
+    if (outcome instanceof Failure) return outcome;
+    if (change.after.high_bidder_id !== null) change.leaders.add(change.after.high_bidder_id);
+    change.after = outcome.after;
+    changes.set(listingId, change);
+    accepted.set(request, outcome.row);
+    return presentBidAnswer(outcome.row);
   });
 
-  if (accepted.size > 0) await save(tx, [...accepted.values()], [...changed.values()]);
+  if (accepted.size > 0) {
+    const [rows, changed] = [[...accepted.values()], [...changes.values()]];
+    await save(
+      tx,
+      rows,
+      changed.map(({ after }) => after),
+    );
+    await announce(tx, rows, changed);
+  }
   return answers;
 }

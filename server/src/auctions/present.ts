@@ -1,4 +1,4 @@
-import { minimumBid } from '@social-commerce/domain/auctions/increment';
+import { minimumBid, nextBid } from '@social-commerce/domain/auctions/increment';
 import type { AuctionFields, PublicAuction } from '@social-commerce/domain/auctions/schemas';
 import { toAmount, toOptionalAmount, type Cents } from '@social-commerce/domain/money/amount';
 import type { Selectable } from 'kysely';
@@ -18,6 +18,7 @@ export interface AuctionRow extends Pick<
   | 'high_bidder_id'
   | 'high_ceiling'
   | 'bid_count'
+  | 'cancel_reason'
   | 'version'
 > {
   start_bid: Cents;
@@ -33,6 +34,7 @@ export function presentPublicAuction(row: AuctionRow): PublicAuction {
     auctionEndsAt: row.auction_ends_at.toISOString(),
     buyNowPrice: row.high_bid === null ? toOptionalAmount(row.buy_now_price) : null,
     paused: row.hidden,
+    ...(row.cancel_reason !== null && { cancelReason: row.cancel_reason }),
     version: row.version,
   };
 }
@@ -43,5 +45,27 @@ export function presentAuctionFields(row: AuctionRow, viewerId: string): Auction
     ...presentPublicAuction(row),
     highBidderId: leading || row.seller_id === viewerId ? row.high_bidder_id : null,
     viewer: { leading, maxAmount: leading ? toOptionalAmount(row.high_ceiling) : null },
+  };
+}
+
+/** A stored bid, whose time is text when the row came as JSON. */
+export type BidAnswer = Omit<Tables['bids'], 'ends_at_after' | 'created_at'> & {
+  ends_at_after: Date | string;
+};
+
+/** Made from the bid's row alone, so a repeat of the request gets the very same answer. */
+export function presentBidAnswer(bid: BidAnswer): AuctionFields {
+  const leading = bid.ceiling_after !== null;
+  return {
+    status: 'active',
+    highBid: toAmount(bid.price_after),
+    minimumBid: toAmount(nextBid(bid.price_after)),
+    bidCount: bid.count_after,
+    auctionEndsAt: new Date(bid.ends_at_after).toISOString(),
+    buyNowPrice: null,
+    paused: false,
+    version: bid.version_after,
+    highBidderId: leading ? bid.bidder_id : null,
+    viewer: { leading, maxAmount: toOptionalAmount(bid.ceiling_after) },
   };
 }

@@ -38,6 +38,10 @@ export interface ListingTables {
     /** The leader's secret maximum. */
     high_ceiling: Cents | null;
     bid_count: Generated<number>;
+    last_bid_position: Generated<number>;
+    /** When an auction under review was paused. */
+    paused_at: Date | null;
+    cancel_reason: string | null;
     /** Rises with every change to an auction's live state. */
     version: Generated<number>;
     yard_sale_id: string | null;

@@ -12,6 +12,8 @@ export type BusEvent =
   | { type: 'message.new'; userId: string; messageId: string }
   | { type: 'thread.unread'; userId: string; threadId: string }
   | { type: 'notification.new'; userId: string; notificationId: string }
+  /** Who may see this auction may have changed. */
+  | { type: 'auction.edited'; listingId: string }
   | FrameOf<'auction.bid'>;
 
 export type EventOf<Type extends BusEvent['type']> = Extract<BusEvent, { type: Type }>;

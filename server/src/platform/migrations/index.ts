@@ -12,6 +12,7 @@ import notifications from './011-notifications';
 import orderSteps from './013-order-steps';
 import watchlist from './015-watchlist';
 import messages from './012-messages';
+import autoBids from './014-auto-bids';
 import listingNotes from './016-listing-notes';
 import search from './017-search';
 import peopleAndGroups from './018-people-and-groups';
@@ -34,6 +35,7 @@ export const migrations: Record<string, string> = {
   '013-order-steps': orderSteps,
   '015-watchlist': watchlist,
   '012-messages': messages,
+  '014-auto-bids': autoBids,
   '016-listing-notes': listingNotes,
   '017-search': search,
   '018-people-and-groups': peopleAndGroups,
