@@ -31,7 +31,8 @@ function recorderOf(stream: MediaStream): Recorder {
           else
             resolve({
               uri: URL.createObjectURL(data),
-              contentType: data.type,
+              // Without the list of codecs, which isn't valid in a header.
+              contentType: data.type.replace(/;.*/, ''),
               bytes: data.size,
               durationSec: undefined,
             });

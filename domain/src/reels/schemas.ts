@@ -17,6 +17,8 @@ export type NewReel = z.output<typeof newReelSchema>;
 export const reelSchema = publishedSchema.extend({
   videoUrl: z.string(),
   thumbUrl: z.string().nullable(),
+  /** Width over height, as it plays. */
+  aspectRatio: z.number(),
   durationSec: z.int(),
   caption: z.string(),
   likeCount: z.int(),

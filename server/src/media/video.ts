@@ -1,20 +1,22 @@
+import { open, type FileHandle } from 'node:fs/promises';
 import path from 'node:path';
 
 import { isVideoTooLong, videoTooLongMessage } from '@social-commerce/domain/media/schemas';
 import {
   Conversion,
   FilePathSource,
-  FilePathTarget,
   Input,
   MATROSKA,
   MP4,
   Mp4OutputFormat,
   Output,
   QTFF,
+  StreamTarget,
   WEBM,
   WebMOutputFormat,
   type InputTrack,
   type OutputFormat,
+  type StreamTargetChunk,
 } from 'mediabunny';
 
 import { Failure, invalid } from '../platform/http/failure';
@@ -22,6 +24,7 @@ import type { CleanFile } from './receive';
 
 /** A minute at 240 frames a second is 14,400. A small file can claim billions. */
 const MAX_PACKETS = 30_000;
+const WRITE_BYTES = 2 ** 20;
 
 function unreadable(): Failure {
   return invalid('file', "This file isn't a video that we can read. Use an MP4, MOV or WebM.", 'bad_video');
@@ -40,6 +43,39 @@ function formatFor(tracks: InputTrack[]): OutputFormat {
     : new Mp4OutputFormat({ fastStart: 'reserve' });
 }
 
+async function copyTracks(
+  input: Input,
+  trackCount: number,
+  format: OutputFormat,
+  file: FileHandle,
+): Promise<void> {
+  const writable = new WritableStream<StreamTargetChunk>({
+    write: async ({ data, position }): Promise<void> =>
+      void (await file.write(data, 0, data.length, position)),
+  });
+  const conversion = await Conversion.init({
+    input,
+    output: new Output({
+      format,
+      target: new StreamTarget(writable, { chunked: true, chunkSize: WRITE_BYTES }),
+    }),
+    tracks: 'primary',
+    video: packetLimit,
+    audio: packetLimit,
+    copy: { mode: 'forced', shiftTolerance: Infinity },
+    tags: {},
+    showWarnings: false,
+  });
+  if (conversion.utilizedTracks.length < trackCount) {
+    throw invalid(
+      'file',
+      "This video's picture or sound is in a format that we can't use. Save it as H.264 with AAC.",
+      'bad_video',
+    );
+  }
+  await conversion.execute();
+}
+
 async function repackage(input: Input, folder: string, name: string): Promise<CleanFile> {
   const picture = await input.getPrimaryVideoTrack();
   if (!picture) throw unreadable();
@@ -52,24 +88,9 @@ async function repackage(input: Input, folder: string, name: string): Promise<Cl
 
   const format = formatFor(tracks);
   const key = name + format.fileExtension;
-  const conversion = await Conversion.init({
-    input,
-    output: new Output({ format, target: new FilePathTarget(path.join(folder, key)) }),
-    tracks: 'primary',
-    video: packetLimit,
-    audio: packetLimit,
-    copy: { mode: 'forced', shiftTolerance: Infinity },
-    tags: {},
-    showWarnings: false,
-  });
-  if (conversion.utilizedTracks.length < tracks.length) {
-    throw invalid(
-      'file',
-      "This video's picture or sound is in a format that we can't use. Save it as H.264 with AAC.",
-      'bad_video',
-    );
-  }
-  await conversion.execute();
+  // mediabunny's own file target stays open when a conversion is refused.
+  const file = await open(path.join(folder, key), 'w');
+  await copyTracks(input, tracks.length, format, file).finally(() => file.close());
   return { key, width: picture.displayWidth, height: picture.displayHeight, durationSec };
 }
 

@@ -33,7 +33,13 @@ test('a reel is published once, liked, commented on, and deleted by its author a
   const videoUrl = (await ann.upload(await makeVideo({ seconds: 12 }), 'video')).url;
   const body = { videoUrl, thumbUrl: (await ann.upload()).url, caption: 'Sunset 🌅', clientId: 'one' };
   const reel = await ann.call(endpoints.create, { body });
-  expect(reel).toMatchObject({ videoUrl, thumbUrl: body.thumbUrl, caption: 'Sunset 🌅', durationSec: 12 });
+  expect(reel).toMatchObject({
+    videoUrl,
+    thumbUrl: body.thumbUrl,
+    caption: 'Sunset 🌅',
+    durationSec: 12,
+    aspectRatio: 9 / 16,
+  });
   expect((await ann.call(endpoints.create, { body })).id).toBe(reel.id);
 
   await ben.call(reactionEndpoints.likeReel, about(reel));

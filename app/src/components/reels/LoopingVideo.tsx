@@ -11,13 +11,14 @@ const FILL = { position: 'absolute', width: '100%', height: '100%' } as const;
 
 interface Props {
   uri: string;
+  fit?: 'cover' | 'contain';
   muted?: boolean;
   /** Offered when the video fails to load. */
   onRetry?: () => void;
 }
 
 /** Fills its parent and plays for as long as it is mounted. A tap pauses it. */
-export function LoopingVideo({ uri, muted = false, onRetry }: Props): ReactElement {
+export function LoopingVideo({ uri, fit = 'contain', muted = false, onRetry }: Props): ReactElement {
   const view = useRef<VideoView>(null);
   const player = useVideoPlayer(uri, (created) => {
     created.loop = true;
@@ -48,7 +49,7 @@ export function LoopingVideo({ uri, muted = false, onRetry }: Props): ReactEleme
         ref={view}
         player={player}
         nativeControls={false}
-        contentFit="contain"
+        contentFit={fit}
         playsInline
         surfaceType="textureView"
         style={FILL}

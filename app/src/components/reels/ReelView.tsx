@@ -14,6 +14,9 @@ import { useAction } from '@/hooks/useAction';
 import { LoopingVideo } from './LoopingVideo';
 import { ReelCaption } from './ReelCaption';
 
+/** An upright video fills the screen. A wider one would lose too much, so it is shown whole. */
+const FILLS_A_PHONE = 0.6;
+
 interface Props {
   reel: Reel;
   /** Only the reel in view has a player. The others show their cover and load nothing. */
@@ -28,6 +31,7 @@ export function ReelView({ reel, inView, muted, onMute, onRemoved }: Props): Rea
   const focused = useIsFocused();
   const [tries, setTries] = useState(0);
   const [remove] = useAction(useRemoveReelMutation(), { success: 'Reel deleted' });
+  const fit = reel.aspectRatio <= FILLS_A_PHONE ? 'cover' : 'contain';
 
   async function removeReel(): Promise<void> {
     if (await remove({ params: { id: reel.id } })) onRemoved?.();
@@ -39,11 +43,12 @@ export function ReelView({ reel, inView, muted, onMute, onRemoved }: Props): Rea
       aria-label={`Reel by ${reel.author.displayName}`}
       className="flex-1 justify-end bg-black"
     >
-      <Picture uri={reel.thumbUrl} fit="contain" fallbackIcon="movie" className="absolute inset-0 bg-black" />
+      <Picture uri={reel.thumbUrl} fit={fit} fallbackIcon="movie" className="absolute inset-0 bg-black" />
       {inView && focused && (
         <LoopingVideo
           key={tries}
           uri={mediaUri(reel.videoUrl)}
+          fit={fit}
           muted={muted}
           onRetry={() => setTries(tries + 1)}
         />
