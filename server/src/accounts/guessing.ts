@@ -9,7 +9,7 @@ import { tooOften } from '../platform/http/failure';
 
 const WINDOW_MS = 15 * MINUTE;
 
-export interface GuessLimit {
+interface GuessLimit {
   key: string;
   maxFailures: number;
 }
