@@ -28,6 +28,10 @@ test('an auction that ends with bids puts an order at the high bid in both Order
     await expect(page.getByRole('tab', { name: tab })).toHaveAttribute('aria-selected', 'true');
     await expect(page.getByText('Mahogany chair').filter({ visible: true })).toHaveCount(1);
     await expect(page.getByText('BBD 105.00').filter({ visible: true })).toHaveCount(1);
+    await page.getByRole('button', { name: /Mahogany chair/ }).click();
+    await expect(
+      page.getByText(tab === 'Buying' ? 'Waiting for the seller' : 'Waiting for you'),
+    ).toBeVisible();
   }
   await screenshot(winnerPage, 'won-order');
 });

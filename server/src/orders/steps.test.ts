@@ -180,7 +180,7 @@ test('the timer completes after 7 days, warns at 12, cancels at 14, and only rem
   expect(await noticesAbout(server, buyer, revived)).toEqual([warning]);
 });
 
-test("a moderator settles a ready order at either side's request, and sees no address or exact pin", async () => {
+test("a moderator settles a ready order at either side's request, and sees no exact pin", async () => {
   const { id } = await listGoods(seller);
   const order = await orderAt('accepted', buyer, seller, id);
   const ask = (member = buyer) =>
@@ -271,4 +271,20 @@ test("a suspension cancels what has not changed hands, and a deleted member's wo
     shippingAddress: null,
     unitPrice: '45.00',
   });
+});
+
+test('a moderator never reads an address, and an order that slipped past a block cannot be accepted', async () => {
+  const member = await server.member();
+  const { id } = await listGoods(seller, { quantity: 2, deliveryOptions: ['pickup', 'shipping'] });
+  const { body: posted } = await tryOrder(member, id, {
+    delivery: 'shipping',
+    shippingAddress: '12 Bay Street',
+  });
+  for (const status of ['accepted', 'ready']) await tryMove(seller, posted.id, status);
+  expect(await reload(moderator, posted)).toMatchObject({ status: 'ready', shippingAddress: null });
+
+  const slipped = await orderAt('placed', member, seller, id);
+  const block = { blocker_id: member.id, blocked_id: seller.id, created_at: server.clock.now() };
+  await server.db.insertInto('blocks').values(block).execute();
+  expect((await tryMove(seller, slipped.id, 'accepted')).status).toBe(409);
 });

@@ -23,7 +23,7 @@ function standingFor(tx: Tx, status: OrderStatus, days: number): ReturnType<type
 }
 
 async function untilDone(context: Context, batch: (tx: Tx) => Promise<number>): Promise<void> {
-  while ((await transact(context, batch)) === MAX_ORDERS_A_COMMIT);
+  while ((await transact(context, batch)) >= MAX_ORDERS_A_COMMIT);
 }
 
 function reminderTitle({ status }: StoredOrder): string {
