@@ -4,15 +4,17 @@ import { sql } from 'kysely';
 
 import { listingVisible } from '../access/listings';
 import type { Viewer } from '../access/viewer';
+import { takeBuyNow } from '../auctions/buy-now';
 import type { Context } from '../platform/context';
+import { createOnce } from '../platform/create-once';
 import { PREPARED } from '../platform/database/prepared';
 import { groupCommit } from '../platform/group-commit';
 import { conflict, Failure, forbidden, invalid, notFound } from '../platform/http/failure';
-import { type Tx } from '../platform/transaction';
+import { transact, type Tx } from '../platform/transaction';
 import { refuseTerms } from './delivery';
-import { draftOrder, saveOrders, type Goods, type OrderDraft } from './place';
+import { draftOrder, placeAuctionOrder, saveOrders, type Goods, type OrderDraft } from './place';
 import { presentOrder } from './present';
-import { orderRowsById } from './queries';
+import { loadOrder, orderRowsById } from './queries';
 
 const ROUTE = 'orders';
 
@@ -141,11 +143,24 @@ async function placeBatch(tx: Tx, requests: Request[]): Promise<(Order | Failure
   });
 }
 
+async function buyNow(tx: Tx, { viewer, body }: Request): Promise<Order> {
+  const orderId = await createOnce(
+    tx,
+    { userId: viewer.id, route: ROUTE, clientId: body.clientId },
+    async (id) => {
+      const { listing, price } = await takeBuyNow(tx, viewer, body.listingId);
+      const refusal = refusePrice(price, listing.currency, body);
+      if (refusal) throw refusal;
+      await placeAuctionOrder(tx, { ...body, id, listing, buyerId: viewer.id, price, origin: 'buy_now' });
+    },
+  );
+  return loadOrder(tx.db, viewer, orderId, tx.now);
+}
+
 export function createCheckout(context: Context): (viewer: Viewer, body: NewOrder) => Promise<Order> {
   const place = groupCommit<Request, Order | typeof BUY_NOW>(context, placeBatch);
   return async (viewer, body) => {
     const answer = await place({ viewer, body });
-    if (answer === BUY_NOW) throw conflict('no_buy_now', 'This auction has no Buy now price.');
-    return answer;
+    return answer === BUY_NOW ? transact(context, (tx) => buyNow(tx, { viewer, body })) : answer;
   };
 }
