@@ -1,7 +1,7 @@
 import { distanceKm, type Point } from '@social-commerce/domain/search/distance';
 import type { MappedListing } from '@social-commerce/domain/search/endpoints';
 import type { Filters } from '@social-commerce/domain/search/filters';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useMappedListingsQuery } from '@/api/search';
@@ -14,7 +14,7 @@ import { useColumnWidth } from '@/hooks/useColumnWidth';
 import { useOnReturn } from '@/hooks/useOnReturn';
 import { plural } from '@/lib/plural';
 import { MapCanvas } from '@/platform/map/MapCanvas';
-import { cameraAround, type MapCircle } from '@/platform/map/mapProps';
+import { cameraAround, type MapCamera, type MapCircle } from '@/platform/map/mapProps';
 
 import { ClusterMarker } from './ClusterMarker';
 import { clustersOf, type Cluster } from './clusters';
@@ -46,12 +46,20 @@ export function ListingsMap({ filters, onSearchAround, ...given }: Props): React
   const found = showableData(query);
   const width = useColumnWidth();
   const [camera, setCamera] = useState(() => cameraAround(area, width - 24));
-  const [shown, setShown] = useState(camera);
+  const [level, setLevel] = useState(Math.floor(camera.zoom));
+  const [strayed, setStrayed] = useState(false);
+  const middle = useRef(area.center);
   const [opened, setOpened] = useState<MappedListing[]>([]);
 
-  const level = Math.floor(shown.zoom);
   const clustersAt = useMemo(() => clustersOf(found?.listings ?? []), [found]);
   const clusters = useMemo(() => clustersAt(level), [clustersAt, level]);
+
+  // This runs at each frame of a drag, so it keeps in state only what seldom changes.
+  function follow({ center, zoom }: MapCamera): void {
+    middle.current = center;
+    setLevel(Math.floor(zoom));
+    setStrayed(distanceKm(area.center, center) > area.radiusKm / 2);
+  }
 
   function open({ listings, point, splitsAt }: Cluster): void {
     if (splitsAt === undefined || listings.length <= LISTED_AT_ONCE) setOpened(listings);
@@ -67,19 +75,19 @@ export function ListingsMap({ filters, onSearchAround, ...given }: Props): React
           label="Map of listings"
           camera={camera}
           circle={area}
-          onMoved={setShown}
+          onMoved={follow}
           markers={clusters.map((cluster) => ({
             ...cluster,
             content: <ClusterMarker cluster={cluster} onPress={() => open(cluster)} />,
           }))}
         />
-        {distanceKm(area.center, shown.center) > area.radiusKm / 2 && (
+        {strayed && (
           <View pointerEvents="box-none" className="absolute inset-x-0 top-3 items-center">
             <Button
               label="Search this area"
               icon="search"
               size="sm"
-              onPress={() => onSearchAround(shown.center)}
+              onPress={() => onSearchAround(middle.current)}
             />
           </View>
         )}

@@ -1,7 +1,10 @@
+import { configureStore } from '@reduxjs/toolkit';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
+import { Provider } from 'react-redux';
 
 import { InterfaceProviders } from '@/components/ui/InterfaceProviders';
+import { appearanceReducer } from '@/redux/appearanceSlice';
 
 import { PinField } from './PinField';
 
@@ -16,7 +19,13 @@ jest.mock('@/hooks/useGoBack', () => ({ useGoBack: () => jest.fn() }));
 function pressUseMyLocation(granted: boolean) {
   jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue({ granted } as never);
   const onChange = jest.fn();
-  render(<PinField value={null} onChange={onChange} />, { wrapper: InterfaceProviders });
+  render(
+    <Provider store={configureStore({ reducer: { appearance: appearanceReducer } })}>
+      <InterfaceProviders>
+        <PinField value={null} onChange={onChange} />
+      </InterfaceProviders>
+    </Provider>,
+  );
   fireEvent.press(screen.getByRole('button', { name: 'Use my location' }));
   return onChange;
 }

@@ -50,7 +50,7 @@ export function MapCanvas({
         }
         onPress={({ geometry }) => onPress?.(pointAt(geometry.coordinates))}
       >
-        <Mapbox.Camera ref={lens} defaultSettings={opening} maxZoomLevel={MAX_ZOOM} />
+        <Mapbox.Camera ref={lens} {...opening} animationMode="none" maxZoomLevel={MAX_ZOOM} />
         <Mapbox.ShapeSource id="circle" shape={circleShape(circle)}>
           <Mapbox.FillLayer id="circle-fill" style={{ fillColor: colors.accent, fillOpacity: 0.12 }} />
           <Mapbox.LineLayer id="circle-edge" style={{ lineColor: colors.accent, lineWidth: 1.5 }} />

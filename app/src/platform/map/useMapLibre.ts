@@ -43,6 +43,7 @@ export function useMapLibre(frame: RefObject<HTMLDivElement | null>, props: MapP
   });
 
   useEffect(() => {
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- The map can only be made once its frame is on the page.
     const made = frame.current ? open(frame.current) : undefined;
     if (!made) return undefined;
     made.touchZoomRotate.disableRotation();

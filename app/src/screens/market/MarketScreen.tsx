@@ -33,6 +33,8 @@ export function MarketScreen(): ReactElement {
   const { place, choices, choose } = search;
   const area =
     wantsMap && place && choices.radiusKm ? { center: place, radiusKm: choices.radiusKm } : undefined;
+  // A saved search without a radius opens as a list.
+  if (wantsMap && !area) setWantsMap(false);
   const sell = (): void => navigation.navigate('ListingForm');
 
   function showMap(): void {
