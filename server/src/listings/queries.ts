@@ -28,7 +28,7 @@ export function selectListings(db: Db, viewer: Viewer): SelectQueryBuilder<Table
       sql<string>`(select name from stores where stores.id = listings.store_id)`.as('store_name'),
       memberSummary('listings.seller_id').as('seller'),
       seesExactPin(viewer).as('sees_exact_pin'),
-      sql<boolean>`exists (select from bids where bidder_id = ${viewer.id} and listing_id = listings.id)`.as(
+      sql<boolean>`exists (select from bids where bidder_id = ${viewer.id} and listing_id = listings.id and removed is null)`.as(
         'viewer_has_bid',
       ),
     ]);

@@ -19,8 +19,11 @@ function watchedBy(viewer: Viewer): Condition {
   return sql`listings.id in (select listing_id from watchlist where user_id = ${viewer.id})`;
 }
 
+/** A cancelled auction voids its bids, and still belongs among the lost. A withdrawn bid was never meant. */
 function bidOnBy(viewer: Viewer): Condition {
-  return sql`listings.id in (select listing_id from bids where bidder_id = ${viewer.id})`;
+  return sql`listings.id in (
+    select listing_id from bids where bidder_id = ${viewer.id} and removed is distinct from 'withdrawn'
+  )`;
 }
 
 /** At the close, by buy now or by a second chance. */

@@ -22,7 +22,7 @@ export async function upcomingReminders(db: Db, viewer: Viewer, now: Date): Prom
     .where(
       sql<boolean>`listings.id in (
         select listing_id from watchlist where user_id = ${viewer.id}
-        union select listing_id from bids where bidder_id = ${viewer.id}
+        union select listing_id from bids where bidder_id = ${viewer.id} and removed is null
       )`,
     )
     .where(listingOnOffer(viewer))
@@ -60,7 +60,7 @@ async function remindBatch(tx: Tx): Promise<number> {
     select listings.id, listings.title, listings.seller_id, follower.user_id
     from listings, lateral (
       select user_id from watchlist where listing_id = listings.id
-      union select bidder_id from bids where listing_id = listings.id
+      union select bidder_id from bids where listing_id = listings.id and removed is null
     ) as follower
     where listings.id = any(${ids}::uuid[])`.execute(tx.db);
   const notices = rows.map(({ id, title, seller_id, user_id }): Notice => ({

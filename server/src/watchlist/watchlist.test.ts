@@ -1,3 +1,6 @@
+import { auctionEndpoints } from '@social-commerce/domain/auctions/endpoints';
+import { listingEndpoints } from '@social-commerce/domain/listings/endpoints';
+import { orderEndpoints } from '@social-commerce/domain/orders/endpoints';
 import { watchlistEndpoints as endpoints, type BidList } from '@social-commerce/domain/watchlist/endpoints';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
@@ -120,6 +123,24 @@ test('My bids follows an auction from leading and outbid to won and lost', async
   ]);
   expect((await seller.call(endpoints.involvement, { params: { id } })).order).toEqual(win?.order);
   expect((await ann.call(endpoints.involvement, { params: { id } })).order).toBeNull();
+});
+
+test('a withdrawn bid leaves no trace, a cancelled auction is lost, and buy now is won', async () => {
+  const ann = await server.member();
+  const params = { id: (await listAuction(seller)).id };
+  await bid(ann, params.id, '5000');
+  await ann.call(auctionEndpoints.withdraw, { params });
+  expect([await myBids(ann, 'live'), await reminders(ann)]).toEqual([[], []]);
+  expect(await ann.call(listingEndpoints.get, { params })).toMatchObject({ viewerHasBid: false });
+
+  await bid(ann, params.id, '50');
+  await seller.call(auctionEndpoints.cancel, { params, body: { reason: 'It broke' } });
+  expect(await myBids(ann, 'lost')).toMatchObject([{ listing: { ...params, cancelReason: 'It broke' } }]);
+  expect(await reminders(ann)).toEqual([]);
+
+  const { id } = await listAuction(seller, { buyNowPrice: '90' });
+  await ann.call(orderEndpoints.place, { body: { listingId: id, delivery: 'pickup' } });
+  expect(await myBids(ann, 'won')).toMatchObject([{ listing: { id }, order: { price: '90.00' } }]);
 });
 
 describe('ending in 15 minutes', () => {
