@@ -3,6 +3,7 @@ import { isFlagged } from '@social-commerce/domain/goods/flag';
 import { changesBetween, type ListingChanges } from '@social-commerce/domain/listings/changes';
 import { editedListingSchema, type NewListing } from '@social-commerce/domain/listings/new-listing';
 import type { Viewer } from '../access/viewer';
+import { announceAuction } from '../auctions/interventions';
 import { requireOwnUploads } from '../media/uploads';
 import { after, DAY, HOUR } from '../platform/clock';
 import { conflict, invalid, invalidFields } from '../platform/http/failure';
@@ -73,5 +74,6 @@ export async function editListing(
     })
     .where('id', '=', id)
     .execute();
+  if (edited.type === 'auction') await announceAuction(tx, id);
   await listingChanged(tx, id);
 }

@@ -1,4 +1,5 @@
 import type { JudgedWording } from '@social-commerce/domain/goods/flag';
+import { sql } from 'kysely';
 import { listingVisible } from '../access/listings';
 import type { Condition } from '../access/members';
 import type { Viewer } from '../access/viewer';
@@ -30,6 +31,14 @@ export async function meets(tx: Tx, id: string, condition: Condition): Promise<b
     .where(condition)
     .executeTakeFirst();
   return row !== undefined;
+}
+
+/** A bidder can still take up a second chance at the listing. */
+export function offerOpen(now: Date): Condition {
+  return sql`exists (
+    select from second_chances as offer
+    where offer.listing_id = listings.id and offer.answer is null and offer.expires_at > ${now}
+  )`;
 }
 
 export function requireNotEnded(tx: Tx, { status, hidden, auction_ends_at: end }: StoredListing): void {

@@ -6,7 +6,7 @@ import { createOnce } from '../platform/create-once';
 import { conflict } from '../platform/http/failure';
 import type { Tx } from '../platform/transaction';
 import { insertListing } from './create';
-import { lockOwnListing, meets, wordingOf } from './own';
+import { lockOwnListing, meets, offerOpen, wordingOf } from './own';
 import { requireOldEnough, termsOf } from './terms';
 
 /** An ended auction that nobody is getting. One under review is not, or relisting would escape the review. */
@@ -14,6 +14,7 @@ export function relistable(now: Date): Condition {
   return sql`(
     listings.status = 'ended' and listings.relisted_as is null and not listings.hidden
     and not exists (select from orders where orders.listing_id = listings.id and orders.status <> 'cancelled')
+    and not ${offerOpen(now)}
   )`;
 }
 

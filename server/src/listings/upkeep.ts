@@ -4,11 +4,12 @@ import { MAX_NOTES } from '@social-commerce/domain/listings/changes';
 import type { listingEndpoints } from '@social-commerce/domain/listings/endpoints';
 import { MAX_QUANTITY } from '@social-commerce/domain/listings/new-listing';
 import type { Viewer } from '../access/viewer';
+import { announceAuction } from '../auctions/interventions';
 import { createOnce } from '../platform/create-once';
 import { conflict, invalid } from '../platform/http/failure';
 import type { Tx } from '../platform/transaction';
 import { listingChanged } from '../search/listing-changed';
-import { lockOwnListing, requireNotEnded, wordingOf } from './own';
+import { lockOwnListing, meets, offerOpen, requireNotEnded, wordingOf } from './own';
 import { requireOldEnough, termsOf } from './terms';
 
 type BodyOf<Name extends 'restock' | 'addNote'> = InputOf<(typeof listingEndpoints)[Name]>['body'];
@@ -53,6 +54,7 @@ export async function addNote(
       .execute();
     const flagged = isFlagged({ ...earlier, texts: [...earlier.texts, text] }, earlier);
     await tx.db.updateTable('listings').set({ flagged }).where('id', '=', id).execute();
+    await announceAuction(tx, id);
   });
 }
 
@@ -63,5 +65,11 @@ export async function removeListing(tx: Tx, viewer: Viewer, id: string): Promise
       'has_bids',
       "An auction with bids can't be removed. Cancel it with a reason, or let it end.",
     );
+  if (await meets(tx, id, offerOpen(tx.now)))
+    throw conflict(
+      'offer_open',
+      'A bidder is still deciding on your second chance offer. Wait for their answer.',
+    );
   await tx.db.updateTable('listings').set({ status: 'removed' }).where('id', '=', id).execute();
+  if (listing.type === 'auction') await announceAuction(tx, id);
 }
