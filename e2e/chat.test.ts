@@ -178,3 +178,21 @@ test('a notification reaches the device and the list, and opens its screen', asy
   await expectAccessible(page);
   await screenshot(page, 'notification-choices');
 });
+
+test('a long thread opens at its newest message and scrolls back to its first', async ({
+  server,
+  openAs,
+}) => {
+  const [ann, ben] = await Promise.all([server.member(), server.member()]);
+  const id = await openThread(ben, ann);
+  for (let n = 1; n <= 60; n++) await say(ben, id, `Line ${n}`);
+  await say(ben, id, 'w'.repeat(200));
+  const page = await openAs(ann, `/chats/${id}`);
+  await expect(inChat(page, 'Line 60')).toBeInViewport();
+  await screenshot(page, 'chat-long');
+  await page.getByRole('log').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -1500);
+    await expect(inChat(page, 'Line 1')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [100] });
+});

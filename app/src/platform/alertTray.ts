@@ -5,7 +5,6 @@ import notifee, {
   TriggerType,
   type Event,
   type Notification,
-  type NotificationSettings as SystemSettings,
 } from '@notifee/react-native';
 import { notificationTargetSchema } from '@social-commerce/domain/notifications/kinds';
 import { Linking, Platform } from 'react-native';
@@ -34,7 +33,7 @@ if (Platform.OS === 'android') {
   void notifee.getInitialNotification().then((initial) => tapped(initial?.notification));
 }
 
-function allows({ authorizationStatus }: SystemSettings): boolean {
+function allows({ authorizationStatus }: { authorizationStatus: AuthorizationStatus }): boolean {
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }
 

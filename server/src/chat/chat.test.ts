@@ -2,6 +2,7 @@ import { chatEndpoints } from '@social-commerce/domain/chat/endpoints';
 import { listingEndpoints } from '@social-commerce/domain/listings/endpoints';
 import { peopleEndpoints } from '@social-commerce/domain/people/endpoints';
 import { postEndpoints } from '@social-commerce/domain/posts/endpoints';
+import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { inboxOf, openThread, orderFrom, say, textsIn } from '../../testing/chat';
@@ -9,6 +10,7 @@ import { startTestServer, type TestServer } from '../../testing/harness';
 import { listAuction } from '../../testing/market';
 import { POSTGRES_URL } from '../../testing/storage';
 import { MINUTE } from '../platform/clock';
+import { migrations } from '../platform/migrations';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
@@ -190,6 +192,34 @@ test('a hidden message stays with its sender alone, and a purge takes the whole 
   expect(await server.db.selectFrom('messages').selectAll().where('thread_id', '=', id).execute()).toEqual(
     [],
   );
+});
+
+test('the migration puts a thread that an order already had into both inboxes', async () => {
+  const [buyer, seller, order] = [1, 2, 3].map((n) => `00000000-0000-7000-8000-00000000000${n}`);
+  const released = Object.entries(migrations).flatMap(([name, statements]) =>
+    name < '012' ? statements : [],
+  );
+  const sides = await server.db.transaction().execute(async (db) => {
+    await sql
+      .raw(
+        `
+      create schema earlier;
+      set local search_path = earlier;
+      ${released.join('')}
+      insert into users (id, email, handle, password_hash, display_name, birth_date, created_at)
+      select id::uuid, id, id, '', '', '1990-01-01', 'epoch' from unnest(array['${buyer}', '${seller}']) as id;
+      insert into orders (id, buyer_id, seller_id, thread_id, origin, title, qty, unit_price, currency, delivery, status, created_at, updated_at)
+      values ('${order}', '${buyer}', '${seller}', '${order}', 'win', '', 1, 1, 'BBD', 'pickup', 'placed', 'epoch', 'epoch');
+      insert into threads values ('${order}', '${order}', 'epoch');
+      ${migrations['012-messages']}`,
+      )
+      .execute(db);
+    return db.selectFrom('thread_sides').selectAll().orderBy('user_id').execute();
+  });
+  expect(sides).toMatchObject([
+    { thread_id: order, user_id: buyer, peer_id: seller, active_at: new Date(0) },
+    { thread_id: order, user_id: seller, peer_id: buyer, active_at: new Date(0) },
+  ]);
 });
 
 test.runIf(POSTGRES_URL)('a message reaches a socket on another process', async () => {

@@ -31,7 +31,7 @@ export function ChatBody({ thread }: { thread: Thread }): ReactElement {
       <StaleBanner
         failed={query.isError && !failure && !query.isFetchNextPageError}
         onRetry={query.refetch}
-        offlineMessage="Messages are sent when you're back."
+        offlineMessage="Messages will be queued."
       />
       {messages.length + queued.length === 0 ? (
         placeholder()

@@ -13,7 +13,7 @@ function protectionNote({ order, peer }: Thread): string {
 /** Says when messages may not get through, in either direction. */
 export function ReachNote({ thread }: { thread: Thread }): ReactElement | null {
   const notes = [
-    thread.mayNotBeSeen && `${thread.peer.displayName} doesn't follow you, so your message may not be seen.`,
+    thread.mayNotBeSeen && "They don't follow you, so your message may not be seen.",
     !thread.repliesReachYou && protectionNote(thread),
   ].filter(Boolean);
   if (notes.length === 0) return null;

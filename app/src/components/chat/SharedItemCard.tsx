@@ -1,10 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Message, SharedCard } from '@social-commerce/domain/chat/schemas';
 import { thumbnailUrl } from '@social-commerce/domain/media/schemas';
-import { formatMoney } from '@social-commerce/domain/money/amount';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { offerLabel } from '@/components/market/priceLabel';
 import { Icon } from '@/components/ui/Icon';
 import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
@@ -17,10 +17,9 @@ const LOOKS = {
 
 const FRAME = 'w-72 max-w-[90%] flex-row items-center gap-3 rounded-2xl border border-divider bg-card p-2';
 
-function offerLabel({ type, status, amount, currency }: NonNullable<SharedCard['offer']>): string {
+function offerLine({ type, status, amount, currency }: NonNullable<SharedCard['offer']>): string {
   if (status !== 'active') return status === 'sold_out' ? 'Sold out' : 'Ended';
-  if (amount === null) return type === 'free' ? 'Free' : 'Open to trades';
-  return formatMoney(amount, currency) + (type === 'auction' ? ' · Auction' : '');
+  return offerLabel({ type, price: amount, currency }) + (type === 'auction' ? ' · Auction' : '');
 }
 
 export function SharedItemCard({
@@ -58,7 +57,7 @@ export function SharedItemCard({
         ) : null}
         {card.offer && (
           <Text variant="small" tabular className="font-bold">
-            {offerLabel(card.offer)}
+            {offerLine(card.offer)}
           </Text>
         )}
       </View>
