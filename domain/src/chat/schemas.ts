@@ -7,7 +7,7 @@ import { mediaUrlSchema } from '../media/schemas';
 import { amountSchema } from '../money/amount';
 import { orderStatusSchema } from '../orders/steps';
 
-export const MAX_MESSAGE_CHARACTERS = 2000;
+const MAX_MESSAGE_CHARACTERS = 2000;
 
 const sharedTypeSchema = z.enum(['post', 'reel', 'listing'], 'Choose post, reel or listing.');
 
