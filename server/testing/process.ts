@@ -8,8 +8,13 @@ import type { Environment } from '../src/platform/settings';
 export const CLI = fileURLToPath(new URL('../../dist/cli.js', import.meta.url));
 
 /** `social-commerce serve` in a process of its own, on a free loopback port. Needs a built server. */
-export async function spawnServer(settings: Environment, nodeArguments = [CLI, 'serve']) {
-  const child = spawn(process.execPath, nodeArguments, {
+export async function spawnServer(
+  settings: Environment,
+  nodeArguments = [CLI, 'serve'],
+  launcher: string[] = [],
+) {
+  const [program = '', ...rest] = [...launcher, process.execPath, ...nodeArguments];
+  const child = spawn(program, rest, {
     env: { PORT: '0', RATE_LIMITS: 'off', ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -18,7 +18,10 @@ export class TestSocket {
   /** Resolves with the close code. */
   readonly closed: Promise<number>;
 
-  private constructor(readonly raw: WebSocket) {
+  private constructor(
+    readonly raw: WebSocket,
+    private readonly patienceMs: number,
+  ) {
     this.closed = new Promise((resolve) => raw.once('close', resolve));
     raw.on('error', () => {});
     raw.on('message', (data: Buffer) => {
@@ -28,8 +31,11 @@ export class TestSocket {
     });
   }
 
-  static async open(serverUrl: string) {
-    const socket = new TestSocket(new WebSocket(serverUrl.replace(/^http/, 'ws') + API_PREFIX + SOCKET_PATH));
+  static async open(serverUrl: string, patienceMs = PATIENCE_MS) {
+    const socket = new TestSocket(
+      new WebSocket(serverUrl.replace(/^http/, 'ws') + API_PREFIX + SOCKET_PATH),
+      patienceMs,
+    );
     await once(socket.raw, 'open');
     return socket;
   }
@@ -43,7 +49,7 @@ export class TestSocket {
     type: Type,
     matches: (frame: FrameOf<Type>) => boolean = () => true,
   ) {
-    const signal = AbortSignal.timeout(PATIENCE_MS);
+    const signal = AbortSignal.timeout(this.patienceMs);
     for (;;) {
       const index = this.frames.findIndex((frame) => frame.type === type && matches(frame as FrameOf<Type>));
       if (index >= 0) return this.frames.splice(index, 1)[0] as FrameOf<Type>;

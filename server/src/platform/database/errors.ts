@@ -14,8 +14,8 @@ export const DEADLOCK = '40P01';
 export const MISSING_REFERENCE = '23503';
 export const DISK_FULL = '53100';
 
-// Lost connections, too many connections, a shutdown or start-up, and a primary that became read-only.
-const OUT_OF_REACH = /^(08|53300|57P|25006)/;
+// Lost or timed-out connections, too many connections, a shutdown or start-up, and a primary that became read-only.
+const OUT_OF_REACH = /^(08|53300|57P|25006|25P03)/;
 
 /** An error that the database did not send itself means that it could not be reached. */
 export function rethrowDriverError(error: unknown): never {

@@ -2,6 +2,7 @@ import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+import { SECOND } from '../clock';
 import type { Settings } from '../settings';
 import { startEmbeddedDatabase } from './embedded';
 import { migrate } from './migrate';
@@ -20,6 +21,17 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.DATE, String);
 
+const SERVER_POOL: pg.PoolConfig = {
+  max: 10,
+  connectionTimeoutMillis: 10 * SECOND,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10 * SECOND,
+  // A machine that dies says no goodbye, and its open transaction would hold an auction's lock.
+  idle_in_transaction_session_timeout: 15 * SECOND,
+  // Compiling a plan takes longer than any of these queries.
+  options: '-c jit=off',
+};
+
 /** Opens the database that the settings name, and brings its tables up to date. */
 export async function openDatabase(settings: Settings, log: Logger): Promise<Database> {
   const url = settings.DATABASE_URL;
@@ -27,9 +39,7 @@ export async function openDatabase(settings: Settings, log: Logger): Promise<Dat
   const embedded = serverUrl ? undefined : await startEmbeddedDatabase(url ? null : settings.DATA_DIR);
   const pool = new pg.Pool({
     types,
-    // Compiling a query that is merely estimated to be costly, such as Home's, takes 100 times its run.
-    onConnect: (client) => client.query('set jit = off'),
-    ...(embedded?.poolConfig ?? { connectionString: url, max: 10, connectionTimeoutMillis: 10_000 }),
+    ...(embedded?.poolConfig ?? { connectionString: url, ...SERVER_POOL }),
   });
   // Without listeners, a dropped connection would end the process. Its query fails by itself.
   pool.on('error', (error) => log.warn({ err: error }, 'An idle database connection was lost'));
