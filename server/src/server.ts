@@ -11,6 +11,8 @@ import { PACKAGE_FOLDER } from './platform/package-folder';
 import type { Settings } from './platform/settings';
 
 const SHUTDOWN_GRACE_MS = 10 * SECOND;
+// After a restart, every open app reconnects within moments.
+const WAITING_CONNECTIONS = 16_384;
 
 export interface ServerOptions {
   clock?: Clock;
@@ -50,7 +52,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
   };
   try {
     await jobs.start();
-    const url = await app.listen({ host: settings.HOST, port: settings.PORT });
+    const url = await app.listen({ host: settings.HOST, port: settings.PORT, backlog: WAITING_CONNECTIONS });
     return {
       url,
       context,
