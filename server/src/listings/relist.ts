@@ -2,6 +2,7 @@ import { isFlagged } from '@social-commerce/domain/goods/flag';
 import { sql } from 'kysely';
 import type { Condition } from '../access/members';
 import type { Viewer } from '../access/viewer';
+import { announceAuction } from '../auctions/interventions';
 import { createOnce } from '../platform/create-once';
 import { conflict } from '../platform/http/failure';
 import type { Tx } from '../platform/transaction';
@@ -42,6 +43,7 @@ export function relist(tx: Tx, viewer: Viewer, id: string, clientId: string | un
       tx.db,
     );
     await tx.db.updateTable('listings').set({ relisted_as: newId }).where('id', '=', id).execute();
+    await announceAuction(tx, id);
     tx.emit({ type: 'data.changed', userId: viewer.id, topics: ['auctions'] });
   });
 }
