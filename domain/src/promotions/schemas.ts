@@ -93,7 +93,7 @@ export const promotionSchema = identitySchema.extend({
   status: promotionStatusSchema,
   /** Set on a pending promotion too, when an edit sent it back for review. */
   startsAt: timestampSchema.nullable(),
-  /** When an active one will end, or when an ended or rejected one did. */
+  /** When an active one will end, or when one that ran and is over stopped. */
   endsAt: timestampSchema.nullable(),
   endReason: endReasonSchema.nullable(),
   /** The moderator's words, after a rejection or a stop. */

@@ -12,3 +12,7 @@ export const DAY = 24 * HOUR;
 export function after(instant: Date, spanMs: number): Date {
   return new Date(instant.getTime() + spanMs);
 }
+
+export function earlier(one: Date, other: Date): Date {
+  return one <= other ? one : other;
+}

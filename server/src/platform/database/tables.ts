@@ -11,6 +11,7 @@ import type { NotificationTables } from '../../notifications/tables';
 import type { OrderTables } from '../../orders/tables';
 import type { PeopleTables } from '../../people/tables';
 import type { PostTables } from '../../posts/tables';
+import type { PromotionTables } from '../../promotions/tables';
 import type { ReactionTables } from '../../reactions/tables';
 import type { ReelTables } from '../../reels/tables';
 import type { ReviewTables } from '../../reviews/tables';
@@ -31,6 +32,7 @@ export interface Tables
     OrderTables,
     PeopleTables,
     PostTables,
+    PromotionTables,
     ReactionTables,
     ReelTables,
     ReviewTables,

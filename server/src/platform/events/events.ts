@@ -9,6 +9,8 @@ export type BusEvent =
   | { type: 'access.changed'; userId: string }
   /** Tells one member's open apps to fetch these kinds of data again. */
   | { type: 'data.changed'; userId: string; topics: Topic[] }
+  /** A promotion began or stopped running. */
+  | { type: 'promotions.changed' }
   | { type: 'message.new'; userId: string; messageId: string }
   | { type: 'thread.unread'; userId: string; threadId: string }
   | { type: 'notification.new'; userId: string; notificationId: string }

@@ -16,6 +16,7 @@ import autoBids from './014-auto-bids';
 import listingNotes from './016-listing-notes';
 import search from './017-search';
 import peopleAndGroups from './018-people-and-groups';
+import promotions from './021-promotions';
 import comments from './019-comments';
 import mediaSweep from './020-media-sweep';
 
@@ -40,5 +41,6 @@ export const migrations: Record<string, string> = {
   '017-search': search,
   '018-people-and-groups': peopleAndGroups,
   '019-comments': comments,
+  '021-promotions': promotions,
   '020-media-sweep': mediaSweep,
 };
