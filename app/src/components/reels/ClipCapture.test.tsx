@@ -1,8 +1,11 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { configureStore } from '@reduxjs/toolkit';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Provider } from 'react-redux';
 
 import { InterfaceProviders } from '@/components/ui/InterfaceProviders';
+import { appearanceReducer } from '@/redux/appearanceSlice';
 
 import { ClipCapture } from './ClipCapture';
 
@@ -29,13 +32,15 @@ async function openCamera(allowed: boolean) {
   const onClip = jest.fn();
   mockCamera.allowed = allowed;
   render(
-    <InterfaceProviders>
-      <NavigationContainer>
-        <Stack.Navigator>
-          <Stack.Screen name="Camera">{() => <ClipCapture onClip={onClip} />}</Stack.Screen>
-        </Stack.Navigator>
-      </NavigationContainer>
-    </InterfaceProviders>,
+    <Provider store={configureStore({ reducer: { appearance: appearanceReducer } })}>
+      <InterfaceProviders>
+        <NavigationContainer>
+          <Stack.Navigator>
+            <Stack.Screen name="Camera">{() => <ClipCapture onClip={onClip} />}</Stack.Screen>
+          </Stack.Navigator>
+        </NavigationContainer>
+      </InterfaceProviders>
+    </Provider>,
   );
   await act(() => jest.advanceTimersByTimeAsync(0));
   return onClip;

@@ -1,6 +1,6 @@
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -25,6 +25,9 @@ export function LoopingVideo({ uri, fit = 'contain', muted = false, onRetry }: P
   });
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: false });
   const status = useEvent(player, 'statusChange')?.status ?? 'loading';
+  const [started, setStarted] = useState(false);
+  // A browser reports loading for a moment at each loop.
+  const waiting = status === 'loading' && !(started && isPlaying);
 
   useEffect(() => void Object.assign(player, { muted }), [player, muted]);
   useEffect(() => startPlaying(player, view.current), [player]);
@@ -51,6 +54,7 @@ export function LoopingVideo({ uri, fit = 'contain', muted = false, onRetry }: P
         nativeControls={false}
         contentFit={fit}
         playsInline
+        onFirstFrameRender={() => setStarted(true)}
         surfaceType="textureView"
         style={FILL}
       />
@@ -60,10 +64,8 @@ export function LoopingVideo({ uri, fit = 'contain', muted = false, onRetry }: P
         onPress={() => (isPlaying ? player.pause() : startPlaying(player, view.current))}
         className="absolute inset-0 items-center justify-center"
       >
-        {status === 'loading' && (
-          <ActivityIndicator aria-label="Loading the video" size="large" color="white" />
-        )}
-        {status !== 'loading' && !isPlaying && (
+        {waiting && <ActivityIndicator aria-label="Loading the video" size="large" color="white" />}
+        {!waiting && !isPlaying && (
           <View className="h-16 w-16 items-center justify-center rounded-full bg-black/60">
             <Icon name="play-arrow" size={40} color="white" />
           </View>
