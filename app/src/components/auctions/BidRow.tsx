@@ -42,7 +42,7 @@ export function BidRow({ bid, currency }: { bid: HistoryBid; currency: string })
     >
       {!withdrawn && bid.price !== bid.amount && (
         <Text variant="caption" tone="secondary">
-          An auto-bid answered with {formatMoney(bid.price, currency)}
+          Auto-bid reply: {formatMoney(bid.price, currency)}
         </Text>
       )}
     </Row>

@@ -17,7 +17,7 @@ interface Knowledge {
   catchingUp: boolean;
 }
 
-export interface Viewpoint extends Knowledge {
+interface Viewpoint extends Knowledge {
   isSeller: boolean;
   timeIsUp: boolean;
   /** False for a teen, where the lot has no pickup. */

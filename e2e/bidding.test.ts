@@ -1,0 +1,119 @@
+import { auctionEndpoints } from '@social-commerce/domain/auctions/endpoints';
+
+import { bid, listAuction } from '../server/testing/market';
+import { openBidSheet } from './support/bidding';
+import { expect, expectAccessible, screenshot, test } from './support/test';
+
+test('a slip is questioned and withdrawn, and a lost answer is found out', async ({ server, openAs }) => {
+  const [seller, ann] = await Promise.all([server.member(), server.member()]);
+  const { id } = await listAuction(seller, { buyNowPrice: '300' });
+  const page = await openAs(ann, `/listings/${id}`);
+  await page.getByRole('button', { name: /Buy now/ }).waitFor();
+  await screenshot(page, 'auction-fresh');
+
+  await test.step('5,000 must be typed twice, and can be taken back', async () => {
+    const sheet = await openBidSheet(page);
+    await sheet.getByRole('textbox', { name: 'Your bid' }).fill('5,000');
+    await sheet.getByRole('button', { name: 'Place bid' }).click();
+    const again = sheet.getByRole('textbox', { name: 'Type the amount again' });
+    await again.fill('50');
+    await sheet.getByRole('button', { name: 'Confirm bid' }).click();
+    await expect(sheet.getByText("That isn't BBD 5,000.00.")).toBeVisible();
+    await screenshot(page, 'slip');
+    await again.fill('5000');
+    await sheet.getByRole('button', { name: 'Confirm bid' }).click();
+    await page.getByRole('button', { name: 'Withdraw bid' }).click();
+    await page.getByRole('button', { name: 'Withdraw', exact: true }).click();
+    await expect(page.getByTestId('high-bid')).toHaveText('BBD 50.00');
+    await expect(page.getByText('A bid in the last 2 minutes')).toBeVisible();
+  });
+
+  const bids = `**/listings/${id}/bids`;
+  await test.step('a bid that never left is reported as not placed', async () => {
+    await page.route(bids, (route) => route.abort(), { times: 1 });
+    await (await openBidSheet(page)).getByRole('button', { name: 'Place bid' }).click();
+    await expect(page.getByText('Your bid of BBD 50.00 was not placed.', { exact: true })).toBeVisible();
+  });
+
+  await test.step('one whose answer never came is reported after a restart, and counts once', async () => {
+    let arrived = false;
+    await page.route(bids, (route) => route.fetch().then(() => (arrived = true)), { times: 1 });
+    await (await openBidSheet(page)).getByRole('button', { name: 'Place bid' }).click();
+    await expect.poll(() => arrived).toBe(true);
+    await page.waitForFunction(() => JSON.stringify(localStorage).includes('sending'));
+    await page.reload();
+    await expect(page.getByText('Your bid of BBD 50.00 went through.', { exact: true })).toBeVisible();
+    await expect(page.getByText("You're the highest bidder.")).toBeVisible();
+    const history = await ann.call(auctionEndpoints.history, { params: { id }, query: {} });
+    expect(history.items.map((row) => row.withdrawn)).toEqual([false, true]);
+  });
+});
+
+test('My bids and the watchlist stay live, and a teen is told why a lot is out of reach', async ({
+  server,
+  openAs,
+}) => {
+  const [seller, teen, rival] = await Promise.all([server.member(), server.teen(), server.member()]);
+  const chair = await listAuction(seller, { photoUrls: [(await seller.upload()).url] });
+  const lamp = await listAuction(seller, { title: 'Brass lamp', auctionDays: 3 });
+  const sofa = await listAuction(seller, { title: 'Sofa', deliveryOptions: ['shipping'] });
+  await bid(teen, chair.id, '50');
+
+  const page = await openAs(teen, `/listings/${sofa.id}`, { viewport: { width: 320, height: 640 } });
+  await expect(page.getByText(/This lot has no pickup/)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Bid', exact: true })).toBeHidden();
+  await page.goto(`/listings/${lamp.id}`);
+  await page.getByRole('button', { name: 'Watch', exact: true }).click();
+  await page.getByRole('button', { name: 'Stop watching' }).waitFor();
+  await screenshot(page, 'auction-320');
+
+  await page.goto('/bids');
+  const row = page.getByRole('button', { name: /^Mahogany chair/ });
+  await expect(row).toContainText('Leading');
+  await bid(rival, chair.id, '60');
+  await expect(row).toContainText(/BBD 60\.00.*Outbid/);
+  await screenshot(page, 'my-bids');
+  await expectAccessible(page);
+  server.clock.set(chair.auctionEndsAt);
+  await server.runJobs();
+  await expect(page.getByText('No live bids')).toBeVisible();
+  await page.getByRole('tab', { name: 'Lost' }).click();
+  await expect(row).toContainText('Lost');
+
+  await page.getByRole('tab', { name: 'Watching' }).click();
+  await bid(rival, lamp.id, '75');
+  await expect(page.getByRole('button', { name: /^Brass lamp/ })).toContainText('BBD 75.00');
+  await screenshot(page, 'watchlist');
+  await page.getByRole('button', { name: 'Stop watching Brass lamp' }).click();
+  await expect(page.getByText('Your watchlist is empty')).toBeVisible();
+});
+
+test('a seller adds a note, cancels with a reason, and relists', async ({ server, openAs }) => {
+  const [seller, ann] = await Promise.all([server.member(), server.member()]);
+  const { id } = await listAuction(seller, { auctionDays: 3 });
+  await bid(ann, id, '50');
+  const [page, annPage] = await Promise.all([
+    openAs(seller, `/listings/${id}`),
+    openAs(ann, `/listings/${id}`),
+  ]);
+
+  await page.getByRole('button', { name: /Add a note/ }).click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('One leg is loose.');
+  await page.getByRole('button', { name: 'Add note', exact: true }).click();
+  await expect(annPage.getByText('One leg is loose.')).toBeVisible();
+  await screenshot(page, 'seller-tools');
+
+  await page.getByRole('button', { name: /Cancel auction/ }).click();
+  const sheet = page.getByRole('dialog', { name: 'Cancel this auction?' });
+  await sheet.getByRole('radio', { name: 'It was damaged' }).click();
+  await screenshot(page, 'cancel-auction');
+  await sheet.getByRole('button', { name: 'Cancel auction' }).click();
+  await expect(annPage.getByText('This auction was cancelled: It was damaged')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Relist' }).click();
+  await expect(page.getByText('This is your auction.')).toBeVisible();
+  await expect(page).not.toHaveURL(new RegExp(id));
+  await annPage.reload();
+  await annPage.getByRole('button', { name: 'See the new auction' }).click();
+  await expect(annPage.getByRole('button', { name: 'Bid', exact: true })).toBeEnabled();
+});
