@@ -8,6 +8,7 @@ import { SECOND } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { PREPARED } from '../platform/database/prepared';
 import type { Db } from '../platform/database/tables';
+import { metrics } from '../platform/metrics';
 import { transact, type Tx } from '../platform/transaction';
 import { bidQueue } from './bid-queue';
 import { oldestInFlight } from './in-flight';
@@ -66,8 +67,7 @@ async function removeInactiveLeaders(tx: Tx, listingIds: string[]): Promise<void
   for (const { id } of leaders) await removeBidsOf(tx, id, inBatch);
 }
 
-/** Returns how many auctions were due. */
-async function closeBatch(tx: Tx, until: Date): Promise<number> {
+async function closeBatch(tx: Tx, until: Date): Promise<Auction[]> {
   // A locked row is taking a bid, which may extend it. The next run looks again.
   const due = await selectDue(tx.db, until)
     .clearSelect()
@@ -77,7 +77,7 @@ async function closeBatch(tx: Tx, until: Date): Promise<number> {
     .forNoKeyUpdate()
     .skipLocked()
     .execute();
-  if (due.length === 0) return 0;
+  if (due.length === 0) return [];
   const ids = due.map(({ id }) => id);
   await removeInactiveLeaders(tx, ids);
   const { rows: closed } = await sql<Auction>`
@@ -98,7 +98,7 @@ async function closeBatch(tx: Tx, until: Date): Promise<number> {
   for (const userId of new Set(closed.map((auction) => auction.seller_id))) {
     tx.emit({ type: 'data.changed', userId, topics: ['listings'] });
   }
-  return due.length;
+  return closed;
 }
 
 /** The latest end time, up to `end`, before which no other process can still hold an undecided bid. */
@@ -119,6 +119,12 @@ export async function closeDueAuctions(context: Context): Promise<void> {
   if (!latest) return;
   const end = latest.auction_ends_at;
   const until = context.isEmbedded ? end : await settledEverywhere(context, end);
-  let more = true;
-  while (more) more = (await transact(context, (tx) => closeBatch(tx, until))) === MAX_CLOSED_A_COMMIT;
+  let closed: Auction[];
+  do {
+    closed = await transact(context, (tx) => closeBatch(tx, until));
+    const closedAtMs = context.clock().getTime();
+    for (const { auction_ends_at } of closed) {
+      metrics(context).closingLagSeconds.observe((closedAtMs - auction_ends_at.getTime()) / SECOND);
+    }
+  } while (closed.length === MAX_CLOSED_A_COMMIT);
 }

@@ -1,37 +1,19 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
-
 import { listingEndpoints } from '@social-commerce/domain/listings/endpoints';
 import type { AuctionListing } from '@social-commerce/domain/listings/schemas';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { bid, listAuction } from '../../testing/market';
 import { Member } from '../../testing/member';
+import { spawnServer } from '../../testing/process';
 import { createStorage } from '../../testing/storage';
+import type { Environment } from '../platform/settings';
 
-const CLI = fileURLToPath(new URL('../../../dist/cli.js', import.meta.url));
 const BIDS_BEFORE_KILL = 40;
 
-async function serve(settings: object) {
-  const child = spawn(process.execPath, [CLI, 'serve'], {
-    env: { PORT: '0', RATE_LIMITS: 'off', ...settings },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exited = once(child, 'exit');
-  const kill = () => child.kill('SIGKILL');
-  onTestFinished(async () => {
-    kill();
-    await exited;
-  });
-  const url = await new Promise<string>((resolve, reject) => {
-    createInterface(child.stdout).on('line', (line) => {
-      if (line.includes('Listening on')) resolve((JSON.parse(line) as { url: string }).url);
-    });
-    child.on('exit', () => reject(new Error('The server exited before it listened.')));
-  });
-  return { url, kill, exited };
+async function serve(settings: Environment) {
+  const server = await spawnServer(settings);
+  onTestFinished(async () => void (await server.kill()));
+  return server;
 }
 
 test('every acknowledged bid survives a kill in the middle of bidding', { timeout: 90_000 }, async () => {
@@ -50,11 +32,11 @@ test('every acknowledged bid survives a kill in the middle of bidding', { timeou
       });
       if (!outcome) return { id, acknowledged };
       expect(outcome.status).toBe(201);
-      if (++total === BIDS_BEFORE_KILL) first.kill();
+      if (++total === BIDS_BEFORE_KILL) void first.kill();
     }
   }
   const results = await Promise.all(auctions.map(bidUntilKilled));
-  await first.exited;
+  await first.kill();
 
   bidder.url = (await serve(storage.settings)).url;
   for (const { id, acknowledged } of results) {

@@ -1,6 +1,7 @@
 import { judgeBid } from '@social-commerce/domain/auctions/bidding';
 import type { BidKind, Lead } from '@social-commerce/domain/auctions/fold';
 import { toAmount, type Cents } from '@social-commerce/domain/money/amount';
+import { PICKUP_ONLY_MESSAGE } from '@social-commerce/domain/orders/terms';
 
 import type { Viewer } from '../access/viewer';
 import { conflict, forbidden, invalid, type Failure } from '../platform/http/failure';
@@ -49,7 +50,7 @@ export function buyerRefusal(auction: LiveAuction, buyer: Viewer, action: 'bid o
   if (auction.seller_id === buyer.id)
     return forbidden('own_listing', `You can't ${action} your own auction.`);
   if (buyer.abilities.useDelivery || auction.delivery_options.includes('pickup')) return null;
-  return forbidden('pickup_only', `Members under 18 can only ${action} items that offer pickup.`);
+  return forbidden('pickup_only', PICKUP_ONLY_MESSAGE);
 }
 
 function leadOf({ high_bidder_id, high_bid, high_ceiling, bid_count }: LiveAuction): Lead | null {

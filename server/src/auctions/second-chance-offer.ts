@@ -44,6 +44,7 @@ async function loadBidders(db: Db, seller: Viewer, listingId: string): Promise<B
 /** Who can be offered the lot now, or why nobody can. */
 async function findNext(db: Db, seller: Viewer, auction: Auction, now: Date): Promise<Candidate | Failure> {
   const { id } = auction;
+  if (auction.relisted_as) return conflict('already_relisted', 'You have already relisted this auction.');
   if (auction.hidden) return conflict('under_review', 'This listing is under review.');
   const orders = await db
     .selectFrom('orders')
