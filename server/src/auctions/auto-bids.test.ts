@@ -30,6 +30,7 @@ const notices = (member: Member, id: string) =>
     .selectAll()
     .where('listing_id', '=', id)
     .where('user_id', '=', member.id)
+    .where('collapse_key', '=', `auction:${id}`)
     .execute();
 const offer = (member: Member, id: string, clientId?: string) =>
   member.attempt(endpoints.offerSecondChance, { params: { id }, body: { clientId } });
