@@ -48,9 +48,16 @@ async function newestPage(db: Db, viewer: Viewer, query: MarketQuery): Promise<P
 function positionOf({ cursor, sort, ...filters }: MarketQuery): { after?: Found; typos?: number[] } {
   if (!cursor) return {};
   const { keySchema } = orderingOf(sort, filters);
-  const schema = z.tuple([z.literal(sort), keySchema, idSchema, z.int().min(0), z.array(z.int())]);
-  const [, key, listing_id, as_of, typos] = decodeCursor(cursor, schema);
-  return { after: { key, listing_id, as_of }, typos };
+  const schema = z.tuple([
+    z.literal(sort),
+    keySchema,
+    idSchema,
+    z.int().min(0),
+    z.boolean(),
+    z.array(z.int()),
+  ]);
+  const [, key, listing_id, as_of, gathered, typos] = decodeCursor(cursor, schema);
+  return { after: { key, listing_id, as_of, gathered }, typos };
 }
 
 async function loadInOrder(db: Db, viewer: Viewer, ids: string[]): Promise<Listing[]> {
@@ -79,7 +86,7 @@ async function searchedPage(context: Context, viewer: Viewer, query: MarketQuery
   return {
     items: await loadInOrder(db, viewer, ids),
     nextCursor: last
-      ? encodeCursor([sort, Number(last.key), last.listing_id, last.as_of, terms?.typos ?? []])
+      ? encodeCursor([sort, Number(last.key), last.listing_id, last.as_of, last.gathered, terms?.typos ?? []])
       : null,
   };
 }

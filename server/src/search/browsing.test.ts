@@ -124,14 +124,17 @@ test('a late bid moves an auction in the ending sort, and replaced entries are s
   expect(await replaced.execute()).toEqual([]);
 });
 
-test('a match behind thousands of newer listings is found', async () => {
-  const { id } = await seller.list('Gramophone');
+test('matches behind thousands of newer listings are found, page after page', async () => {
+  for (const title of ['Gramophone 1', 'Gramophone 2']) await seller.list(title);
+  const { id } = await seller.list('Gramophone 3');
   await sql`
     insert into listings (id, store_id, seller_id, title, category, type, currency, quantity, delivery_options, created_at)
     select gen_random_uuid(), store_id, seller_id, 'Pebble', category, 'free', currency, 1, delivery_options,
       created_at + n * interval '1 millisecond'
     from listings, generate_series(1, 3100) as n where id = ${id}`.execute(server.db);
-  expect(await titlesFound(buyer, { q: 'gramophone' })).toEqual(['Gramophone']);
+  expect(await titlesFound(buyer, { q: 'gramophone', limit: 1 })).toEqual(
+    [3, 2, 1].map((n) => `Gramophone ${n}`),
+  );
 });
 
 test('radius, order and map reveal only the public pin', async () => {
@@ -200,8 +203,8 @@ test.each([
   ['maxPrice', { minPrice: '50', maxPrice: '9' }],
   ['minPrice', { minPrice: '1,5' }],
   ['sort', { sort: 'best' }],
-  ['cursor', { sort: 'price', cursor: encodeCursor(['ending', 5, buyer.id, 1, []]) }],
-  ['cursor', { sort: 'price', cursor: encodeCursor(['price', 1e12, buyer.id, 1, []]) }],
+  ['cursor', { sort: 'price', cursor: encodeCursor(['ending', 5, buyer.id, 1, false, []]) }],
+  ['cursor', { sort: 'price', cursor: encodeCursor(['price', 1e12, buyer.id, 1, false, []]) }],
 ])('a bad %s is named in the refusal: %j', async (field, query) => {
   const { status, error } = await buyer.attempt(searchEndpoints.browse, { query });
   expect(status).toBe(422);

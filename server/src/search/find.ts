@@ -18,6 +18,8 @@ export interface Found {
   key: number | Date;
   /** The newest entry when the list was first read. */
   as_of: number;
+  /** Matches proved rare, so later pages needn't try a walk. */
+  gathered: boolean;
 }
 
 interface Search {
@@ -50,7 +52,8 @@ export async function findListings(db: Db, viewer: Viewer, search: Search): Prom
   const byPrice = isByPrice(sort);
 
   const alongIndex = allOf([
-    applies,
+    // A cursor implies a key, and saying so twice misleads the planner. Only the index of places needs telling.
+    (!after || sort === 'nearest') && applies,
     currentAt(after?.as_of),
     after && sql`(${key}, listing_id) ${sql.raw(descending ? '<' : '>')} (${after.key}, ${after.listing_id})`,
     byPrice && kindAndPrice(filters, true),
@@ -62,23 +65,25 @@ export async function findListings(db: Db, viewer: Viewer, search: Search): Prom
     withinRadius(filters),
   ]);
 
-  async function firstOnOffer(matches: RawBuilder<unknown>): Promise<Found[]> {
+  async function firstOnOffer(matches: RawBuilder<unknown>, gathered: boolean): Promise<Found[]> {
     const { rows } = await sql<Found>`
-      select listing_id, key, coalesce(${after?.as_of ?? null}, (select max(id) from search_entries)) as as_of
+      select listing_id, key, ${sql.lit(gathered)} as gathered,
+        coalesce(${after?.as_of ?? null}, (select max(id) from search_entries)) as as_of
       from (${matches} offset 0) as matched
       where (select ${listingOnOffer(viewer)} from listings where listings.id = matched.listing_id)
       limit ${count}`.execute(db);
     return rows;
   }
 
-  const walked = await firstOnOffer(sql`
+  const walk = sql`
     select listing_id, key from (
       select *, ${key} as key from search_entries where ${alongIndex}
       order by ${order} limit ${Math.max(SHORTEST_WALK, count * WALK_PER_RESULT)}
-    ) as walked where ${others}`);
-  if (walked.length === count) return walked;
-  return firstOnOffer(sql`
+    ) as walked where ${others}`;
+  const gather = sql`
     select * from (
       select listing_id, ${key} as key from search_entries where ${alongIndex} and ${others} offset 0
-    ) as gathered order by ${order}`);
+    ) as found order by ${order}`;
+  const walked = after?.gathered ? [] : await firstOnOffer(walk, false);
+  return walked.length === count ? walked : firstOnOffer(gather, true);
 }

@@ -141,7 +141,7 @@ where word not like '#%';
 create index on search_entries (listing_id);
 create index on search_entries (expires_at) where replaced_by is not null;
 create index on search_entries (created_at, listing_id);
-create index on search_entries (ends_at, listing_id) where ends_at is not null;
+create index on search_entries (ends_at, listing_id);
 create index on search_entries (currency, price, listing_id);
 create index on search_entries (category, currency, price, listing_id, type, lat, lng);
 create index on search_entries (type, currency, price, listing_id);
