@@ -142,6 +142,19 @@ test('a lot is never both relisted and promised to a bidder', async () => {
   expect((await relist(id)).status).toBe(201);
 });
 
+test('a relisted lot takes no second chance', async () => {
+  const { id } = await listAuction(seller);
+  await bid(ann, id, '50');
+  await bid(bo, id, '60');
+  await pass(DAY);
+  const { items } = await bo.call(orderEndpoints.list, { query: { role: 'buyer' } });
+  await bo.call(orderEndpoints.move, { params: { id: items[0].id }, body: { status: 'cancelled' } });
+  expect((await relist(id)).status).toBe(201);
+  expect(
+    (await seller.attempt(auctionEndpoints.offerSecondChance, { params: { id }, body: {} })).status,
+  ).toBe(409);
+});
+
 test('relisting is no way round a review, or round the age limit', async () => {
   const owner = await server.member();
   const [hidden, open] = [await listAuction(seller), await listAuction(owner)];
