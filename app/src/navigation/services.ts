@@ -5,3 +5,4 @@ export {};
 export { LostBidChecker } from '@/components/auctions/LostBidChecker';
 export { EndingReminders } from '@/components/auctions/EndingReminders';
 export { DraftSender } from '@/components/composer/DraftSender';
+export { ReportService } from '@/components/reports/ReportService';

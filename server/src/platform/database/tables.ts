@@ -7,6 +7,7 @@ import type { CommentTables } from '../../comments/tables';
 import type { GroupTables } from '../../groups/tables';
 import type { ListingTables } from '../../listings/tables';
 import type { MediaTables } from '../../media/tables';
+import type { ModerationTables } from '../../moderation/tables';
 import type { NotificationTables } from '../../notifications/tables';
 import type { OrderTables } from '../../orders/tables';
 import type { PeopleTables } from '../../people/tables';
@@ -28,6 +29,7 @@ export interface Tables
     GroupTables,
     ListingTables,
     MediaTables,
+    ModerationTables,
     NotificationTables,
     OrderTables,
     PeopleTables,

@@ -18,6 +18,7 @@ import search from './017-search';
 import peopleAndGroups from './018-people-and-groups';
 import promotions from './021-promotions';
 import comments from './019-comments';
+import moderation from './022-moderation';
 import mediaSweep from './020-media-sweep';
 
 /** Applied in order, once each. A released migration is never edited: add the next number. */
@@ -41,6 +42,7 @@ export const migrations: Record<string, string> = {
   '017-search': search,
   '018-people-and-groups': peopleAndGroups,
   '019-comments': comments,
+  '022-moderation': moderation,
   '021-promotions': promotions,
   '020-media-sweep': mediaSweep,
 };
