@@ -59,7 +59,7 @@ export async function findListings(db: Db, viewer: Viewer, search: Search): Prom
     byPrice && kindAndPrice(filters, true),
   ]);
   const others = allOf([
-    !byPrice && kindAndPrice(filters, false),
+    !byPrice && kindAndPrice({ ...filters, type }, false),
     pinnedOnly && sql`lat is not null`,
     terms && hasWords(terms, { ...filters, type }),
     withinRadius(filters),
