@@ -12,6 +12,7 @@ import type { Feature } from './platform/feature';
 import { healthFeature } from './platform/health';
 import { commentsFeature } from './comments/routes';
 import { postsFeature } from './posts/routes';
+import { promotionsFeature } from './promotions/routes';
 import { reactionsFeature } from './reactions/routes';
 import { reelsFeature } from './reels/routes';
 import { reviewsFeature } from './reviews/routes';
@@ -41,6 +42,7 @@ export const features: ((context: Context) => Feature)[] = [
   ordersFeature,
   reviewsFeature,
   auctionsFeature,
+  promotionsFeature,
   watchlistFeature,
   yardSalesFeature,
 ];

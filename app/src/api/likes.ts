@@ -24,7 +24,11 @@ function markPosts(dispatch: AppDispatch, state: RootState, id: string, mark: Ma
   const { selectCachedArgsForQuery: cached, updateQueryData: update } = postsApi.util;
   dispatch(update('post', { params: { id } }, mark));
   for (const list of cached(state, 'homeFeed'))
-    dispatch(update('homeFeed', list, (data) => itemsIn(data).forEach((item) => mark(item.post))));
+    dispatch(
+      update('homeFeed', list, (data) =>
+        itemsIn(data).forEach((item) => item.kind === 'post' && mark(item.post)),
+      ),
+    );
   for (const name of ['memberPosts', 'groupPosts'] as const)
     for (const list of cached(state, name))
       dispatch(update(name, list, (data) => itemsIn(data).forEach(mark)));

@@ -4,6 +4,7 @@ import { memberSummarySchema } from '../accounts/schemas';
 import type { Abilities } from '../age/policy';
 import { clientIdSchema, idSchema, plainText, timestampSchema } from '../api/fields';
 import { mediaUrlSchema } from '../media/schemas';
+import { sponsoredItemSchema } from '../promotions/schemas';
 
 export const MAX_POST_CHARACTERS = 2000;
 export const MAX_POST_IMAGES = 4;
@@ -56,7 +57,10 @@ export const postSchema = publishedSchema.extend({
 });
 export type Post = z.output<typeof postSchema>;
 
-export const feedItemSchema = z.object({ kind: z.literal('post'), post: postSchema });
+export const feedItemSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('post'), post: postSchema }),
+  sponsoredItemSchema,
+]);
 export type FeedItem = z.output<typeof feedItemSchema>;
 
 /** A post or a reel, as the thing that is liked, commented on or shared. */

@@ -6,6 +6,7 @@ import { pageOf, pageQuerySchema } from '../api/page';
 import { listingTypeSchema } from '../listings/kinds';
 import { listingSchema } from '../listings/schemas';
 import { amountSchema } from '../money/amount';
+import { sponsoredItemSchema } from '../promotions/schemas';
 import { checkFilters, filterFields, filtersSchema, sortSchema } from './filters';
 
 const marketQuerySchema = pageQuerySchema
@@ -33,7 +34,12 @@ export const searchEndpoints = {
     path: '/listings',
     summary: 'Search, filter and sort the active listings',
     query: marketQuerySchema,
-    response: pageOf(z.object({ kind: z.literal('listing'), listing: listingSchema })),
+    response: pageOf(
+      z.discriminatedUnion('kind', [
+        z.object({ kind: z.literal('listing'), listing: listingSchema }),
+        sponsoredItemSchema,
+      ]),
+    ),
   },
   map: {
     method: 'GET',

@@ -54,7 +54,7 @@ async function wholeMarket(member: Member) {
   let cursor: string | undefined;
   do {
     const page = await member.call(searchEndpoints.browse, { query: { cursor } });
-    listings.push(...page.items.map((item) => item.listing));
+    listings.push(...page.items.flatMap((item) => (item.kind === 'listing' ? [item.listing] : [])));
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
   return listings;

@@ -25,7 +25,10 @@ function list(member: Member, changes: object = {}) {
 
 async function browse(member: Member, query: object) {
   const { body } = await member.attempt(searchEndpoints.browse, { query });
-  return { ids: body.items.map((item) => item.listing.id), cursor: body.nextCursor };
+  return {
+    ids: body.items.flatMap((item) => (item.kind === 'listing' ? [item.listing.id] : [])),
+    cursor: body.nextCursor,
+  };
 }
 
 test('listing needs a store', async () => {

@@ -1,5 +1,7 @@
 import path from 'node:path';
 
+import { DEFAULT_CURRENCY, toCents } from '@social-commerce/domain/money/amount';
+import { readTypedAmount } from '@social-commerce/domain/money/typed-amount';
 import { z } from 'zod';
 
 function isTimeZone(name: string): boolean {
@@ -20,6 +22,12 @@ const addressList = z
   .string()
   .transform((list) => list.split(/[\s,]+/).filter(Boolean))
   .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Give addresses such as 10.0.0.0/8')));
+const price = z.string().transform((typed, check) => {
+  const { amount, problem } = readTypedAmount(typed);
+  if (amount !== undefined) return toCents(amount);
+  check.addIssue(problem);
+  return z.NEVER;
+});
 
 const settingsSchema = z.object({
   PORT: port.default(3000),
@@ -41,6 +49,14 @@ const settingsSchema = z.object({
     .optional(),
   MAIL_FROM: z.string().includes('@', 'Give an address, such as Market <market@example.com>').optional(),
   RATE_LIMITS: onOrOff.default('on'),
+  PROMOTION_PRICE_SMALL: price.prefault('5.00'),
+  PROMOTION_PRICE_MEDIUM: price.prefault('14.00'),
+  PROMOTION_PRICE_LARGE: price.prefault('35.00'),
+  PROMOTION_CURRENCY: z
+    .string()
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/, 'Give a three-letter code, such as BBD')
+    .default(DEFAULT_CURRENCY),
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
   TRUSTED_PROXY: addressList.optional(),

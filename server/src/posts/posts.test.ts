@@ -22,7 +22,7 @@ async function home(reader: Member, limit = 20) {
   let cursor: string | undefined;
   do {
     const page = await reader.call(endpoints.feed, { query: { limit, cursor } });
-    texts.push(...page.items.map(({ post }) => post.text));
+    texts.push(...page.items.flatMap((item) => (item.kind === 'post' ? [item.post.text] : [])));
     cursor = page.nextCursor ?? undefined;
     if (cursor) expect(page.items).toHaveLength(limit);
   } while (cursor);

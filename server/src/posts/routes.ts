@@ -5,6 +5,8 @@ import type { Feature } from '../platform/feature';
 import { route } from '../platform/http/route';
 import { pageByTime } from '../platform/paging';
 import { transact } from '../platform/transaction';
+import { HOME } from '../promotions/placements';
+import { withSponsored } from '../promotions/sponsored-page';
 import { readFeed } from './feed';
 import { requireGroupReader } from './groups';
 import { loadPost, NEWEST_POSTS, presentPost, selectPosts } from './queries';
@@ -27,7 +29,12 @@ export function postsFeature(context: Context): Feature {
       route(endpoints.remove, ({ viewer, params }) =>
         transact(context, (tx) => removePost(tx, viewer, params.id)),
       ),
-      route(endpoints.feed, ({ viewer, query }) => readFeed(db, viewer, query)),
+      route(endpoints.feed, ({ viewer, query }) =>
+        withSponsored(context, viewer, HOME, {
+          cursor: query.cursor,
+          read: (cursor) => readFeed(db, viewer, { ...query, cursor }),
+        }),
+      ),
       route(endpoints.byMember, async ({ viewer, params, query }) => {
         await requireVisibleAuthor(db, viewer, params.id);
         const posts = selectPosts(db, viewer).where('posts.author_id', '=', params.id);

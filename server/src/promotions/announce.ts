@@ -1,3 +1,4 @@
+import { refreshDesks } from '../moderation/log';
 import { notify } from '../notifications/notify';
 import type { Tx } from '../platform/transaction';
 import type { StoredPromotion } from './tables';
@@ -11,9 +12,7 @@ export async function announce(
   const { id, owner_id: userId } = promotion;
   tx.emit({ type: 'promotions.changed' });
   tx.emit({ type: 'data.changed', userId, topics: ['promotions'] });
-  const moderators = await tx.db.selectFrom('users').select('id').where('is_moderator', '=', true).execute();
-  for (const moderator of moderators)
-    tx.emit({ type: 'data.changed', userId: moderator.id, topics: ['moderation'] });
+  await refreshDesks(tx);
   if (!notice) return;
   const body = `“${promotion.title}”: ${notice.body}`;
   await notify(tx, [

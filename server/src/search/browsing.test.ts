@@ -203,8 +203,14 @@ test.each([
   ['maxPrice', { minPrice: '50', maxPrice: '9' }],
   ['minPrice', { minPrice: '1,5' }],
   ['sort', { sort: 'best' }],
-  ['cursor', { sort: 'price', cursor: encodeCursor(['ending', 5, buyer.id, 1, false, []]) }],
-  ['cursor', { sort: 'price', cursor: encodeCursor(['price', 1e12, buyer.id, 1, false, []]) }],
+  [
+    'cursor',
+    { sort: 'price', cursor: encodeCursor([encodeCursor(['ending', 5, buyer.id, 1, false, []]), 0, null]) },
+  ],
+  [
+    'cursor',
+    { sort: 'price', cursor: encodeCursor([encodeCursor(['price', 1e12, buyer.id, 1, false, []]), 0, null]) },
+  ],
 ])('a bad %s is named in the refusal: %j', async (field, query) => {
   const { status, error } = await buyer.attempt(searchEndpoints.browse, { query });
   expect(status).toBe(422);

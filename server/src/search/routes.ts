@@ -4,6 +4,8 @@ import { after, DAY, MINUTE } from '../platform/clock';
 import type { Context } from '../platform/context';
 import type { Feature } from '../platform/feature';
 import { route } from '../platform/http/route';
+import { marketPlacement } from '../promotions/placements';
+import { withSponsored } from '../promotions/sponsored-page';
 import { auctionMoves } from './auction-moves';
 import { browseMarket } from './browse';
 import { mapListings } from './map';
@@ -31,10 +33,15 @@ export function searchFeature(context: Context): Feature {
   const moves = auctionMoves(context);
   return {
     routes: [
-      route(endpoints.browse, async ({ viewer, query }) => {
-        const { items, nextCursor } = await browseMarket(context, viewer, query);
-        return { items: items.map((listing) => ({ kind: 'listing' as const, listing })), nextCursor };
-      }),
+      route(endpoints.browse, ({ viewer, query }) =>
+        withSponsored(context, viewer, marketPlacement(context.db, viewer, query), {
+          cursor: query.cursor,
+          read: async (cursor) => {
+            const { items, nextCursor } = await browseMarket(context, viewer, { ...query, cursor });
+            return { items: items.map((listing) => ({ kind: 'listing' as const, listing })), nextCursor };
+          },
+        }),
+      ),
       route(endpoints.map, ({ viewer, query }) => mapListings(context, viewer, query)),
     ],
     jobs: [

@@ -16,7 +16,8 @@ import type { MarketSearch } from './useMarketSearch';
 
 type MarketItem = AnswerOf<typeof searchEndpoints.browse>['items'][number];
 
-const keyOf = ({ listing }: MarketItem): string => listing.id;
+const keyOf = (item: MarketItem): string =>
+  item.kind === 'listing' ? item.listing.id : item.promotion.viewToken;
 
 export function MarketGrid({ search, onSell }: { search: MarketSearch; onSell: () => void }): ReactElement {
   const { filters, sort = 'newest' } = search;
@@ -56,7 +57,7 @@ export function MarketGrid({ search, onSell }: { search: MarketSearch; onSell: (
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       header={<SearchActions search={search} />}
       keyOf={keyOf}
-      renderItem={({ listing }) => <ListingCard listing={listing} />}
+      renderItem={(item) => (item.kind === 'listing' ? <ListingCard listing={item.listing} /> : <></>)}
       empty={empty}
     />
   );

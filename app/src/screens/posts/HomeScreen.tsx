@@ -15,7 +15,7 @@ import { useOnReturn } from '@/hooks/useOnReturn';
 import { TabHeader } from '@/navigation/TabHeader';
 
 function keyOf(item: FeedItem): string {
-  return item.post.id;
+  return item.kind === 'post' ? item.post.id : item.promotion.viewToken;
 }
 
 export function HomeScreen(): ReactElement {
@@ -30,7 +30,9 @@ export function HomeScreen(): ReactElement {
       <PagedList
         query={feed}
         keyOf={keyOf}
-        renderItem={({ post }) => <PostCard key={post.id} post={post} />}
+        renderItem={(item) =>
+          item.kind === 'post' ? <PostCard key={item.post.id} post={item.post} /> : <></>
+        }
         header={<WaitingDrafts />}
         skeleton={<Skeleton shape="card" />}
         empty={<EmptyHome />}
