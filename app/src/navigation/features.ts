@@ -4,6 +4,7 @@ export { orderRoutes } from '@/screens/orders/routes';
 export { profileRoutes } from '@/screens/profile/routes';
 export { storeRoutes } from '@/screens/stores/routes';
 export { searchRoutes } from '@/screens/search/routes';
+export { promotionRoutes } from '@/screens/promotions/routes';
 export { inboxRoutes } from '@/screens/inbox/routes';
 export { auctionRoutes } from '@/screens/auctions/routes';
 export { postRoutes } from '@/screens/posts/routes';

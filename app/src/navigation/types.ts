@@ -57,7 +57,7 @@ export type RootStackParamList = {
   ReelComments: ById;
   ReelEditor: undefined;
 
-  Promote: { targetType: 'post' | 'reel' | 'listing' | 'store'; targetId: string; againId?: string };
+  Promote: { targetType?: string; targetId?: string; tier?: string; days?: string } | undefined;
   Promotions: undefined;
   Promotion: ById;
 

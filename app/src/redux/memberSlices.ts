@@ -1,5 +1,6 @@
 import { marketReducer } from './marketSlice';
 import { chatReducer } from './chatSlice';
+import { hiddenAdsReducer } from './hiddenAdsSlice';
 import { sentBidsReducer } from './sentBidsSlice';
 import { postDraftsReducer } from './postDraftsSlice';
 import { listingDraftsReducer } from './listingDraftsSlice';
@@ -10,6 +11,7 @@ import { yardSaleDraftReducer } from './yardSaleDraftSlice';
 export const memberSlices = {
   market: marketReducer,
   chat: chatReducer,
+  hiddenAds: hiddenAdsReducer,
   sentBids: sentBidsReducer,
   postDrafts: postDraftsReducer,
   listingDrafts: listingDraftsReducer,

@@ -1,11 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { Message } from '@social-commerce/domain/chat/schemas';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useMemo } from 'react';
 
 import { useReadThreadMutation, useThreadMessagesInfiniteQuery } from '@/api/chat';
 import { itemsOf } from '@/components/lists/pages';
 import { showableData, type PagedQueryState } from '@/components/lists/queryState';
+import { useIsSeen } from '@/hooks/useIsSeen';
 import { useOnline } from '@/hooks/useOnline';
 import { useMe } from '@/hooks/useSession';
 import { useSocketReady } from '@/hooks/useSocket';
@@ -20,16 +19,10 @@ interface ThreadMessages {
   queued: QueuedMessage[];
 }
 
-function followAppState(changed: () => void): () => void {
-  const subscription = AppState.addEventListener('change', changed);
-  return () => subscription.remove();
-}
-
 /** A message counts as read only while its thread is really in front of the member. */
 function useMarkAsRead(threadId: string, messageId: string | undefined): void {
   const [read] = useReadThreadMutation();
-  const inForeground = useSyncExternalStore(followAppState, () => AppState.currentState === 'active');
-  const isSeen = useIsFocused() && inForeground;
+  const isSeen = useIsSeen();
   const online = useOnline();
   useEffect(() => {
     if (messageId && isSeen && online) void read({ params: { id: threadId }, body: { messageId } });

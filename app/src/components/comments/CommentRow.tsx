@@ -25,6 +25,7 @@ export function CommentRow({ comment, onReply }: { comment: Comment; onReply?: (
         <Byline author={author} createdAt={comment.createdAt} avatarSize={32} />
         <ContentMenu
           type="comment"
+          id={comment.id}
           author={author}
           onDelete={isOwn ? () => remove({ params: { id: comment.id } }) : undefined}
         />

@@ -1,6 +1,7 @@
 import type { MemberSummary } from '@social-commerce/domain/accounts/schemas';
 import { useState, type ReactElement } from 'react';
 
+import { usePromoteAction } from '@/components/promotions/usePromoteAction';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useBlockMember } from '@/hooks/useBlockMember';
@@ -9,16 +10,18 @@ import { useMe } from '@/hooks/useSession';
 
 interface Props {
   type: 'post' | 'reel' | 'comment';
+  id: string;
   author: MemberSummary;
   /** Runs after the member has confirmed. Leave it out where they may not delete. */
   onDelete?: () => unknown;
 }
 
 /** The "More" button of a post, a reel or a comment. */
-export function ContentMenu({ type, author, onDelete }: Props): ReactElement {
+export function ContentMenu({ type, id, author, onDelete }: Props): ReactElement {
   const [open, setOpen] = useState(false);
   const confirm = useConfirm();
   const block = useBlockMember();
+  const promote = usePromoteAction();
   const isOwn = useMe().id === author.id;
   const verb = isOwn ? 'Delete' : 'Remove';
 
@@ -40,6 +43,7 @@ export function ContentMenu({ type, author, onDelete }: Props): ReactElement {
         open={open}
         onClose={() => setOpen(false)}
         actions={[
+          isOwn && type !== 'comment' && promote(type, id),
           onDelete && {
             label: `${verb} ${type}`,
             icon: 'delete-outline',

@@ -38,6 +38,7 @@ export function PostHeading({ post, showGroup = true, onRemoved }: Props): React
         <Byline author={post.author} createdAt={post.createdAt} note={audienceOf(post)} />
         <ContentMenu
           type="post"
+          id={post.id}
           author={post.author}
           onDelete={post.viewer.canDelete ? removePost : undefined}
         />

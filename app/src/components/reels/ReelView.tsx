@@ -65,6 +65,7 @@ export function ReelView({ reel, inView, muted, onMute, onRemoved }: Props): Rea
           />
           <ContentMenu
             type="reel"
+            id={reel.id}
             author={reel.author}
             onDelete={reel.viewer.canDelete ? removeReel : undefined}
           />

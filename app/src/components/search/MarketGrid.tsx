@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 import { useMarketListingsInfiniteQuery } from '@/api/search';
 import { PagedList } from '@/components/lists/PagedList';
 import { ListingCard } from '@/components/market/ListingCard';
+import { useSponsoredList } from '@/components/sponsored/useSponsoredList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useOnReturn } from '@/hooks/useOnReturn';
 
@@ -15,15 +16,23 @@ import { SearchActions } from './SearchActions';
 import type { MarketSearch } from './useMarketSearch';
 
 type MarketItem = AnswerOf<typeof searchEndpoints.browse>['items'][number];
+type ListingItem = Extract<MarketItem, { kind: 'listing' }>;
 
-const keyOf = (item: MarketItem): string =>
-  item.kind === 'listing' ? item.listing.id : item.promotion.viewToken;
+const keyOf = ({ listing }: ListingItem): string => listing.id;
 
 export function MarketGrid({ search, onSell }: { search: MarketSearch; onSell: () => void }): ReactElement {
   const { filters, sort = 'newest' } = search;
   const asked = { ...filters, sort };
   const query = useMarketListingsInfiniteQuery({ query: asked });
   useOnReturn(query.refetch);
+  // The last results stay until the next arrive, so that the grid doesn't flash at each letter.
+  const data = query.isFetching ? query.data : query.currentData;
+  const { listProps, adMenu } = useSponsoredList<ListingItem>({
+    data,
+    keyOf,
+    renderItem: ({ listing }) => <ListingCard listing={listing} />,
+    inGrid: true,
+  });
 
   const list = useRef<FlashListRef<MarketItem>>(null);
   const question = JSON.stringify(asked);
@@ -46,19 +55,20 @@ export function MarketGrid({ search, onSell }: { search: MarketSearch; onSell: (
       />
     );
   return (
-    <PagedList
-      ref={list}
-      // The last results stay until the next arrive, so that the grid doesn't flash at each letter.
-      query={query.isFetching ? { ...query, currentData: query.data } : query}
-      columns={2}
-      floatingButton
-      contentContainerStyle={{ paddingHorizontal: 8 }}
-      // A browser would take the focus from the search field at any scroll, even the one back to the top.
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      header={<SearchActions search={search} />}
-      keyOf={keyOf}
-      renderItem={(item) => (item.kind === 'listing' ? <ListingCard listing={item.listing} /> : <></>)}
-      empty={empty}
-    />
+    <>
+      <PagedList
+        ref={list}
+        query={{ ...query, currentData: data }}
+        columns={2}
+        floatingButton
+        contentContainerStyle={{ paddingHorizontal: 8 }}
+        // A browser would take the focus from the search field at any scroll, even the one back to the top.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        header={<SearchActions search={search} />}
+        {...listProps}
+        empty={empty}
+      />
+      {adMenu}
+    </>
   );
 }

@@ -3,6 +3,7 @@ import type { Listing } from '@social-commerce/domain/listings/schemas';
 import { useState, type ReactElement } from 'react';
 import { newClientId } from '@/api/clientId';
 import { useRelistListingMutation, useRemoveListingMutation } from '@/api/listings';
+import { usePromoteAction } from '@/components/promotions/usePromoteAction';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAction } from '@/hooks/useAction';
@@ -22,6 +23,7 @@ interface Props {
 export function OwnListingMenu({ listing, open, onClose, onRemoved }: Props): ReactElement {
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const promote = usePromoteAction();
   const dispatch = useAppDispatch();
   const [removeListing] = useAction(useRemoveListingMutation(), { success: 'Listing removed' });
   const [relistListing] = useAction(useRelistListingMutation(), { success: 'Relisted' });
@@ -58,6 +60,7 @@ export function OwnListingMenu({ listing, open, onClose, onRemoved }: Props): Re
             icon: takingBids ? 'add-a-photo' : 'edit',
             onPress: () => navigation.navigate('ListingForm', { editId: id }),
           },
+          listing.status === 'active' && promote('listing', id),
           listing.type !== 'auction' && {
             label: 'Restock',
             icon: 'inventory',

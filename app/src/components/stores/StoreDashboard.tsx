@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStoreOverviewQuery } from '@/api/stores';
 import { Loaded } from '@/components/lists/Loaded';
+import { StorePromotion } from '@/components/promotions/StorePromotion';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
@@ -61,6 +62,7 @@ export function StoreDashboard({
                 onPress={() => navigation.navigate('Store', { id: store.id })}
               />
             </Section>
+            <StorePromotion storeId={store.id} />
           </View>
         </ScrollView>
       )}

@@ -7,6 +7,7 @@ import { WaitingDrafts } from '@/components/composer/WaitingDrafts';
 import { PagedList } from '@/components/lists/PagedList';
 import { EmptyHome } from '@/components/posts/EmptyHome';
 import { PostCard } from '@/components/posts/PostCard';
+import { useSponsoredList } from '@/components/sponsored/useSponsoredList';
 import { Fab } from '@/components/ui/Fab';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -14,14 +15,19 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { useOnReturn } from '@/hooks/useOnReturn';
 import { TabHeader } from '@/navigation/TabHeader';
 
-function keyOf(item: FeedItem): string {
-  return item.kind === 'post' ? item.post.id : item.promotion.viewToken;
-}
+type PostItem = Extract<FeedItem, { kind: 'post' }>;
+
+const keyOf = ({ post }: PostItem): string => post.id;
 
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   const feed = useHomeFeedInfiniteQuery();
   useOnReturn(feed.refetch);
+  const { listProps, adMenu } = useSponsoredList<PostItem>({
+    data: feed.currentData,
+    keyOf,
+    renderItem: ({ post }) => <PostCard key={post.id} post={post} />,
+  });
   const search = (
     <IconButton icon="person-search" label="Find people" onPress={() => navigation.navigate('People')} />
   );
@@ -29,16 +35,14 @@ export function HomeScreen(): ReactElement {
     <Screen header={<TabHeader title="Home" right={search} />}>
       <PagedList
         query={feed}
-        keyOf={keyOf}
-        renderItem={(item) =>
-          item.kind === 'post' ? <PostCard key={item.post.id} post={item.post} /> : <></>
-        }
+        {...listProps}
         header={<WaitingDrafts />}
         skeleton={<Skeleton shape="card" />}
         empty={<EmptyHome />}
         floatingButton
       />
       <Fab label="New post" icon="edit" onPress={() => navigation.navigate('Composer')} />
+      {adMenu}
     </Screen>
   );
 }

@@ -31,6 +31,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <Row icon="receipt-long" title="Orders" onPress={() => navigation.navigate('Orders')} />
         <Row icon="gavel" title="My bids" onPress={() => navigation.navigate('MyBids')} />
         <Row icon="storefront" title="My store" onPress={() => navigation.navigate('MyStore')} />
+        <Row icon="campaign" title="My promotions" onPress={() => navigation.navigate('Promotions')} />
       </Section>
       <Section flush title="Privacy">
         <FollowerApproval />
