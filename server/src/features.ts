@@ -3,6 +3,8 @@ import { listingsFeature } from './listings/routes';
 import { auctionsFeature } from './auctions/routes';
 import { chatFeature } from './chat/routes';
 import { notificationsFeature } from './notifications/routes';
+import { deletionFeature } from './deletion/routes';
+import { privacyFeature } from './privacy/routes';
 import { groupsFeature } from './groups/routes';
 import { peopleFeature } from './people/routes';
 import { mediaFeature } from './media/routes';
@@ -28,6 +30,8 @@ export const features: ((context: Context) => Feature)[] = [
   accountsFeature,
   peopleFeature,
   groupsFeature,
+  deletionFeature,
+  privacyFeature,
   mediaFeature,
   chatFeature,
   notificationsFeature,

@@ -1,11 +1,10 @@
 import type { ErrorEvent } from '@sentry/react-native';
+import { scrubMessage } from '@social-commerce/domain/privacy/scrub';
 
 const URL_QUERY = /\?[^\s"')]*=[^\s"')]*/g;
-const EMAIL = /[^\s@"'(]+@[^\s@"')]+\.\w+/g;
-const ID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/gi;
 
 function scrubText(text: string | undefined): string | undefined {
-  return text?.replace(URL_QUERY, '').replace(EMAIL, '[e-mail]').replace(ID, '[id]');
+  return text && scrubMessage(text);
 }
 
 /** Leaves what broke and on what kind of device, and nothing about who was using it. */

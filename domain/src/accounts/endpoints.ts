@@ -5,6 +5,7 @@ import { exactText, plainText } from '../api/fields';
 import { mediaUrlSchema } from '../media/schemas';
 import { resetCodeSchema } from './reset-code';
 import {
+  ageNoteSchema,
   birthDateSchema,
   currentPasswordSchema,
   displayNameSchema,
@@ -66,6 +67,7 @@ export const accountEndpoints = {
         bio: plainText(MAX_BIO_LENGTH),
         avatarUrl: mediaUrlSchema.nullable(),
         approveFollowers: z.boolean('Send true or false.'),
+        ageNoteRead: ageNoteSchema,
       })
       .partial(),
     response: meSchema,

@@ -43,6 +43,9 @@ export const memberSummarySchema = z.object({
 });
 export type MemberSummary = z.output<typeof memberSummarySchema>;
 
+/** A teen's welcome, and the note on turning 18. */
+export const ageNoteSchema = z.enum(['welcome', 'adult'], 'Choose welcome or adult.');
+
 /** The signed-in member's own account. */
 export const meSchema = memberSummarySchema.extend({
   email: z.string(),
@@ -53,6 +56,8 @@ export const meSchema = memberSummarySchema.extend({
   approveFollowers: z.boolean(),
   isModerator: z.boolean(),
   isTeen: z.boolean(),
+  /** Null once it has been read. */
+  ageNote: ageNoteSchema.nullable(),
   abilities: abilitiesSchema,
   storeId: idSchema.nullable(),
   createdAt: timestampSchema,

@@ -14,13 +14,13 @@ function wrongPassword(field: string): Failure {
   return invalid(field, "That isn't your current password.", 'wrong_password');
 }
 
-/** Has a signed-in member prove their password, within the limit that sign-in has. Returns its hash. */
-async function requirePassword(
+/** Has a signed-in member prove their password, within the limit that sign-in has, and then runs `work`. */
+export async function withPassword<Result>(
   context: Context,
   viewer: Viewer,
-  field: string,
-  password: string,
-): Promise<string> {
+  { field, password }: { field: string; password: string },
+  work: (tx: Tx) => Promise<Result>,
+): Promise<Result> {
   const user = await context.db
     .selectFrom('users')
     .select(['email', 'password_hash'])
@@ -30,7 +30,17 @@ async function requirePassword(
     passwordMatches(user.password_hash, password),
   );
   if (!matches) throw wrongPassword(field);
-  return user.password_hash;
+  return transact(context, async (tx) => {
+    // Locked and read again, so a reset during the slow check isn't undone.
+    await tx.db
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', viewer.id)
+      .where('password_hash', '=', user.password_hash)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(() => wrongPassword(field));
+    return work(tx);
+  });
 }
 
 /** Whoever held the old password, another sign-in or a reset code is locked out. */
@@ -50,17 +60,8 @@ export async function changePassword(
   viewer: Viewer,
   { currentPassword, newPassword }: InputOf<typeof accountEndpoints.changePassword>['body'],
 ): Promise<void> {
-  const provenHash = await requirePassword(context, viewer, 'currentPassword', currentPassword);
   const newHash = await hashPassword(newPassword);
-  await transact(context, async (tx) => {
-    // Locked and read again, so a reset during the slow check isn't undone.
-    await tx.db
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', viewer.id)
-      .where('password_hash', '=', provenHash)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(() => wrongPassword('currentPassword'));
-    await replacePassword(tx, viewer.id, newHash, viewer.signInId);
-  });
+  await withPassword(context, viewer, { field: 'currentPassword', password: currentPassword }, (tx) =>
+    replacePassword(tx, viewer.id, newHash, viewer.signInId),
+  );
 }

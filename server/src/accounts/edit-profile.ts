@@ -29,6 +29,7 @@ export async function editProfile(
       .set({
         display_name: body.displayName,
         handle: body.handle,
+        age_note_read: body.ageNoteRead,
         bio: body.bio,
         avatar_url: body.avatarUrl,
         approve_followers: body.approveFollowers,

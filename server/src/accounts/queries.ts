@@ -26,6 +26,9 @@ export async function loadMe(db: Db, userId: string, today: CalendarDate): Promi
     .where('users.id', '=', userId)
     .executeTakeFirstOrThrow();
   const abilities = abilitiesOf(user.birth_date, today);
+  const teen = isTeen(user.birth_date, today);
+  const cameOfAge = user.came_of_age_for === user.birth_date;
+  const ageNote = teen ? 'welcome' : cameOfAge ? 'adult' : null;
   return {
     id: user.id,
     handle: user.handle,
@@ -38,7 +41,8 @@ export async function loadMe(db: Db, userId: string, today: CalendarDate): Promi
     pushToken: user.push_token,
     approveFollowers: user.approve_followers || !abilities.reachStrangers,
     isModerator: user.is_moderator,
-    isTeen: isTeen(user.birth_date, today),
+    isTeen: teen,
+    ageNote: ageNote === user.age_note_read ? null : ageNote,
     abilities,
     storeId: user.store_id,
     createdAt: user.created_at.toISOString(),

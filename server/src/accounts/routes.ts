@@ -1,12 +1,13 @@
 import { accountEndpoints as endpoints } from '@social-commerce/domain/accounts/endpoints';
 
-import { HOUR } from '../platform/clock';
+import { HOUR, MINUTE } from '../platform/clock';
 import type { Context } from '../platform/context';
 import type { Feature } from '../platform/feature';
 import { openRoute, route } from '../platform/http/route';
 import { createMailer } from '../platform/mail';
 import { transact } from '../platform/transaction';
 import { changePassword } from './change-password';
+import { announceAdulthood } from './coming-of-age';
 import { editProfile } from './edit-profile';
 import { sweepGuessCounts } from './guessing';
 import { signIn, signUp } from './join';
@@ -47,6 +48,7 @@ export function accountsFeature(context: Context): Feature {
     ],
     stop: () => resetMail?.settle(),
     jobs: [
+      { name: 'announce adulthood', everyMs: MINUTE, run: () => announceAdulthood(context) },
       { name: 'sweep reset codes', everyMs: HOUR, run: () => sweepResetCodes(db, clock()) },
       { name: 'sweep sign-ins', everyMs: HOUR, run: () => sweepSignIns(db, clock()) },
       { name: 'sweep guess counts', everyMs: HOUR, run: () => sweepGuessCounts(db, clock()) },

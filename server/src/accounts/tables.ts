@@ -19,6 +19,8 @@ export interface AccountTables {
     approve_followers: Generated<boolean>;
     push_token: string | null;
     muted_kinds: Generated<NotificationKind[]>;
+    age_note_read: Me['ageNote'];
+    came_of_age_for: CalendarDate | null;
     created_at: Date;
   };
   sign_ins: { id: string; user_id: string; expires_at: Date };

@@ -48,6 +48,7 @@ const settingsSchema = z.object({
     .url({ protocol: /^smtps?$/, hostname: /./, error: 'Give an smtp:// or smtps:// URL' })
     .optional(),
   MAIL_FROM: z.string().includes('@', 'Give an address, such as Market <market@example.com>').optional(),
+  SAFETY_CONTACT: z.email('Give an e-mail address, such as safety@example.com').optional(),
   RATE_LIMITS: onOrOff.default('on'),
   PROMOTION_PRICE_SMALL: price.prefault('5.00'),
   PROMOTION_PRICE_MEDIUM: price.prefault('14.00'),

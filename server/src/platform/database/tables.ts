@@ -4,6 +4,7 @@ import type { AccountTables } from '../../accounts/tables';
 import type { AuctionTables } from '../../auctions/tables';
 import type { ChatTables } from '../../chat/tables';
 import type { CommentTables } from '../../comments/tables';
+import type { DeletionTables } from '../../deletion/tables';
 import type { GroupTables } from '../../groups/tables';
 import type { ListingTables } from '../../listings/tables';
 import type { MediaTables } from '../../media/tables';
@@ -26,6 +27,7 @@ export interface Tables
     AuctionTables,
     ChatTables,
     CommentTables,
+    DeletionTables,
     GroupTables,
     ListingTables,
     MediaTables,

@@ -10,6 +10,7 @@ import posts from './009-posts';
 import chat from './010-chat';
 import notifications from './011-notifications';
 import orderSteps from './013-order-steps';
+import deletion from './023-deletion';
 import watchlist from './015-watchlist';
 import messages from './012-messages';
 import autoBids from './014-auto-bids';
@@ -35,6 +36,7 @@ export const migrations: Record<string, string> = {
   '010-chat': chat,
   '011-notifications': notifications,
   '013-order-steps': orderSteps,
+  '023-deletion': deletion,
   '015-watchlist': watchlist,
   '012-messages': messages,
   '014-auto-bids': autoBids,

@@ -1,0 +1,3 @@
+export interface DeletionTables {
+  deletions: { user_id: string; requested_at: Date };
+}
