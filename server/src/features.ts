@@ -17,6 +17,8 @@ import { postsFeature } from './posts/routes';
 import { promotionsFeature } from './promotions/routes';
 import { reactionsFeature } from './reactions/routes';
 import { reelsFeature } from './reels/routes';
+import { moderationFeature } from './moderation/routes';
+import { reportsFeature } from './reports/routes';
 import { reviewsFeature } from './reviews/routes';
 import { savedSearchesFeature } from './saved-searches/routes';
 import { searchFeature } from './search/routes';
@@ -39,6 +41,8 @@ export const features: ((context: Context) => Feature)[] = [
   reelsFeature,
   commentsFeature,
   reactionsFeature,
+  reportsFeature,
+  moderationFeature,
   storesFeature,
   listingsFeature,
   searchFeature,

@@ -1,5 +1,7 @@
 import { otherParty, partySchema } from '@social-commerce/domain/orders/steps';
+import { sql } from 'kysely';
 
+import type { Condition } from '../access/members';
 import type { Tx } from '../platform/transaction';
 import { applyStep } from './apply-step';
 import { lockOrders } from './queries';
@@ -16,11 +18,15 @@ export async function cancelPlacedBetween(tx: Tx, blockerId: string, blockedId: 
   }
 }
 
-/** For a suspension. A delivered order has changed hands, so it is left to complete. */
-export async function cancelOpenOrdersOf(tx: Tx, userId: string): Promise<void> {
+/** On a moderator's word, so it goes on neither record. A delivered order has changed hands, and is left. */
+export async function cancelOpenOrders(tx: Tx, which: Condition): Promise<void> {
   const open = await lockOrders(tx.db)
-    .where((where) => where('buyer_id', '=', userId).or('seller_id', '=', userId))
+    .where(which)
     .where('status', 'in', ['placed', 'accepted', 'ready'])
     .execute();
   await applyStep(tx, open, { to: 'cancelled', by: 'moderator' });
+}
+
+export function cancelOpenOrdersOf(tx: Tx, userId: string): Promise<void> {
+  return cancelOpenOrders(tx, sql`(orders.buyer_id = ${userId} or orders.seller_id = ${userId})`);
 }

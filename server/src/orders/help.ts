@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { isParty, roleIn } from '../access/orders';
 import type { Viewer } from '../access/viewer';
 import { memberSummary } from '../accounts/queries';
+import { logAction, refreshDesks } from '../moderation/log';
 import { notify } from '../notifications/notify';
 import type { Context } from '../platform/context';
 import { createOnce } from '../platform/create-once';
@@ -50,6 +51,7 @@ export async function askForHelp(
       })
       .execute();
     tx.emit({ type: 'data.changed', userId: viewer.id, topics: ['orders'] });
+    await refreshDesks(tx);
   });
 }
 
@@ -119,4 +121,6 @@ export async function settleHelp(
     notices.map((notice) => ({ ...notice, body: `${notice.body}: ${reason}` })),
   );
   refreshParties(tx, [order]);
+  const action = cleared ? 'clear_no_show' : 'answer_request';
+  await logAction(tx, { moderatorId: viewer.id, action, targetType: 'order', targetId: order.id, reason });
 }

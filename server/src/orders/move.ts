@@ -11,6 +11,7 @@ import { sql } from 'kysely';
 
 import { orderVisible, roleIn } from '../access/orders';
 import type { Viewer } from '../access/viewer';
+import { logAction } from '../moderation/log';
 import { conflict, forbidden, invalid, notFound } from '../platform/http/failure';
 import type { Tx } from '../platform/transaction';
 import { applyStep } from './apply-step';
@@ -83,4 +84,14 @@ export async function moveOrders(tx: Tx, viewer: Viewer, ids: readonly string[],
     noShow,
     moderatorId: by === 'moderator' ? viewer.id : undefined,
   });
+  if (by !== 'moderator') return;
+  for (const { id } of orders) {
+    await logAction(tx, {
+      moderatorId: viewer.id,
+      action: move.status === 'cancelled' ? 'cancel_order' : 'complete_order',
+      targetType: 'order',
+      targetId: id,
+      reason: move.reason || 'The buyer or the seller asked for help.',
+    });
+  }
 }

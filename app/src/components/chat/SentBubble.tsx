@@ -4,8 +4,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { serverNow } from '@/api/serverClock';
+import { IconButton } from '@/components/ui/IconButton';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { useReport } from '@/hooks/useReport';
 import { classes } from '@/lib/classes';
 import { formatClock, formatDay } from '@/lib/dates';
 
@@ -24,6 +26,7 @@ interface Props {
 }
 
 export function SentBubble({ message, earlier, later, peer }: Props): ReactElement {
+  const report = useReport();
   const own = message.senderId !== peer.id;
   const day = formatDay(message.createdAt);
   const startsDay = !earlier || formatDay(earlier.createdAt) !== day;
@@ -42,9 +45,23 @@ export function SentBubble({ message, earlier, later, peer }: Props): ReactEleme
         aria-label={own ? 'From you' : `From ${peer.displayName}`}
         className={classes('gap-1 pt-1', own ? 'items-end' : 'items-start', endsRun && later && 'pb-2')}
       >
-        {message.shared && <SharedItemCard shared={message.shared} />}
-        {message.imageUrl && <ChatPhoto url={message.imageUrl} />}
-        {message.text && <TextBubble text={message.text} own={own} />}
+        <View className="w-full">
+          <View className={classes('gap-1', own ? 'items-end' : 'min-h-11 items-start justify-center')}>
+            {message.shared && <SharedItemCard shared={message.shared} />}
+            {message.imageUrl && <ChatPhoto url={message.imageUrl} />}
+            {message.text && <TextBubble text={message.text} own={own} />}
+          </View>
+          {!own && (
+            <View className="absolute -right-3 top-0">
+              <IconButton
+                icon="outlined-flag"
+                label="Report message"
+                color="secondary"
+                onPress={() => report({ targetType: 'message', targetId: message.id })}
+              />
+            </View>
+          )}
+        </View>
         {message.underReview && (
           <View>
             <Tag label="Under review" tone="warning" />

@@ -7,12 +7,16 @@ import { ActionSheet } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
+import { useReport } from '@/hooks/useReport';
+import { useMe } from '@/hooks/useSession';
 
 export function GroupMenu({ group }: { group: Group }): ReactElement | null {
   const confirm = useConfirm();
   const [open, setOpen] = useState(false);
   const [leave] = useAction(useLeaveGroupMutation(), { success: `You left ${group.name}` });
-  if (!isGroupMember(group)) return null;
+  const report = useReport();
+  const isFounder = useMe().id === group.ownerId;
+  if (isFounder && !isGroupMember(group)) return null;
 
   async function askAndLeave(): Promise<void> {
     const agreed = await confirm({
@@ -32,7 +36,17 @@ export function GroupMenu({ group }: { group: Group }): ReactElement | null {
         onClose={() => setOpen(false)}
         title={group.name}
         actions={[
-          { label: 'Leave group', icon: 'logout', destructive: true, onPress: () => void askAndLeave() },
+          !isFounder && {
+            label: 'Report group',
+            icon: 'outlined-flag',
+            onPress: () => report({ targetType: 'group', targetId: group.id }),
+          },
+          isGroupMember(group) && {
+            label: 'Leave group',
+            icon: 'logout',
+            destructive: true,
+            onPress: () => void askAndLeave(),
+          },
         ]}
       />
     </>

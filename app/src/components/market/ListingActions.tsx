@@ -1,6 +1,7 @@
 import type { Listing } from '@social-commerce/domain/listings/schemas';
 import { useState, type ReactElement } from 'react';
 import { ShareSheet } from '@/components/chat/ShareSheet';
+import { ReportButton } from '@/components/reports/ReportButton';
 import { OwnListingMenu } from '@/components/stores/OwnListingMenu';
 import { IconButton } from '@/components/ui/IconButton';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -17,6 +18,7 @@ export function ListingActions({ listing }: { listing: Listing }): ReactElement 
     <>
       <IconButton icon="share" label="Share" onPress={() => setSheet('share')} />
       <ShareSheet item={{ type: 'listing', id: listing.id }} open={sheet === 'share'} onClose={close} />
+      {!isOwn && <ReportButton targetType="listing" targetId={listing.id} />}
       {isOwn && (
         <>
           <IconButton icon="more-vert" label="More" onPress={() => setSheet('manage')} />

@@ -5,6 +5,7 @@ import type { OrderReviews } from '@social-commerce/domain/reviews/schemas';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ReportButton } from '@/components/reports/ReportButton';
 import { RecordLine } from '@/components/reviews/RecordLine';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
@@ -28,6 +29,9 @@ export function OtherSide({ order, role, records }: Props): ReactElement {
     <Section flush title={role === 'buyer' ? 'Seller' : 'Buyer'}>
       <Row
         title={name}
+        trailing={
+          other && <ReportButton targetType="user" targetId={other.id} label={`Report ${otherParty(role)}`} />
+        }
         leading={<Avatar name={name} uri={other?.avatarUrl} />}
         onPress={
           other && order.canChat ? (): void => navigation.navigate('Profile', { id: other.id }) : undefined

@@ -6,11 +6,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useBlockMember } from '@/hooks/useBlockMember';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useRemoveFollower } from '@/hooks/useRemoveFollower';
+import { useReport } from '@/hooks/useReport';
 
 export function ProfileMenu({ profile }: { profile: Profile }): ReactElement {
   const [open, setOpen] = useState(false);
   const block = useBlockMember();
   const removeFollower = useRemoveFollower();
+  const report = useReport();
   const goBack = useGoBack();
 
   async function blockAndLeave(): Promise<void> {
@@ -29,6 +31,11 @@ export function ProfileMenu({ profile }: { profile: Profile }): ReactElement {
             label: 'Remove follower',
             icon: 'person-remove',
             onPress: () => void removeFollower(profile),
+          },
+          {
+            label: 'Report',
+            icon: 'outlined-flag',
+            onPress: () => report({ targetType: 'user', targetId: profile.id }),
           },
           { label: 'Block', icon: 'block', destructive: true, onPress: () => void blockAndLeave() },
         ]}

@@ -6,6 +6,7 @@ import { ActionSheet } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useBlockMember } from '@/hooks/useBlockMember';
 import { useConfirm } from '@/hooks/useConfirm';
+import { useReport } from '@/hooks/useReport';
 import { useMe } from '@/hooks/useSession';
 
 interface Props {
@@ -20,6 +21,7 @@ interface Props {
 export function ContentMenu({ type, id, author, onDelete }: Props): ReactElement {
   const [open, setOpen] = useState(false);
   const confirm = useConfirm();
+  const report = useReport();
   const block = useBlockMember();
   const promote = usePromoteAction();
   const isOwn = useMe().id === author.id;
@@ -49,6 +51,11 @@ export function ContentMenu({ type, id, author, onDelete }: Props): ReactElement
             icon: 'delete-outline',
             destructive: true,
             onPress: () => void askToDelete(),
+          },
+          !isOwn && {
+            label: `Report ${type}`,
+            icon: 'outlined-flag',
+            onPress: () => report({ targetType: type, targetId: id }),
           },
           !isOwn && {
             label: `Block ${author.displayName}`,

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useUnblockMutation } from '@/api/people';
 import { PersonRow } from '@/components/people/PersonRow';
+import { ReportButton } from '@/components/reports/ReportButton';
 import { Button } from '@/components/ui/Button';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
@@ -25,14 +26,17 @@ export function BlockedRow({ person }: { person: MemberSummary }): ReactElement 
       person={person}
       opensProfile={false}
       trailing={
-        <Button
-          label="Unblock"
-          accessibilityLabel={`Unblock ${person.displayName}`}
-          variant="outline"
-          size="sm"
-          loading={busy}
-          onPress={() => void askAndUnblock()}
-        />
+        <>
+          <ReportButton targetType="user" targetId={person.id} label={`Report ${person.displayName}`} />
+          <Button
+            label="Unblock"
+            accessibilityLabel={`Unblock ${person.displayName}`}
+            variant="outline"
+            size="sm"
+            loading={busy}
+            onPress={() => void askAndUnblock()}
+          />
+        </>
       }
     />
   );

@@ -3,6 +3,7 @@ import { publicLink } from '@/api/address';
 import { useStorePageQuery } from '@/api/stores';
 import { Loaded } from '@/components/lists/Loaded';
 import { showableData } from '@/components/lists/queryState';
+import { ReportButton } from '@/components/reports/ReportButton';
 import { StoreReviews } from '@/components/reviews/StoreReviews';
 import { StoreFront } from '@/components/stores/StoreFront';
 import { StoreListings } from '@/components/stores/StoreListings';
@@ -10,6 +11,7 @@ import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { TopTabs } from '@/components/ui/TopTabs';
+import { useMe } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
 import type { ScreenProps } from '@/navigation/types';
 import { shareText } from '@/platform/sharing';
@@ -22,6 +24,7 @@ const TABS = [
 export function StoreScreen({ route }: ScreenProps<'Store'>): ReactElement {
   const { id } = route.params;
   const query = useStorePageQuery({ params: { id } });
+  const isOwn = useMe().storeId === id;
   const toast = useToast();
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('listings');
 
@@ -29,11 +32,14 @@ export function StoreScreen({ route }: ScreenProps<'Store'>): ReactElement {
     if ((await shareText(publicLink(`/stores/${id}`))) === 'copied') toast('Link copied');
   }
 
-  const shareButton = showableData(query) && (
-    <IconButton icon="share" label="Share store" onPress={() => void share()} />
+  const actions = showableData(query) && (
+    <>
+      <IconButton icon="share" label="Share store" onPress={() => void share()} />
+      {!isOwn && <ReportButton targetType="store" targetId={id} />}
+    </>
   );
   return (
-    <Screen header={<Header title="Store" right={shareButton} />}>
+    <Screen header={<Header title="Store" right={actions} />}>
       <Loaded query={query} banner={false}>
         {(store) => {
           const header = (

@@ -1,0 +1,19 @@
+import { reportEndpoints } from '@social-commerce/domain/reports/endpoints';
+
+import type { Context } from '../platform/context';
+import type { Feature } from '../platform/feature';
+import { route } from '../platform/http/route';
+import { transact } from '../platform/transaction';
+import { submitReport } from './submit';
+
+export function reportsFeature(context: Context): Feature {
+  return {
+    routes: [
+      route(
+        reportEndpoints.create,
+        ({ viewer, body }) => transact(context, (tx) => submitReport(tx, viewer, body)),
+        { perMinute: 20 },
+      ),
+    ],
+  };
+}
