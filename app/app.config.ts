@@ -24,9 +24,21 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
   android: {
     package: APP_ID,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#2563EB' },
-    permissions: ['android.permission.POST_NOTIFICATIONS'],
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#2563EB',
+    },
+    // Notifee's packed core asks for these four. They are repeated here, where the permission check can see them.
+    permissions: ['POST_NOTIFICATIONS', 'SCHEDULE_EXACT_ALARM', 'RECEIVE_BOOT_COMPLETED', 'WAKE_LOCK'],
+    // Libraries ask for these, for features that the app doesn't use.
+    blockedPermissions: [
+      'ACCESS_NOTIFICATION_POLICY',
+      'BROADCAST_CLOSE_SYSTEM_DIALOGS',
+      'FOREGROUND_SERVICE',
+      'READ_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+    ].map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
@@ -65,7 +77,7 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Show listings near you and place the pickup pin of your own.',
+        locationWhenInUsePermission: 'Find listings near you, and set the pickup point of your own listings.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,
@@ -80,6 +92,7 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     '@rnmapbox/maps',
     'expo-video',
+    './plugins/withAndroidExtras',
   ],
 };
 
