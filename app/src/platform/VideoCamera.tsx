@@ -1,5 +1,6 @@
 import { MAX_VIDEO_SECONDS } from '@social-commerce/domain/media/schemas';
 import { Camera, CameraView } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -16,6 +17,8 @@ export function VideoCamera({ facing, onReady, onUnavailable }: VideoCameraProps
   const camera = useRef<CameraView>(null);
   const [access, setAccess] = useState<{ sound: boolean }>();
   const giveUp = useEffectEvent(onUnavailable);
+  // A phone may lock after 30 seconds without a touch, which would end the recording.
+  useKeepAwake();
 
   useEffect(() => {
     askForAccess().then(

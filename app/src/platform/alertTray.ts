@@ -1,5 +1,7 @@
 import notifee, {
+  AlarmType,
   AndroidImportance,
+  AndroidNotificationSetting,
   AuthorizationStatus,
   EventType,
   TriggerType,
@@ -8,6 +10,8 @@ import notifee, {
 } from '@notifee/react-native';
 import { notificationTargetSchema } from '@social-commerce/domain/notifications/kinds';
 import { Linking, Platform } from 'react-native';
+
+import { palettes } from '@/theme/palettes';
 
 import type { AlertTap, AlertTray, DeviceAlert } from './deviceAlert';
 
@@ -54,9 +58,19 @@ async function toNotification({ id, title, body, target }: DeviceAlert): Promise
     title: asText(title),
     body: asText(body),
     data: target,
-    android: { channelId, pressAction: { id: 'default' } },
+    android: {
+      channelId,
+      // Android draws only an icon's outline, so the launcher's would be a blank disc.
+      smallIcon: 'notification_icon',
+      color: palettes.light.button,
+      pressAction: { id: 'default' },
+    },
     ios: { sound: 'default' },
   };
+}
+
+async function mayUseExactAlarms(): Promise<boolean> {
+  return (await notifee.getNotificationSettings()).android.alarm === AndroidNotificationSetting.ENABLED;
 }
 
 export const alertTray: AlertTray = {
@@ -70,8 +84,14 @@ export const alertTray: AlertTray = {
     await notifee.createTriggerNotification(await toNotification(alert), {
       type: TriggerType.TIMESTAMP,
       timestamp,
+      // Without the permission Notifee drops an alarm silently. Its default always works, but waits out a doze.
+      alarmManager: (await mayUseExactAlarms()) && { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
     });
   },
+  exactAlarms:
+    Platform.OS === 'android'
+      ? { isAllowed: mayUseExactAlarms, openSettings: () => notifee.openAlarmPermissionSettings() }
+      : undefined,
   cancel: (id) => notifee.cancelNotification(id),
   cancelAll: () => notifee.cancelAllNotifications(),
   waitingIds: () => notifee.getTriggerNotificationIds(),

@@ -24,6 +24,8 @@ export interface AlertTray {
   show: (alert: DeviceAlert) => Promise<void>;
   /** `deviceTime` is in milliseconds by the device's own clock. */
   showAt: (alert: DeviceAlert, deviceTime: number) => Promise<void>;
+  /** Only Android needs a permission of its own to show a reminder on time. */
+  exactAlarms?: { isAllowed: () => Promise<boolean>; openSettings: () => Promise<void> };
   /** Whether it is showing or still waiting. */
   cancel: (id: string) => Promise<void>;
   cancelAll: () => Promise<void>;

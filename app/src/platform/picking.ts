@@ -71,6 +71,8 @@ export async function pickVideo(): Promise<PickedVideo | null> {
     mediaTypes: 'videos',
     allowsEditing: true,
     videoMaxDuration: MAX_VIDEO_SECONDS,
+    // By default an iPhone hands over its original: HEVC, often past the size limit, and only with the whole library's permission.
+    videoExportPreset: ImagePicker.VideoExportPreset.H264_1280x720,
   });
   if (!asset) return null;
   const seconds = (asset.duration ?? 0) / (Platform.OS === 'web' ? 1 : 1000);

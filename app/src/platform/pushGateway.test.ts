@@ -1,4 +1,9 @@
-import notifee, { AuthorizationStatus, EventType } from '@notifee/react-native';
+import notifee, {
+  AlarmType,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  EventType,
+} from '@notifee/react-native';
 import type { Me } from '@social-commerce/domain/accounts/schemas';
 import { Platform } from 'react-native';
 
@@ -62,6 +67,22 @@ test("a reminder follows the server's clock on a phone that is 5 minutes slow", 
   await pushGateway.schedule({ ...alert, at: at(13) });
   expect(jest.mocked(notifee.createTriggerNotification).mock.calls).toMatchObject([
     [{}, { timestamp: at(12, 55) }],
+  ]);
+});
+
+test('a reminder is an exact alarm where that is allowed, and is still scheduled where it is not', async () => {
+  signIn(true);
+  await pushGateway.schedule({ ...alert, at: at(13) });
+  jest
+    .mocked(notifee.getNotificationSettings)
+    .mockResolvedValueOnce({ android: { alarm: AndroidNotificationSetting.DISABLED } } as never);
+  await pushGateway.schedule({ ...alert, at: at(13) });
+  expect(jest.mocked(notifee.createTriggerNotification).mock.calls).toMatchObject([
+    [
+      { android: { smallIcon: 'notification_icon' } },
+      { alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE } },
+    ],
+    [{}, { alarmManager: false }],
   ]);
 });
 

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { useAuctionRemindersQuery } from '@/api/watchlist';
+import { onWindowFocus } from '@/platform/windowFocus';
 
 import { syncReminders } from './reminders';
 
@@ -8,7 +9,11 @@ import { syncReminders } from './reminders';
 export function EndingReminders(): null {
   const reminders = useAuctionRemindersQuery({}).currentData?.items;
   useEffect(() => {
-    if (reminders) void syncReminders(reminders);
+    if (!reminders) return;
+    const sync = (): void => void syncReminders(reminders);
+    sync();
+    // The member may be back from the system's settings, having allowed notifications or exact alarms.
+    return onWindowFocus(sync);
   }, [reminders]);
   return null;
 }

@@ -19,9 +19,10 @@ interface Props {
 export function ShareSheet({ item, open, onClose }: Props): ReactElement {
   const showToast = useToast();
   const [shareLink] = useTask(async () => {
+    // On iOS a sheet stays above the system's own, which then couldn't be touched.
+    onClose();
     const outcome = await shareText(publicLink(`/${item.type}s/${item.id}`));
     if (outcome === 'copied') showToast('Link copied');
-    if (outcome !== 'cancelled') onClose();
   });
   return (
     <Sheet open={open} onClose={onClose} title={`Share this ${item.type}`} className="gap-2 px-0">

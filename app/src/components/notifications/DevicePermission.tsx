@@ -5,9 +5,10 @@ import { useTask } from '@/hooks/useAction';
 import { alertTray } from '@/platform/alertTray';
 import { onWindowFocus } from '@/platform/windowFocus';
 
+import { AlarmPermission } from './AlarmPermission';
 import { registerDevice } from './registerDevice';
 
-/** Offers to turn notifications on for this device, and draws nothing once they are. */
+/** Offers to turn notifications on for this device, and then to let reminders come on time. */
 export function DevicePermission({ className }: { className?: string }): ReactElement | null {
   const [allowed, setAllowed] = useState(true);
   const [refused, setRefused] = useState(false);
@@ -23,7 +24,7 @@ export function DevicePermission({ className }: { className?: string }): ReactEl
     return onWindowFocus(check);
   }, []);
 
-  if (allowed) return null;
+  if (allowed) return <AlarmPermission className={className} />;
   const { openSettings } = alertTray;
   const settings = openSettings && { label: 'Open settings', onPress: (): void => void openSettings() };
   return (

@@ -22,6 +22,8 @@ export function LoopingVideo({ uri, fit = 'contain', muted = false, onRetry }: P
   const view = useRef<VideoView>(null);
   const player = useVideoPlayer(uri, (created) => {
     created.loop = true;
+    // On iOS even a muted player would otherwise stop the member's own music.
+    created.audioMixingMode = 'auto';
   });
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: false });
   const status = useEvent(player, 'statusChange')?.status ?? 'loading';
