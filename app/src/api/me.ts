@@ -16,4 +16,4 @@ export const meApi = addEndpoints({
   }),
 });
 
-export const { useEditMeMutation } = meApi;
+export const { useMeQuery, useEditMeMutation } = meApi;

@@ -9,7 +9,8 @@ import { endSession } from '@/redux/signInAndOut';
 /** Ties the app to the server: connection state, the socket and the end of a sign-in. Used once, at the root. */
 export function useServerLink(): void {
   const dispatch = useAppDispatch();
-  const memberId = useAppSelector((state) => state.session.me?.id);
+  // The server refuses a suspended member's socket.
+  const memberId = useAppSelector(({ session: { me } }) => (me?.status === 'active' ? me.id : undefined));
 
   useEffect(() => watchReachability(), []);
   useEffect(() => signInLost.listen(endSession), []);

@@ -7,6 +7,10 @@ export function useSignedIn(): boolean {
   return useAppSelector((state) => state.session.me !== null);
 }
 
+export function useSuspended(): boolean {
+  return useAppSelector((state) => state.session.me?.status === 'suspended');
+}
+
 /** The signed-in member, kept up to date. Only for screens behind sign-in. */
 export function useMe(): Me {
   const me = useAppSelector((state) => state.session.me);

@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useServerLink } from '@/hooks/useServerLink';
-import { useSignedIn } from '@/hooks/useSession';
+import { useSignedIn, useSuspended } from '@/hooks/useSession';
 import { useTheme } from '@/theme/useTheme';
 import { linkingFor, takeAwaitedLink } from './links';
 import { navigationRef } from './navigationRef';
@@ -13,6 +13,7 @@ const DOCUMENT_TITLE = { formatter: (): string => 'Social Commerce' };
 export function AppNavigation(): ReactElement {
   useServerLink();
   const signedIn = useSignedIn();
+  const suspended = useSuspended();
   const [ready, setReady] = useState(false);
   const { scheme, colors } = useTheme();
   const linking = useMemo(() => linkingFor(signedIn), [signedIn]);
@@ -23,9 +24,9 @@ export function AppNavigation(): ReactElement {
   }, [scheme, colors]);
 
   useEffect(() => {
-    const awaited = signedIn && ready && takeAwaitedLink();
+    const awaited = signedIn && !suspended && ready && takeAwaitedLink();
     if (awaited) navigationRef.resetRoot(awaited);
-  }, [signedIn, ready]);
+  }, [signedIn, suspended, ready]);
 
   return (
     <NavigationContainer
@@ -35,8 +36,8 @@ export function AppNavigation(): ReactElement {
       documentTitle={DOCUMENT_TITLE}
       onReady={() => setReady(true)}
     >
-      <RootStack signedIn={signedIn} />
-      {signedIn && ready && <SignedInServices />}
+      <RootStack standing={suspended ? 'suspended' : signedIn ? 'member' : 'visitor'} />
+      {signedIn && !suspended && ready && <SignedInServices />}
     </NavigationContainer>
   );
 }

@@ -11,3 +11,4 @@ export { postRoutes } from '@/screens/posts/routes';
 export { reelRoutes } from '@/screens/reels/routes';
 export { groupRoutes } from '@/screens/groups/routes';
 export { settingsRoutes } from '@/screens/settings/routes';
+export { deskRoutes } from '@/screens/desk/routes';

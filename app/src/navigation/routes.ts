@@ -1,4 +1,5 @@
 import { authRoutes } from '@/screens/auth/routes';
+import { SuspendedScreen } from '@/screens/settings/SuspendedScreen';
 import * as features from './features';
 import * as tabs from './tabs';
 import type { FeatureRoutes, ScreenName, ScreenRoute, TabName, TabRoute } from './types';
@@ -11,6 +12,10 @@ function listRoutes(feature: FeatureRoutes): NamedRoute[] {
 
 export const memberRoutes = Object.values<FeatureRoutes>(features).flatMap(listRoutes);
 export const visitorRoutes = [...listRoutes(authRoutes), ...memberRoutes.filter((route) => route.public)];
+export const suspendedRoutes = [
+  ...listRoutes({ Suspended: { component: SuspendedScreen, path: 'suspended' } }),
+  ...memberRoutes.filter((route) => route.public || route.name === 'DeleteAccount'),
+];
 
 const TAB_ORDER: TabName[] = ['Home', 'Groups', 'Reels', 'Market', 'Inbox'];
 const tabsByName: Partial<Record<TabName, TabRoute>> = tabs;

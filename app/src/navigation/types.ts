@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReportTarget } from '@social-commerce/domain/reports/schemas';
 import type { ComponentType } from 'react';
 
 export type TabName = 'Home' | 'Groups' | 'Reels' | 'Market' | 'Inbox';
@@ -61,7 +62,10 @@ export type RootStackParamList = {
   Promotions: undefined;
   Promotion: ById;
 
-  Desk: undefined;
+  Desk: { panel?: string } | undefined;
+  DeskCase: ReportTarget;
+  DeskAccount: ById;
+  Suspended: undefined;
 
   Protections: undefined;
   DeleteAccount: undefined;

@@ -17,7 +17,11 @@ function firstPageOnly(data: unknown): unknown {
   return pages && pageParams ? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) } : data;
 }
 
-function isWorthKeeping({ data, error }: CacheEntry): boolean {
+// These hold other members' birth dates and private messages, which don't belong on a moderator's disk.
+const NEVER_KEPT = ['cases', 'case', 'deskAccount', 'helpRequests'];
+
+function isWorthKeeping({ data, error, endpointName = '' }: CacheEntry): boolean {
+  if (NEVER_KEPT.includes(endpointName)) return false;
   return data !== undefined && (!error || isTemporary(toApiError(error)));
 }
 

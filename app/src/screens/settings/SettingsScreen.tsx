@@ -14,6 +14,16 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const me = useMe();
   return (
     <Screen scroll header={<Header title="Settings" />}>
+      {me.isModerator && (
+        <Section flush>
+          <Row
+            icon="shield"
+            title="Moderator's desk"
+            subtitle="Reports, promotions, orders and members"
+            onPress={() => navigation.navigate('Desk')}
+          />
+        </Section>
+      )}
       <Section flush title="Account" description={me.email}>
         <Row icon="person-outline" title="Edit profile" onPress={() => navigation.navigate('EditProfile')} />
         <Row
