@@ -19,6 +19,9 @@ const numeric = z
   .union([z.number(), z.string().trim().min(1, 'Send a number.')], 'Send a number.')
   .transform(Number);
 
+/** To a tenth of a millimetre. The database's trigonometry fails on a number that is nearly, but not quite, zero. */
+const degrees = numeric.transform((value) => Number(value.toFixed(9)));
+
 const priceLimitSchema = z.union(
   [priceSchema, z.enum(['0', '0.00'])],
   'Send the amount as a string, such as "105" or "105.00".',
@@ -37,8 +40,8 @@ export const filterFields = {
     .toUpperCase()
     .regex(/^[A-Z]{3}$/, 'Use a three-letter currency code, such as BBD.')
     .optional(),
-  lat: numeric.pipe(latitudeSchema).optional(),
-  lng: numeric.pipe(longitudeSchema).optional(),
+  lat: degrees.pipe(latitudeSchema).optional(),
+  lng: degrees.pipe(longitudeSchema).optional(),
   radiusKm: numeric
     .pipe(z.number(RADIUS_PROBLEM).gt(0, RADIUS_PROBLEM).max(MAX_RADIUS_KM, RADIUS_PROBLEM))
     .optional(),

@@ -79,7 +79,6 @@ test('of an edit and a first bid at once, only one stands', async () => {
 
 test('notes are dated, in order, counted once and read for adult goods', async () => {
   const { id } = await listAuction(seller);
-  await bid(ann, id, '50');
   await Promise.all([note(id, ' One leg is loose ', 'a'), note(id, 'One leg is loose', 'a')]);
   await pass(HOUR);
   expect((await read(id, teen)).status).toBe(200);
@@ -89,6 +88,8 @@ test('notes are dated, in order, counted once and read for adult goods', async (
   expect(notes.map(({ text }) => text)).toEqual(['One leg is loose', 'The winner gets a flask of rum']);
   expect(Date.parse(notes[1].createdAt) - Date.parse(notes[0].createdAt)).toBeGreaterThanOrEqual(HOUR);
   expect((await read(id, teen)).status).toBe(404);
+  await bid(ann, id, '50');
+  expect((await note(id, 'The rum is unopened')).status).toBe(201);
   expect((await edit(id, { photoUrls: [(await seller.upload()).url] })).body.flagged).toBe(true);
 
   server.clock.advance(DAY);

@@ -5,6 +5,7 @@ import { editedListingSchema, type NewListing } from '@social-commerce/domain/li
 import type { Viewer } from '../access/viewer';
 import { announceAuction } from '../auctions/interventions';
 import { requireOwnUploads } from '../media/uploads';
+import { cancelPlacedFor } from '../orders/cancel';
 import { after, DAY, HOUR } from '../platform/clock';
 import { conflict, invalid, invalidFields } from '../platform/http/failure';
 import type { Tx } from '../platform/transaction';
@@ -64,7 +65,7 @@ export async function editListing(
 
   const earlier = await wordingOf(tx, listing);
   const texts = [edited.title, edited.description, ...earlier.notes];
-  await tx.db
+  const { adults_only: adultsOnly } = await tx.db
     .updateTable('listings')
     .set({
       ...columnsOf(edited),
@@ -73,7 +74,11 @@ export async function editListing(
       flagged: isFlagged({ category: edited.category, texts }, earlier),
     })
     .where('id', '=', id)
-    .execute();
+    .returning('adults_only')
+    .executeTakeFirstOrThrow();
+  // Everyone's, since cancelling only teens' orders would mark them out.
+  if (adultsOnly && !listing.adults_only)
+    await cancelPlacedFor(tx, id, 'The listing was changed, and is now for adults only.');
   if (edited.type === 'auction') await announceAuction(tx, id);
   await listingChanged(tx, id);
 }

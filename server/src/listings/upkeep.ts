@@ -48,11 +48,18 @@ export async function addNote(
     if (earlier.notes.length >= MAX_NOTES)
       throw conflict('too_many_notes', `An auction can have at most ${MAX_NOTES} notes.`);
 
+    const flagged = isFlagged({ ...earlier, texts: [...earlier.texts, text] }, earlier);
+    // A teen may be among the bidders, and voiding that bid alone would mark them out.
+    if (flagged && !listing.adults_only && listing.high_bid !== null)
+      throw conflict(
+        'terms_frozen',
+        "This auction has bids, so a note can't add adult or banned goods to it. Reword the note, or cancel the auction.",
+      );
+
     await tx.db
       .insertInto('listing_notes')
       .values({ id: noteId, listing_id: id, text, created_at: tx.now })
       .execute();
-    const flagged = isFlagged({ ...earlier, texts: [...earlier.texts, text] }, earlier);
     await tx.db.updateTable('listings').set({ flagged }).where('id', '=', id).execute();
     await announceAuction(tx, id);
   });

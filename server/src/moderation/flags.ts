@@ -3,7 +3,7 @@ import { restrictedGoodsIn } from '@social-commerce/domain/goods/recognise';
 import type { Content, FlagDecision, FlaggedListing } from '@social-commerce/domain/moderation/schemas';
 import { sql } from 'kysely';
 
-import { isActive } from '../access/members';
+import { isActive, isTeenMember } from '../access/members';
 import type { Viewer } from '../access/viewer';
 import { memberSummary } from '../accounts/queries';
 import { announceAuction, cancelAuction } from '../auctions/interventions';
@@ -63,12 +63,18 @@ export async function decideFlag(
   const listing = await tx.db
     .selectFrom('listings')
     .select(['seller_id', 'store_id', 'title', 'flagged', REVISION.as('revision')])
+    .select(isTeenMember(sql.ref('listings.seller_id'), viewer.adultsBornBy).as('by_teen'))
     .where('id', '=', id)
     .where('status', '<>', 'removed')
     .executeTakeFirstOrThrow(() => notFound('listing'));
   if (listing.seller_id === viewer.id)
     throw forbidden('own_listing', 'Another moderator has to judge your listing.');
   if (!listing.flagged) throw conflict('wrong_state', 'This listing is no longer flagged.');
+  if (decision === 'keep' && listing.by_teen)
+    throw conflict(
+      'teen_seller',
+      "Its seller is under 18 and can't sell adult goods. Clear it or remove it.",
+    );
   if (revision !== undefined && revision !== listing.revision) {
     throw conflict('edited', 'The seller has just edited this listing. Read it again.');
   }

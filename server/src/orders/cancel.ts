@@ -18,6 +18,15 @@ export async function cancelPlacedBetween(tx: Tx, blockerId: string, blockedId: 
   }
 }
 
+/** Declines, in the seller's name, each order for a listing that is still waiting to be accepted. */
+export async function cancelPlacedFor(tx: Tx, listingId: string, reason: string): Promise<void> {
+  const placed = await lockOrders(tx.db)
+    .where('listing_id', '=', listingId)
+    .where('status', '=', 'placed')
+    .execute();
+  await applyStep(tx, placed, { to: 'cancelled', by: 'seller', reason });
+}
+
 /** On a moderator's word, so it goes on neither record. A delivered order has changed hands, and is left. */
 export async function cancelOpenOrders(tx: Tx, which: Condition): Promise<void> {
   const open = await lockOrders(tx.db)

@@ -21,6 +21,7 @@ import type { StoredOrder } from './tables';
 interface LockedOrder extends StoredOrder {
   in_touch: boolean;
   help_asked: boolean;
+  adult_goods: boolean;
 }
 
 function checkStep(order: LockedOrder, by: Actor, { status, reason }: Move): void {
@@ -57,6 +58,9 @@ export async function moveOrders(tx: Tx, viewer: Viewer, ids: readonly string[],
   const orders = await lockOrders(tx.db)
     .select([
       IN_TOUCH.as('in_touch'),
+      sql<boolean>`exists (select from listings where id = orders.listing_id and adults_only)`.as(
+        'adult_goods',
+      ),
       sql<boolean>`exists (select from order_help where order_id = orders.id and settled_at is null)`.as(
         'help_asked',
       ),
@@ -70,6 +74,12 @@ export async function moveOrders(tx: Tx, viewer: Viewer, ids: readonly string[],
   for (const order of orders) {
     if (roleIn(order, viewer) !== by) throw invalid('orderIds', 'Move what you bought and sold separately.');
     checkStep(order, by, move);
+    if (move.status === 'accepted' && order.adult_goods && !viewer.abilities.seeAdultGoods) {
+      throw forbidden(
+        'adults_only',
+        'This listing seems to name goods for adults. Change its words, or wait for a moderator to clear it.',
+      );
+    }
   }
   // Nobody can fail to show for a handover that was never agreed.
   const noShow =

@@ -39,7 +39,15 @@ function dueAt(row: StoredOrder): string | null {
 }
 
 function meetingPlace(row: OrderRow, viewer: Viewer): Pick<Order, 'location' | 'locationIsExact'> {
-  if (row.delivery !== 'pickup' || row.status === 'cancelled' || !row.seller || !row.listing?.exactPin) {
+  // This is the listing's pin as it is now, so an old order would let a blocked buyer follow the seller's moves.
+  const parted = !row.in_touch && (row.status === 'delivered' || row.status === 'completed');
+  if (
+    row.delivery !== 'pickup' ||
+    row.status === 'cancelled' ||
+    parted ||
+    !row.seller ||
+    !row.listing?.exactPin
+  ) {
     return { location: null, locationIsExact: false };
   }
   const role = roleIn(row, viewer);

@@ -7,7 +7,7 @@ import { listingVisible } from '../access/listings';
 import { memberVisible } from '../access/members';
 import { postVisible } from '../access/posts';
 import { POST_IS_PUBLIC } from '../access/promotions';
-import { reelVisible } from '../access/reels';
+import { reelIsPublic, reelVisible } from '../access/reels';
 import type { Viewer } from '../access/viewer';
 import { memberSummary } from '../accounts/queries';
 import { createOnce } from '../platform/create-once';
@@ -28,7 +28,7 @@ interface Standing {
 function standingOf(viewer: Viewer, { targetType, targetId }: Target, now: Date): RawBuilder<Standing> {
   const queries = {
     post: sql`author_id, hidden, ${POST_IS_PUBLIC}, true from posts where ${postVisible(viewer)}`,
-    reel: sql`author_id, hidden, true, true from reels where ${reelVisible(viewer)}`,
+    reel: sql`author_id, hidden, ${reelIsPublic(viewer)}, true from reels where ${reelVisible(viewer)}`,
     store: sql`owner_id, false, true, true from stores where ${memberVisible(viewer, 'stores.owner_id')}`,
     listing: sql`seller_id, hidden, true, status = 'active' and (auction_ends_at > ${now}) is not false
       from listings where ${listingVisible(viewer)}`,
@@ -48,7 +48,9 @@ async function requirePromotable(tx: Tx, viewer: Viewer, target: Target): Promis
   if (!standing.is_public)
     throw conflict(
       'not_public',
-      "Only public posts can be promoted, not a followers' or a private group's post.",
+      type === 'reel'
+        ? 'Your reels reach only your followers. To promote one, turn off Approve followers in Settings.'
+        : "Only public posts can be promoted, not a followers' or a private group's post.",
     );
   if (standing.hidden)
     throw conflict('under_review', `This ${type} is under review, so it can't be promoted now.`);

@@ -6,7 +6,7 @@ import { useAction } from '@/hooks/useAction';
 import { useMe } from '@/hooks/useSession';
 
 const EFFECT =
-  "People ask before they follow you, and you aren't suggested to others. Only followers and fellow group members can comment.";
+  "People ask before they follow you, and you aren't suggested to others. Only followers see your reels, and only they and fellow group members can comment.";
 
 export function FollowerApproval(): ReactElement {
   const { approveFollowers, abilities } = useMe();

@@ -109,6 +109,14 @@ end $$;
 create trigger promotion_not_public after update of privacy on groups for each row
   when (old.privacy = 'public' and new.privacy = 'private') execute function promoted_group_closed();
 
+create function promoted_reels_closed() returns trigger language plpgsql as $$
+begin
+  perform note_target_change(target_id, 'not_public') from promotions where owner_id = new.id and target_type = 'reel';
+  return null;
+end $$;
+create trigger promotion_not_public after update of approve_followers on users for each row
+  when (new.approve_followers and not old.approve_followers) execute function promoted_reels_closed();
+
 create function advertiser_changed() returns trigger language plpgsql as $$
 begin
   perform note_target_change(target_id, tg_argv[0]) from promotions
