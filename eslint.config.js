@@ -2,7 +2,14 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'app/jest/**', 'app/test/**'];
+const TESTS = [
+  '**/*.test.{ts,tsx}',
+  '**/testing/**',
+  'server/matrix/**',
+  'e2e/**',
+  'app/jest/**',
+  'app/test/**',
+];
 
 function forbidImports(files, group, message) {
   return { files, rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] } };
