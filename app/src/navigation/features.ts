@@ -3,6 +3,7 @@ export { marketRoutes } from '@/screens/market/routes';
 export { orderRoutes } from '@/screens/orders/routes';
 export { profileRoutes } from '@/screens/profile/routes';
 export { storeRoutes } from '@/screens/stores/routes';
+export { privacyRoutes } from '@/screens/privacy/routes';
 export { searchRoutes } from '@/screens/search/routes';
 export { promotionRoutes } from '@/screens/promotions/routes';
 export { inboxRoutes } from '@/screens/inbox/routes';

@@ -9,6 +9,7 @@ import { FormNotice } from '@/components/forms/FormNotice';
 import { FormPassword } from '@/components/forms/FormPassword';
 import { FormText } from '@/components/forms/FormText';
 import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { beginSession } from '@/redux/signInAndOut';
 
@@ -53,6 +54,9 @@ export function SignUpForm({ onUnderAge }: { onUnderAge: () => Promise<void> }):
         hint="Other members never see it. Check it: you can't change it later."
       />
       <FormNotice form={form} />
+      <Text variant="small" tone="secondary">
+        By creating an account you agree to the terms, linked below.
+      </Text>
       <Button label="Create account" onPress={form.submit} loading={form.submitting} />
     </>
   );

@@ -2,6 +2,7 @@ import { UNDER_AGE_MESSAGE } from '@social-commerce/domain/age/policy';
 import type { ReactElement } from 'react';
 
 import { SignUpForm } from '@/components/auth/SignUpForm';
+import { InfoLinks } from '@/components/info/InfoLinks';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -21,6 +22,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
           action={{ label: 'Back to sign-in', onPress: () => navigation.popTo('SignIn') }}
         />
       )}
+      <InfoLinks title="Before you join" />
     </Screen>
   );
 }

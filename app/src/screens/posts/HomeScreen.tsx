@@ -7,6 +7,7 @@ import { WaitingDrafts } from '@/components/composer/WaitingDrafts';
 import { PagedList } from '@/components/lists/PagedList';
 import { EmptyHome } from '@/components/posts/EmptyHome';
 import { PostCard } from '@/components/posts/PostCard';
+import { AgeNote } from '@/components/protections/AgeNote';
 import { useSponsoredList } from '@/components/sponsored/useSponsoredList';
 import { Fab } from '@/components/ui/Fab';
 import { IconButton } from '@/components/ui/IconButton';
@@ -36,7 +37,12 @@ export function HomeScreen(): ReactElement {
       <PagedList
         query={feed}
         {...listProps}
-        header={<WaitingDrafts />}
+        header={
+          <>
+            <AgeNote />
+            <WaitingDrafts />
+          </>
+        }
         skeleton={<Skeleton shape="card" />}
         empty={<EmptyHome />}
         floatingButton

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { InfoLinks } from '@/components/info/InfoLinks';
 import { AppearanceChoice } from '@/components/settings/AppearanceChoice';
+import { DownloadDataRow } from '@/components/settings/DownloadDataRow';
 import { FollowerApproval } from '@/components/settings/FollowerApproval';
 import { SignOutButton } from '@/components/settings/SignOutButton';
 import { Header } from '@/components/ui/Header';
@@ -44,6 +46,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <Row icon="campaign" title="My promotions" onPress={() => navigation.navigate('Promotions')} />
       </Section>
       <Section flush title="Privacy">
+        {me.isTeen && (
+          <Row
+            icon="verified-user"
+            title="Your protections"
+            onPress={() => navigation.navigate('Protections')}
+          />
+        )}
         <FollowerApproval />
         <Row
           icon="how-to-reg"
@@ -54,6 +63,16 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       </Section>
       <Section title="Appearance">
         <AppearanceChoice />
+      </Section>
+      <InfoLinks title="Help and rules" />
+      <Section flush title="Your data">
+        <DownloadDataRow />
+        <Row
+          destructive
+          icon="delete-outline"
+          title="Delete account"
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </Section>
       <SignOutButton />
     </Screen>
