@@ -31,7 +31,7 @@ export function postsFeature(context: Context): Feature {
       ),
       route(endpoints.feed, ({ viewer, query }) =>
         withSponsored(context, viewer, HOME, {
-          cursor: query.cursor,
+          page: query,
           read: (cursor) => readFeed(db, viewer, { ...query, cursor }),
         }),
       ),

@@ -1,5 +1,5 @@
 import { idSchema } from '@social-commerce/domain/api/fields';
-import type { Page } from '@social-commerce/domain/api/page';
+import type { Page, PageQuery } from '@social-commerce/domain/api/page';
 import { slotsIn } from '@social-commerce/domain/promotions/draw';
 import type { ServedPromotion, SponsoredItem } from '@social-commerce/domain/promotions/schemas';
 import { ORGANIC_RUN } from '@social-commerce/domain/promotions/terms';
@@ -14,7 +14,7 @@ import { fillSlots, type Placement } from './serve';
 const positionSchema = z.tuple([z.string().min(1), z.int().min(0).lt(ORGANIC_RUN), idSchema.nullable()]);
 
 interface OrganicList<Item> {
-  cursor: string | undefined;
+  page: PageQuery;
   read(cursor: string | undefined): Promise<Page<Item>>;
 }
 
@@ -25,27 +25,32 @@ export async function withSponsored<Item>(
   placement: Placement,
   list: OrganicList<Item>,
 ): Promise<Page<Item | SponsoredItem>> {
-  const [cursor, before, previousId] = list.cursor
-    ? decodeCursor(list.cursor, positionSchema)
+  const { cursor: position, limit } = list.page;
+  const [cursor, before, previousId] = position
+    ? decodeCursor(position, positionSchema)
     : [undefined, 0, null];
-  const organic = await list.read(cursor);
-  const slots = slotsIn(before, organic.items.length);
-  let cards: ServedPromotion[] = [];
-  try {
-    if (slots > 0)
-      cards = await fillSlots(context, viewer, placement, { slots, previousId: previousId ?? undefined });
-  } catch (error) {
-    context.log.error({ err: error }, 'A list went out without its ads');
-  }
+  const cardsFor = (itemCount: number): Promise<ServedPromotion[]> =>
+    fillSlots(context, viewer, placement, {
+      count: slotsIn(before, itemCount),
+      previousId: previousId ?? undefined,
+    });
 
-  const lastId = cards.at(-1)?.id ?? previousId;
+  // Cards for a full page are drawn while the list is read. Matching a search is dearer, so it waits to be needed.
+  const [organic, early] = await Promise.all([
+    list.read(cursor),
+    placement.matching ? null : cardsFor(limit),
+  ]);
+  const cards = early ?? (await cardsFor(organic.items.length));
+
   const items: (Item | SponsoredItem)[] = [];
-  let run = before;
+  let [run, lastId] = [before, previousId];
   for (const item of organic.items) {
     items.push(item);
     run = (run + 1) % ORGANIC_RUN;
     const promotion = run === 0 ? cards.shift() : undefined;
-    if (promotion) items.push({ kind: 'sponsored', promotion });
+    if (!promotion) continue;
+    items.push({ kind: 'sponsored', promotion });
+    lastId = promotion.id;
   }
   return { items, nextCursor: organic.nextCursor && encodeCursor([organic.nextCursor, run, lastId]) };
 }

@@ -35,7 +35,7 @@ export function searchFeature(context: Context): Feature {
     routes: [
       route(endpoints.browse, ({ viewer, query }) =>
         withSponsored(context, viewer, marketPlacement(context.db, viewer, query), {
-          cursor: query.cursor,
+          page: query,
           read: async (cursor) => {
             const { items, nextCursor } = await browseMarket(context, viewer, { ...query, cursor });
             return { items: items.map((listing) => ({ kind: 'listing' as const, listing })), nextCursor };
