@@ -101,22 +101,23 @@ export const NONSENSE_CURSORS = [
   ...[null, {}, [], [[]], 'a\0b', [1e308, UNUSED_ID], [1, 'a\0b']].map(encode),
 ];
 
+const decode = (cursor: string): unknown => JSON.parse(Buffer.from(cursor, 'base64url').toString());
+
+function swapsOf(part: unknown): unknown[] {
+  if (Array.isArray(part))
+    return [
+      [-1],
+      [2 ** 40],
+      ...part.flatMap((inner, place) => swapsOf(inner).map((swap) => part.with(place, swap))),
+    ];
+  if (typeof part === 'number') return ODD_NUMBERS;
+  if (typeof part === 'boolean') return [!part];
+  // A list with ads keeps the plain list's cursor inside its own. "Wy" and "Wz" are how "[" starts in base 64.
+  const inner = typeof part === 'string' && /^W[yz]/.test(part) ? forgedCursors(part) : [];
+  return [UNUSED_ID, 'a\0b', '\ud83d', ...inner];
+}
+
 /** A real cursor, with each of its parts swapped in turn for an odd value of the same type. */
-export function forgedCursors(real: string | null | undefined) {
-  const position: unknown = real ? JSON.parse(Buffer.from(real, 'base64url').toString()) : [1, UNUSED_ID];
-  const swaps = (part: unknown): unknown[] => {
-    if (Array.isArray(part))
-      return [
-        [-1],
-        [2 ** 40],
-        ...part.flatMap((inner, place) => swaps(inner).map((swap) => part.with(place, swap))),
-      ];
-    if (typeof part === 'object' && part)
-      return Object.entries(part).flatMap(([key, inner]) =>
-        swaps(inner).map((swap) => ({ ...part, [key]: swap })),
-      );
-    if (typeof part === 'number') return ODD_NUMBERS;
-    return typeof part === 'boolean' ? [!part] : [UNUSED_ID, 'a\0b', '\ud83d'];
-  };
-  return swaps(position).map(encode);
+export function forgedCursors(real: string | null | undefined): string[] {
+  return swapsOf(real ? decode(real) : [1, UNUSED_ID]).map(encode);
 }

@@ -1,4 +1,5 @@
 import type { Actor } from './row';
+import type { People } from './world';
 
 /** Text that the world plants, each piece in one place, so that finding it in an answer says what leaked. */
 export const PLANTED = {
@@ -35,9 +36,7 @@ interface Secret {
 const ADULTS: Actor[] = ['stranger', 'owner', 'moderator'];
 
 /** Every answer and frame in the matrix is searched for all of these. */
-export function secretsOf(
-  people: Record<'owner' | 'youth' | 'rival', { user: { email: string; birthDate: string; handle: string } }>,
-): Secret[] {
+export function secretsOf(people: People): Secret[] {
   const pin = (name: string, { lat, lng }: { lat: number; lng: number }) =>
     [lat, lng].map((degrees): Secret => ({ name, text: String(degrees), knownTo: ['owner'] }));
   return [
@@ -71,4 +70,12 @@ export function secretsOf(
     { name: "a report's note", text: PLANTED.reportNote, knownTo: [], atTheDesk: true },
     { name: 'a password hash', text: '$argon2', knownTo: [] },
   ];
+}
+
+export function leaksIn(text: string, people: People, reader: Actor, onDeskRoute = false) {
+  const mayKnow = ({ knownTo, atTheDesk }: Secret) =>
+    knownTo.includes(reader) || (atTheDesk && onDeskRoute && reader === 'moderator');
+  return secretsOf(people)
+    .filter((secret) => text.includes(secret.text) && !mayKnow(secret))
+    .map(({ name }) => `${reader} was shown ${name}`);
 }

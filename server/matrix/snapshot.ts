@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { TestServer } from '../testing/harness';
 
-// Triggers note which tables a call wrote to, so going back copies only those.
+// Triggers note which tables a call wrote to, so going back compares only those.
 const TAKE_SNAPSHOT = `
 create schema snapshot;
 create table snapshot.written (name text);
@@ -22,9 +22,10 @@ set session_replication_role = replica as $$
 declare changed record;
 begin
   for changed in select * from snapshot.writable where name in (select name from snapshot.written) loop
-    execute format('delete from public.%I', changed.name);
     execute format(
-      'insert into public.%1$I (%2$s) overriding system value select %2$s from snapshot.%1$I',
+      'delete from public.%1$I as live where live::text not in (select kept::text from snapshot.%1$I as kept);
+      insert into public.%1$I (%2$s) overriding system value select %2$s from snapshot.%1$I as kept
+      where kept::text not in (select live::text from public.%1$I as live)',
       changed.name, changed.list
     );
     return next changed.name;

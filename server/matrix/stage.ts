@@ -1,5 +1,6 @@
 import { API_PREFIX, pathOf, successStatus } from '@social-commerce/domain/api/endpoint';
 import { errorBodySchema } from '@social-commerce/domain/api/errors';
+import { sql } from 'kysely';
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { Pool } from 'undici';
@@ -48,6 +49,8 @@ async function startWithoutTimers() {
 /** A server that holds the world, and the means to play any row on it as any actor. */
 export async function openStage() {
   const server = await startWithoutTimers();
+  // Nothing here outlives the test, so nothing need wait for the disk.
+  await sql`set synchronous_commit = off`.execute(server.db);
   const world = await seedWorld(server);
   const restore = await takeSnapshot(server);
   const pool = new Pool(server.url);
