@@ -69,6 +69,10 @@ export const caseSchema = caseSummarySchema.extend({
 });
 export type Case = z.output<typeof caseSchema>;
 
+export function wasUpheld({ reports }: Case): boolean {
+  return reports.some((report) => report.status === 'actioned');
+}
+
 export const accountSummarySchema = memberSummarySchema.extend({ status: meSchema.shape.status });
 export type AccountSummary = z.output<typeof accountSummarySchema>;
 

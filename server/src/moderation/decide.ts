@@ -1,4 +1,4 @@
-import type { Case, CaseDecision } from '@social-commerce/domain/moderation/schemas';
+import { wasUpheld, type Case, type CaseDecision } from '@social-commerce/domain/moderation/schemas';
 import { canBeHidden, type ReportTarget } from '@social-commerce/domain/reports/schemas';
 import { sql } from 'kysely';
 
@@ -74,8 +74,10 @@ export async function decideCase(
       `You can't ${decision} this now. Another moderator may have decided already.`,
     );
   }
+  // Dismissing a late report must not undo an earlier decision to hide.
+  const restores = reported.content?.hidden && (decision === 'restore' || !wasUpheld(reported));
   if (canBeHidden(type) && decision === 'hide') await hide(tx, reported, type, reason);
-  else if (canBeHidden(type) && reported.content?.hidden) await restore(tx, reported, type);
+  else if (canBeHidden(type) && restores) await restore(tx, reported, type);
   else await settleReports(tx, sql`target_id = ${targetId} and status = 'open'`, 'dismissed');
   await logAction(tx, { moderatorId: viewer.id, action: decision, ...target, reason });
   return loadCase(tx.db, viewer, target);

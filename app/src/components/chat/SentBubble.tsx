@@ -54,6 +54,7 @@ export function SentBubble({ message, earlier, later, peer }: Props): ReactEleme
           {!own && (
             <View className="absolute -right-3 top-0">
               <IconButton
+                quiet
                 icon="outlined-flag"
                 label="Report message"
                 color="secondary"

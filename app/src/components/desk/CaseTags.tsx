@@ -8,7 +8,7 @@ import { Tag } from '@/components/ui/Tag';
 export function CaseTags({ reported }: { reported: CaseSummary }): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-1 py-1">
-      {reported.urgent && <Tag label="Under 18" tone="danger" icon="priority-high" />}
+      {reported.urgent && <Tag label="Priority" tone="danger" icon="shield" />}
       {reported.status === 'actioned' && <Tag label="Upheld" tone="accent" />}
       {reported.status === 'dismissed' && <Tag label="Dismissed" tone="success" />}
       {reported.content?.hidden && <Tag label="Hidden" tone="warning" icon="visibility-off" />}

@@ -1,9 +1,11 @@
-import type {
-  AccountSummary,
-  CaseDecision,
-  CaseSummary,
-  FlagDecision,
-  LogEntry,
+import {
+  wasUpheld,
+  type AccountSummary,
+  type Case,
+  type CaseDecision,
+  type CaseSummary,
+  type FlagDecision,
+  type LogEntry,
 } from '@social-commerce/domain/moderation/schemas';
 import type { ReportTargetType } from '@social-commerce/domain/reports/schemas';
 
@@ -24,10 +26,8 @@ const ALSO_ON_HIDING: Partial<Record<ReportTargetType, string>> = {
   promotion: ' The promotion and its bill end for good.',
 };
 
-export function caseDecisionWords(
-  decision: CaseDecision,
-  { targetType, content }: CaseSummary,
-): DecisionWords {
+export function caseDecisionWords(decision: CaseDecision, reported: Case): DecisionWords {
+  const { targetType, content } = reported;
   const noun = TARGET_NOUNS[targetType];
   const words: Record<CaseDecision, DecisionWords> = {
     hide: {
@@ -44,9 +44,10 @@ export function caseDecisionWords(
     },
     dismiss: {
       label: 'Dismiss',
-      consequence: content?.hidden
-        ? "It shows again, and the same people can't hide it a second time."
-        : 'The reports are closed, and nothing else changes.',
+      consequence:
+        content?.hidden && !wasUpheld(reported)
+          ? "It shows again, and the same people can't hide it a second time."
+          : 'The reports are closed, and nothing else changes.',
       done: 'Dismissed',
     },
   };

@@ -47,7 +47,7 @@ export function ReportSheet({ target, open, onClose, onSent }: Props): ReactElem
     <Sheet open={open} onClose={onClose} title={`Report this ${TARGET_NOUNS[target.targetType]}`}>
       <Text tone="secondary">
         {target.targetType === 'message'
-          ? "A moderator reads this message and the few before it. The sender isn't told about your report."
+          ? 'A moderator reads this message and the few before it.'
           : 'Only moderators see who made a report.'}
       </Text>
       <View role="radiogroup" aria-label="What is wrong?" className="gap-2">

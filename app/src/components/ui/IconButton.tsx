@@ -16,6 +16,8 @@ interface Props {
   /** `overlay` is for buttons on a photo, a video or a map. */
   variant?: 'plain' | 'filled' | 'primary' | 'overlay';
   color?: IconColor;
+  /** A smaller glyph in the same tap area, for an action that repeats down a list. */
+  quiet?: boolean;
   unread?: number;
   disabled?: boolean;
   className?: string;
@@ -27,6 +29,7 @@ export function IconButton({
   onPress,
   variant = 'plain',
   color = variant === 'primary' || variant === 'overlay' ? 'white' : 'primary',
+  quiet = false,
   unread = 0,
   disabled = false,
   className,
@@ -39,7 +42,7 @@ export function IconButton({
       onPress={() => onPress()}
       className={classes(discClasses({ variant }), disabled && 'opacity-40', className)}
     >
-      <Icon name={icon} color={color} />
+      <Icon name={icon} color={color} size={quiet ? 16 : undefined} />
       <CountBadge count={unread} className="absolute right-0 top-0" />
     </Pressable>
   );

@@ -26,6 +26,9 @@ const PANELS = [
   { value: 'log', label: 'Log', Panel: ActionLog },
 ] as const;
 
+// In one row, half of the queues would lie beyond the edge of a phone.
+const ROWS = [PANELS.slice(0, 4), PANELS.slice(4)];
+
 export function DeskScreen({ route, navigation }: ScreenProps<'Desk'>): ReactElement {
   const { isModerator } = useMe();
   const { value, Panel } = PANELS.find((panel) => panel.value === route.params?.panel) ?? PANELS[0];
@@ -33,12 +36,15 @@ export function DeskScreen({ route, navigation }: ScreenProps<'Desk'>): ReactEle
     <Screen header={<Header title="Moderator's desk" />}>
       {isModerator ? (
         <>
-          <TopTabs
-            scrollable
-            tabs={PANELS}
-            value={value}
-            onChange={(panel) => navigation.setParams({ panel })}
-          />
+          {ROWS.map((tabs, row) => (
+            <TopTabs
+              key={row}
+              scrollable
+              tabs={tabs}
+              value={value}
+              onChange={(panel) => navigation.setParams({ panel })}
+            />
+          ))}
           <Panel />
         </>
       ) : (
