@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -9,9 +7,11 @@ import { daysBilled, TIER_SHARES, tierSchema } from './terms';
 const SLOTS = 100_000;
 const TIERS = tierSchema.options;
 
-function seeded(seed: string) {
-  let turn = 0;
-  return () => createHash('md5').update(`${seed}${turn++}`).digest().readUInt32BE() / 2 ** 32;
+/** Lehmer's generator. */
+function seeded(seed: number) {
+  const modulus = 2 ** 31 - 1;
+  let state = seed;
+  return () => (state = (state * 48_271) % modulus) / modulus;
 }
 
 const tenOfEach = TIERS.flatMap((tier) =>
@@ -19,7 +19,7 @@ const tenOfEach = TIERS.flatMap((tier) =>
 );
 
 test.each([1, 2, 50])('100,000 slots, %i for each fresh viewer, give each tier its share', (slotsEach) => {
-  const random = seeded('shares');
+  const random = seeded(2027);
   const filled = Array.from({ length: SLOTS / slotsEach }, () =>
     drawSlots(tenOfEach, slotsEach, undefined, random),
   ).flat();
@@ -40,16 +40,21 @@ test('every slot is filled, with no neighbours alike and no tired ad while there
     })
     .map((all): Candidate[] => all.map((candidate, n) => ({ ...candidate, id: `p${n}` })));
   fc.assert(
-    fc.property(pools, fc.constantFrom(undefined, 'p0', 'gone'), fc.string(), (pool, previous, seed) => {
-      const drawn = drawSlots(pool, 6, previous, seeded(seed));
-      expect(drawn).toHaveLength(6);
-      drawn.forEach((id, place) => {
-        const last = drawn[place - 1] ?? previous;
-        if (pool.length > 1) expect(id).not.toBe(last);
-        if (pool.some((other) => other.id !== last && !other.givesWay))
-          expect(pool.find((candidate) => candidate.id === id)?.givesWay).toBe(false);
-      });
-    }),
+    fc.property(
+      pools,
+      fc.constantFrom(undefined, 'p0', 'gone'),
+      fc.integer({ min: 1, max: 2 ** 30 }),
+      (pool, previous, seed) => {
+        const drawn = drawSlots(pool, 6, previous, seeded(seed));
+        expect(drawn).toHaveLength(6);
+        drawn.forEach((id, place) => {
+          const last = drawn[place - 1] ?? previous;
+          if (pool.length > 1) expect(id).not.toBe(last);
+          if (pool.some((other) => other.id !== last && !other.givesWay))
+            expect(pool.find((candidate) => candidate.id === id)?.givesWay).toBe(false);
+        });
+      },
+    ),
   );
   expect(drawSlots([], 3, undefined, Math.random)).toEqual([]);
 });

@@ -25,7 +25,7 @@ export const newPromotionSchema = targetSchema.extend({
 export type NewPromotion = z.output<typeof newPromotionSchema>;
 
 /** What a card draws of its target. The advertiser, the moderator and the reader all get the same. */
-export const previewSchema = z.discriminatedUnion('type', [
+const previewSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('post'), text: z.string(), mediaUrls: z.array(z.string()) }),
   z.object({
     type: z.literal('reel'),
@@ -63,7 +63,7 @@ const identitySchema = targetSchema.extend({
 });
 
 /** A promotion as one reader was served it, in one slot. */
-export const servedPromotionSchema = identitySchema.extend({
+const servedPromotionSchema = identitySchema.extend({
   preview: previewSchema,
   /** A cached card is not shown from this time on. */
   endsAt: timestampSchema,

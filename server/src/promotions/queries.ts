@@ -23,7 +23,7 @@ import { isOpen } from './ending';
 import { loadPreviews } from './previews';
 import type { StoredPromotion } from './tables';
 
-export interface AdvertisedRow extends StoredPromotion {
+interface AdvertisedRow extends StoredPromotion {
   advertiser: MemberSummary;
 }
 

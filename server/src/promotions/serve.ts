@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { drawSlots, type Candidate } from '@social-commerce/domain/promotions/draw';
 import type { ServedPromotion } from '@social-commerce/domain/promotions/schemas';
 
@@ -20,7 +22,7 @@ export interface Placement {
   matching?: () => Promise<Condition>;
 }
 
-export interface Slots {
+interface Slots {
   count: number;
   /** The promotion in the slot before these. */
   previousId: string | undefined;
@@ -46,6 +48,8 @@ async function drawCards(
 ): Promise<Card[]> {
   const pool = await promotionPool(context)(viewer, placement.listingsOnly);
   if (pool.length === 0) return [];
+  // The list's own query leaves first, so that this work fills the wait for it.
+  await setImmediate();
 
   async function drawFrom(candidates: Candidate[]): Promise<Card[]> {
     const ids = drawSlots(candidates, slots.count, slots.previousId, Math.random);
