@@ -4,8 +4,8 @@ import { migrations } from '../migrations';
 import type { Db } from './tables';
 
 /** Kysely takes a lock, so processes that start together apply each migration once. */
-export async function migrate(db: Db): Promise<void> {
-  const steps = Object.entries(migrations).map(([name, statements]): [string, Migration] => [
+export async function migrate(db: Db, wanted = migrations): Promise<void> {
+  const steps = Object.entries(wanted).map(([name, statements]): [string, Migration] => [
     name,
     { up: async (transaction) => void (await sql.raw(statements).execute(transaction)) },
   ]);
