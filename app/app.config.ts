@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import appPackage from './package.json';
+
 const APP_ID = 'app.socialcommerce';
 const CAMERA_REASON = 'Take photos and record reels that you choose to share.';
 const MICROPHONE_REASON = 'Record the sound of your reels.';
@@ -17,7 +19,7 @@ const config: ExpoConfig = {
   name: 'Social Commerce',
   slug: 'social-commerce',
   scheme: 'socialcommerce',
-  version: '1.0.0',
+  version: appPackage.version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import Constants from 'expo-constants';
 import { createTransform, type PersistConfig, type PersistedState } from 'redux-persist';
 
 import { CACHE_KEY } from '@/api/cache';
 
+import appPackage from '../../package.json';
 import { cacheSnapshot, type CacheEntry } from './cacheSnapshot';
 import { memberSlices } from './memberSlices';
 import { memberStorage } from './memberStorage';
@@ -14,7 +14,7 @@ type Config = Omit<PersistConfig<unknown>, 'stateReconciler'>;
 const common = { keyPrefix: '', timeout: 0 };
 
 /** 1.2.3 becomes 1002003. */
-const appVersion = (Constants.expoConfig?.version ?? '0')
+const appVersion = appPackage.version
   .split('.')
   .reduce((total, part) => total * 1000 + parseInt(part, 10), 0);
 
