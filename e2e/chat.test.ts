@@ -103,7 +103,7 @@ test('the queue outlives a restart and a lost acknowledgement, in order and once
   await page.route('**/api/v1/**', () => undefined);
   await page.goto('/inbox');
   await expect(button(page, /^Ben/)).toBeVisible();
-  await expect(page.getByText(/You're offline/)).toBeVisible();
+  await expect(page.getByText('The connection is slow. Showing what was saved.')).toBeVisible();
 });
 
 test('a teen shares a listing, and thinks again before sending a phone number', async ({

@@ -2,11 +2,10 @@ import { pathOf, SERVER_TIME_HEADER, type Endpoint } from '@social-commerce/doma
 import { create } from 'axios';
 
 import { serverUrl } from './address';
-import { noteConnection } from './connection';
+import { timeRequest } from './connection';
 import { failureOf, isGatewayStatus, unreachable } from './errors';
 import { noteServerTime } from './serverClock';
 
-const SLOW_AFTER_MS = 4000;
 const GIVE_UP_AFTER_MS = 20_000;
 
 export const http = create({ validateStatus: null });
@@ -26,7 +25,7 @@ export interface Reply {
 export async function send(endpoint: Endpoint, parts: RequestParts, accessToken?: string): Promise<Reply> {
   const url = serverUrl(pathOf(endpoint, parts.params as Record<string, unknown> | undefined));
   const askedAt = Date.now();
-  const slowTimer = setTimeout(() => noteConnection({ server: 'slow' }), SLOW_AFTER_MS);
+  const ended = timeRequest();
   try {
     const reply = await http.request<unknown>({
       method: endpoint.method,
@@ -41,13 +40,11 @@ export async function send(endpoint: Endpoint, parts: RequestParts, accessToken?
       timeout: GIVE_UP_AFTER_MS,
     });
     noteServerTime(Number(reply.headers[SERVER_TIME_HEADER]), askedAt);
-    noteConnection({ server: isGatewayStatus(reply.status) ? 'unreachable' : 'answering' });
+    ended(!isGatewayStatus(reply.status));
     return reply;
   } catch {
-    noteConnection({ server: 'unreachable' });
+    ended(false);
     throw unreachable();
-  } finally {
-    clearTimeout(slowTimer);
   }
 }
 

@@ -5,7 +5,7 @@ import {
   type ServerFrame,
 } from '@social-commerce/domain/socket/frames';
 
-import { hasNetwork, noteConnection } from '@/api/connection';
+import { hasNetwork, noteReached } from '@/api/connection';
 import type { Credentials } from '@/api/credentials';
 import { createSignal } from '@/api/signal';
 import { renewCredentials, signInLost } from '@/api/tokenRefresh';
@@ -48,7 +48,7 @@ function receive(frame: ServerFrame): void {
   if (frame.type === 'ready') {
     ready = true;
     failures = 0;
-    noteConnection({ server: 'answering' });
+    noteReached();
   }
   frames.emit(frame);
   if (frame.type === 'ready' || frame.type === 'resync') caughtUp.emit();

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useOnline } from '@/hooks/useOnline';
+import { useOfflineCause, useOnline } from '@/hooks/useOnline';
 
 /** Draws nothing while online. */
 export function OfflineBanner({
@@ -11,6 +11,7 @@ export function OfflineBanner({
 }: {
   message?: string;
 }): ReactElement | null {
+  const cause = useOfflineCause();
   if (useOnline()) return null;
   return (
     <View
@@ -19,7 +20,7 @@ export function OfflineBanner({
     >
       <Icon name="cloud-off" size={18} color="warning" />
       <Text variant="small" tone="warning" className="flex-1">
-        {`You're offline. ${message}`}
+        {`${cause} ${message}`}
       </Text>
     </View>
   );
