@@ -26,7 +26,7 @@ test('a seller restocks, edits, copies and removes from My store', async ({ serv
   }
 
   await test.step('the overview leads to what is sold out', async () => {
-    await expect(page.getByText('1 order to hand over')).toBeVisible();
+    await expect(page.getByText('1 order to get ready')).toBeVisible();
     await expect(page.getByText('1 auction ending within a day')).toBeVisible();
     await expect(page.getByText('BBD 45.50')).toBeVisible();
     await expectAccessible(page);

@@ -19,6 +19,8 @@ const detailFields = z.object({
   /** For its seller: an ended auction that found no buyer, and has not been relisted. */
   canRelist: z.boolean(),
   relistedAsId: idSchema.nullable(),
+  /** The viewer's newest order for it that is neither completed nor cancelled. */
+  openOrderId: idSchema.nullable(),
 });
 
 const commonFields = z.object({

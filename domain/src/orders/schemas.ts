@@ -34,6 +34,8 @@ export const orderSchema = z.object({
   shippingAddress: z.string().nullish(),
   /** It can't be accepted until the buyer gives an address. */
   awaitsAddress: z.boolean(),
+  /** Others took the stock first, so it can't be accepted until there is more. */
+  awaitsStock: z.boolean(),
   /** Where to collect it: the public pin at first, and the seller's own once accepted. */
   location: pinSchema.nullable(),
   locationIsExact: z.boolean(),

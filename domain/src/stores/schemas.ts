@@ -26,7 +26,7 @@ export const SALES_WEEKS = 12;
 
 export const storeOverviewSchema = z.object({
   ordersToAccept: z.int(),
-  /** Accepted or ready. */
+  ordersToGetReady: z.int(),
   ordersToHandOver: z.int(),
   shelves: z.record(shelfSchema, z.int()),
   /** Orders completed in each of the last 12 spans of 7 days, oldest first. */

@@ -15,7 +15,10 @@ export function notificationReaches(adultsBornBy: CalendarDate): Condition {
     (${actor} is null or (${isActive(actor)} and not ${eitherBlocks(recipient, actor)}))
     and not (
       notifications.kind <> 'order'
-      and exists (select from listings as goods where goods.id = notifications.listing_id and goods.adults_only)
+      and exists (
+        select from listings as goods
+        where goods.id = notifications.listing_id and goods.adults_only and goods.seller_id <> ${recipient}
+      )
       and ${isTeenMember(recipient, adultsBornBy)}
     )
     and not (

@@ -17,6 +17,7 @@ interface DetailRow extends ListingRow {
   seller_record: SellerRecord;
   notes: Note[] | null;
   can_relist: boolean;
+  open_order_id: string | null;
 }
 
 const STORE_LOGO = sql<string | null>`(select logo_url from stores where stores.id = listings.store_id)`.as(
@@ -35,7 +36,18 @@ export function selectDetails(
   now: Date,
 ): SelectQueryBuilder<Tables, 'listings', DetailRow> {
   const canRelist = sql<boolean>`case when listings.seller_id = ${viewer.id} then ${relistable(now)} else false end`;
-  return selectListings(db, viewer).select([STORE_LOGO, SELLER_RECORD, NOTES, canRelist.as('can_relist')]);
+  const openOrder = sql<string | null>`(
+    select id from orders
+    where listing_id = listings.id and buyer_id = ${viewer.id} and status not in ('completed', 'cancelled')
+    order by created_at desc limit 1
+  )`;
+  return selectListings(db, viewer).select([
+    STORE_LOGO,
+    SELLER_RECORD,
+    NOTES,
+    canRelist.as('can_relist'),
+    openOrder.as('open_order_id'),
+  ]);
 }
 
 export function presentDetails(row: DetailRow, viewer: Viewer): Listing {
@@ -47,6 +59,7 @@ export function presentDetails(row: DetailRow, viewer: Viewer): Listing {
     flagged: row.flagged && row.seller_id === viewer.id,
     canRelist: row.can_relist && viewer.abilities.createAuctions,
     relistedAsId: row.relisted_as,
+    openOrderId: row.open_order_id,
   };
 }
 

@@ -6,6 +6,7 @@ import type { Viewer } from '../access/viewer';
 import { announceAuction } from '../auctions/interventions';
 import { requireOwnUploads } from '../media/uploads';
 import { cancelPlacedFor } from '../orders/cancel';
+import { announcePinMoved } from '../orders/pin-moved';
 import { after, DAY, HOUR } from '../platform/clock';
 import { conflict, invalid, invalidFields } from '../platform/http/failure';
 import type { Tx } from '../platform/transaction';
@@ -80,5 +81,7 @@ export async function editListing(
   if (adultsOnly && !listing.adults_only)
     await cancelPlacedFor(tx, id, 'The listing was changed, and is now for adults only.');
   if (edited.type === 'auction') await announceAuction(tx, id);
+  if (edited.location?.lat !== before.location?.lat || edited.location?.lng !== before.location?.lng)
+    await announcePinMoved(tx, id);
   await listingChanged(tx, id);
 }

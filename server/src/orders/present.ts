@@ -87,6 +87,7 @@ export function presentOrder(row: OrderRow, viewer: Viewer, now: Date): Order {
     deliveryChoices: choosesDelivery ? deliveryChoices(row.listing?.offered ?? [], useDelivery) : [],
     ...(useDelivery && { shippingAddress: isParty && row.buyer ? row.shipping_address : null }),
     awaitsAddress: row.status === 'placed' && lacksAddress(row.delivery, row.shipping_address),
+    awaitsStock: row.status === 'placed' && row.listing !== null && row.listing.stock < row.qty,
     ...meetingPlace(row, viewer),
     note: row.buyer && row.note && readableBy(viewer, row.note),
     status: row.status,

@@ -17,7 +17,7 @@ import type { StoredOrder } from './tables';
 export interface OrderRow extends StoredOrder {
   buyer: MemberSummary | null;
   seller: MemberSummary | null;
-  listing: { offered: Delivery[]; exactPin: Pin | null; publicPin: Pin | null } | null;
+  listing: { offered: Delivery[]; stock: number; exactPin: Pin | null; publicPin: Pin | null } | null;
   in_touch: boolean;
   reviewed_by: string[];
   /** Each asker's latest request, by their id. */
@@ -51,7 +51,8 @@ const DETAILS = [
   party('orders.seller_id').as('seller'),
   sql
     .raw<OrderRow['listing']>(
-      `(select json_build_object('offered', delivery_options, 'exactPin', ${pin('exact')}, 'publicPin', ${pin('public')})
+      `(select json_build_object('offered', delivery_options, 'stock', quantity,
+        'exactPin', ${pin('exact')}, 'publicPin', ${pin('public')})
       from listings where listings.id = orders.listing_id)`,
     )
     .as('listing'),

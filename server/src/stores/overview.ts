@@ -30,7 +30,8 @@ export async function loadOverview(db: Db, sellerId: string, now: Date): Promise
     orders
       .select([
         sql<number>`count(*) filter (where status = 'placed')::int`.as('ordersToAccept'),
-        sql<number>`count(*) filter (where status in ('accepted', 'ready'))::int`.as('ordersToHandOver'),
+        sql<number>`count(*) filter (where status = 'accepted')::int`.as('ordersToGetReady'),
+        sql<number>`count(*) filter (where status = 'ready')::int`.as('ordersToHandOver'),
       ])
       .executeTakeFirstOrThrow(),
     sales

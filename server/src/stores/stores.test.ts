@@ -87,13 +87,16 @@ test('the overview counts what needs doing, and sales by week and currency', asy
   await sell(owner, buyer, boats.id, { qty: 1_000_000 });
   await sell(owner, buyer, fans.id, { steps: ['accepted'] });
   await sell(owner, buyer, fans.id, { steps: [] });
+  await sell(owner, buyer, fans.id, { steps: ['accepted', 'ready'] });
+  await sell(owner, buyer, fans.id, { steps: ['accepted', 'ready'] });
   const ending = await listAuction(owner);
   await listAuction(owner, { auctionDays: 3 });
 
   const overview = await owner.call(storeEndpoints.overview);
   expect(overview).toMatchObject({
     ordersToAccept: 1,
-    ordersToHandOver: 1,
+    ordersToGetReady: 1,
+    ordersToHandOver: 2,
     shelves: { active: 3, ending: 1, sold_out: 1, ended: 0 },
     takings: [
       { currency: 'BBD', amount: '136.50' },

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { thumbnailUrl } from '@social-commerce/domain/media/schemas';
 import type { Point } from '@social-commerce/domain/search/distance';
 import type { MappedListing } from '@social-commerce/domain/search/endpoints';
 import type { ReactElement } from 'react';
@@ -34,7 +35,12 @@ export function ClusterSheet({ listings, from, onClose }: Props): ReactElement {
           subtitle={[
             ...new Set([offerLabel(listing), TYPE_LABELS[listing.type], formatDistance(from, listing)]),
           ].join(' · ')}
-          leading={<Picture uri={listing.photoUrl} className="h-16 w-16 rounded-lg" />}
+          leading={
+            <Picture
+              uri={listing.photoUrl && thumbnailUrl(listing.photoUrl)}
+              className="h-16 w-16 rounded-lg"
+            />
+          }
           onPress={() => {
             onClose();
             navigation.navigate('Listing', { id: listing.id });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { thumbnailUrl } from '@social-commerce/domain/media/schemas';
 import type { Listing } from '@social-commerce/domain/listings/schemas';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
@@ -22,7 +23,10 @@ export function ListingTile({ listing, children }: { listing: Listing; children:
       onPress={() => navigation.navigate('Listing', { id: listing.id })}
       className="gap-0.5 p-2 active:opacity-70"
     >
-      <Picture uri={listing.photoUrls[0]} className="mb-1.5 aspect-square w-full rounded-xl">
+      <Picture
+        uri={listing.photoUrls[0] && thumbnailUrl(listing.photoUrls[0])}
+        className="mb-1.5 aspect-square w-full rounded-xl"
+      >
         <View className="absolute inset-x-2 top-2 items-start">{children}</View>
       </Picture>
       <Text variant="strong" tabular className="font-bold">

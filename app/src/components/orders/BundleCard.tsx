@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { thumbnailUrl } from '@social-commerce/domain/media/schemas';
 import type { Order } from '@social-commerce/domain/orders/schemas';
 import type { Party } from '@social-commerce/domain/orders/steps';
 import type { ReactElement } from 'react';
@@ -32,7 +33,9 @@ export function BundleCard({ orders, role }: { orders: [Order, ...Order[]]; role
           key={order.id}
           title={order.title}
           subtitle={order.awaitsAddress ? `${totalOf([order])} · No address yet` : totalOf([order])}
-          leading={<Picture uri={order.photoUrl} className="h-11 w-11 rounded-lg" />}
+          leading={
+            <Picture uri={order.photoUrl && thumbnailUrl(order.photoUrl)} className="h-11 w-11 rounded-lg" />
+          }
           onPress={() => navigation.navigate('Order', { id: order.id })}
           className="px-0"
         />

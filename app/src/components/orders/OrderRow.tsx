@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { thumbnailUrl } from '@social-commerce/domain/media/schemas';
 import type { Order } from '@social-commerce/domain/orders/schemas';
 import { forwardStep, type Party } from '@social-commerce/domain/orders/steps';
 import type { ReactElement } from 'react';
@@ -20,7 +21,9 @@ export function OrderRow({ order, role }: { order: Order; role: Party }): ReactE
     <Row
       title={titleOf(order)}
       subtitle={`${role === 'buyer' ? 'From' : 'To'} ${otherName(order, role)} · ${day}`}
-      leading={<Picture uri={order.photoUrl} className="h-16 w-16 rounded-xl" />}
+      leading={
+        <Picture uri={order.photoUrl && thumbnailUrl(order.photoUrl)} className="h-16 w-16 rounded-xl" />
+      }
       onPress={() => navigation.navigate('Order', { id: order.id })}
     >
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-1">

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { thumbnailUrl } from '@social-commerce/domain/media/schemas';
 import type { Listing } from '@social-commerce/domain/listings/schemas';
 import { formatMoney, toAmount, toCents } from '@social-commerce/domain/money/amount';
 import { MAX_NOTE_LENGTH, newOrderSchema } from '@social-commerce/domain/orders/schemas';
@@ -66,7 +67,12 @@ export function OrderSheet({ listing, offer, open, onClose }: Props): ReactEleme
       <Row
         title={listing.title}
         subtitle={listing.storeName}
-        leading={<Picture uri={listing.photoUrls[0] ?? null} className="h-14 w-14 rounded-xl" />}
+        leading={
+          <Picture
+            uri={listing.photoUrls[0] && thumbnailUrl(listing.photoUrls[0])}
+            className="h-14 w-14 rounded-xl"
+          />
+        }
         className="-my-3 px-0"
       />
       {Math.max(listing.quantity, qty) > 1 && (

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { thumbnailUrl } from '@social-commerce/domain/media/schemas';
 import type { Order } from '@social-commerce/domain/orders/schemas';
 import { forwardStep, type Party } from '@social-commerce/domain/orders/steps';
 import { useState, type ReactElement } from 'react';
@@ -66,7 +67,9 @@ export function OrderView({ order, role }: { order: Order; role: Party }): React
         <Row
           title={titleOf(order)}
           subtitle={DELIVERY_LABELS[order.delivery]}
-          leading={<Picture uri={order.photoUrl} className="h-20 w-20 rounded-xl" />}
+          leading={
+            <Picture uri={order.photoUrl && thumbnailUrl(order.photoUrl)} className="h-20 w-20 rounded-xl" />
+          }
           onPress={openListing}
           className="-my-3 px-0"
         >

@@ -13,7 +13,7 @@ export const OFFER_WORDS: Record<
   sale: { action: 'Order', send: 'Place order', sent: 'Order placed', icon: 'shopping-bag' },
   trade: { action: 'Offer trade', send: 'Send offer', sent: 'Offer sent', icon: 'swap-horiz' },
   free: { action: 'Request', send: 'Send request', sent: 'Request sent', icon: 'volunteer-activism' },
-  auction: { action: 'Buy now', send: 'Confirm purchase', sent: 'It is yours', icon: 'bolt' },
+  auction: { action: 'Buy now', send: 'Confirm purchase', sent: 'Order placed', icon: 'bolt' },
 };
 
 export interface Offer {

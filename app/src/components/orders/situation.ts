@@ -38,6 +38,13 @@ export function situationOf(order: Order, role: Party): Situation {
     const [title, message] = role === 'buyer' ? buyer : seller;
     return { tone, title, message };
   };
+  if (order.awaitsStock) {
+    return say(
+      ['Not enough left for now', `${other} can accept if more comes in by ${due}. You can wait, or cancel.`],
+      ['Not enough left', `Open the listing to restock it, or decline. The order lapses on ${due}.`],
+      'warning',
+    );
+  }
   if (order.awaitsAddress) {
     return say(
       ['Add your address', `${other} can't accept until you do. The order lapses on ${due}.`],

@@ -8,35 +8,34 @@ import { plural } from '@/lib/plural';
 import { useAppSelector } from '@/redux/hooks';
 import { DraftRow } from './DraftRow';
 
+const ORDER_TASKS = [
+  { status: 'placed', count: 'ordersToAccept', verb: 'accept', icon: 'move-to-inbox' },
+  { status: 'accepted', count: 'ordersToGetReady', verb: 'get ready', icon: 'inventory-2' },
+  { status: 'ready', count: 'ordersToHandOver', verb: 'hand over', icon: 'handshake' },
+] as const;
+
 interface Props {
   overview: StoreOverview;
   onShelf: (shelf: Shelf) => void;
 }
 
-export function StoreTasks({
-  overview: { ordersToAccept, ordersToHandOver, shelves },
-  onShelf,
-}: Props): ReactElement {
+export function StoreTasks({ overview, onShelf }: Props): ReactElement {
   const navigation = useNavigation();
   const drafts = Object.entries(useAppSelector((state) => state.listingDrafts));
-  const allDone = ordersToAccept + ordersToHandOver + shelves.ending + shelves.sold_out + drafts.length === 0;
+  const { shelves } = overview;
+  const orderTasks = ORDER_TASKS.filter(({ count }) => overview[count] > 0);
+  const allDone = orderTasks.length + shelves.ending + shelves.sold_out + drafts.length === 0;
 
   return (
     <Section flush title="Needs doing">
-      {ordersToAccept > 0 && (
+      {orderTasks.map(({ count, icon, verb, status }) => (
         <Row
-          icon="move-to-inbox"
-          title={`${plural(ordersToAccept, 'order')} to accept`}
-          onPress={() => navigation.navigate('Orders', { role: 'seller', status: 'placed' })}
+          key={status}
+          icon={icon}
+          title={`${plural(overview[count], 'order')} to ${verb}`}
+          onPress={() => navigation.navigate('Orders', { role: 'seller', status })}
         />
-      )}
-      {ordersToHandOver > 0 && (
-        <Row
-          icon="handshake"
-          title={`${plural(ordersToHandOver, 'order')} to hand over`}
-          onPress={() => navigation.navigate('Orders', { role: 'seller' })}
-        />
-      )}
+      ))}
       {shelves.ending > 0 && (
         <Row
           icon="schedule"
