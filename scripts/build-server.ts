@@ -5,15 +5,20 @@ import { build } from 'esbuild';
 
 import manifest from '../package.json' with { type: 'json' };
 
-/** Bundles the server and the domain into `dist/`. It takes a moment, so it isn't worth checking for staleness. */
-export async function buildServer(): Promise<void> {
+const SERVER_ENTRIES = {
+  cli: 'server/src/cli.ts',
+  'embedded-worker': 'server/src/platform/database/embedded-worker.ts',
+};
+
+/** Bundles the server and the domain. It takes a moment, so it isn't worth checking for staleness. */
+export async function buildServer(
+  entryPoints: Record<string, string> = SERVER_ENTRIES,
+  outdir = 'dist',
+): Promise<void> {
   const { outputFiles } = await build({
     absWorkingDir: path.join(import.meta.dirname, '..'),
-    entryPoints: {
-      cli: 'server/src/cli.ts',
-      'embedded-worker': 'server/src/platform/database/embedded-worker.ts',
-    },
-    outdir: 'dist',
+    entryPoints,
+    outdir,
     bundle: true,
     platform: 'node',
     target: 'node20',

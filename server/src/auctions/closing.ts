@@ -112,7 +112,8 @@ async function settledEverywhere({ db, clock }: Context, end: Date): Promise<Dat
 
 export async function closeDueAuctions(context: Context): Promise<void> {
   // A bid that came in time may still be waiting behind another auction's commit.
-  const latest = await selectDue(context.db, bidQueue(context).decidedUntil())
+  const decidedUntil = bidQueue(context).oldestUndecided()?.receivedAt ?? context.clock();
+  const latest = await selectDue(context.db, decidedUntil)
     .orderBy('auction_ends_at', 'desc')
     .limit(1)
     .modifyEnd(PREPARED)

@@ -110,12 +110,13 @@ test.runIf(POSTGRES_URL)(
     const blocker = await server.db.startTransaction().execute();
     await blocker.selectFrom('listings').select('id').where('id', '=', busy.id).forUpdate().execute();
     const bids = [busy, ending].map(({ id }) =>
-      bidQueue(other.context).place({
+      bidQueue(other.context).submit({
         bidder,
         listingId: id,
         kind: 'plain',
         amount: 5000,
         clientId: undefined,
+        receivedAt: other.context.clock(),
       }),
     );
     await expect.poll(() => oldestInFlight(server.db), { timeout: 10 * SECOND }).not.toBe(Infinity);

@@ -22,12 +22,13 @@ const CLOSE_EVERY_MS = 500;
 function biddingRoutes(context: Context): Route[] {
   return [
     route(endpoints.bid, ({ viewer, params, body: { amount, maxAmount, clientId } }) =>
-      bidQueue(context).place({
+      bidQueue(context).submit({
         bidder: viewer,
         listingId: params.id,
         kind: amount === undefined ? 'auto' : 'plain',
         amount: toCents(amount ?? maxAmount ?? ''),
         clientId,
+        receivedAt: context.clock(),
       }),
     ),
     route(endpoints.history, ({ viewer, params, query }) =>

@@ -22,8 +22,8 @@ export interface Notice {
 }
 
 /** Writes any number of notices in one statement, inside the transaction of their cause. */
-export async function notify(tx: Tx, notices: readonly Notice[]): Promise<void> {
-  if (notices.length === 0) return;
+export function notify(tx: Tx, notices: readonly Notice[]): Promise<void> {
+  if (notices.length === 0) return Promise.resolve();
   const latest = new Map<string, object>();
   for (const notice of notices) {
     const id = newId();
@@ -42,7 +42,7 @@ export async function notify(tx: Tx, notices: readonly Notice[]): Promise<void> 
       created_at: tx.now,
     });
   }
-  const { rows } = await sql<{ id: string; user_id: string }>`
+  const statement = sql<{ id: string; user_id: string }>`
     insert into notifications
     select notifications.*
     from json_populate_recordset(null::notifications, ${JSON.stringify([...latest.values()])}) as notifications
@@ -53,8 +53,11 @@ export async function notify(tx: Tx, notices: readonly Notice[]): Promise<void> 
     on conflict (user_id, collapse_key) where collapse_key is not null do update set
       kind = excluded.kind, title = excluded.title, body = excluded.body, target_type = excluded.target_type,
       target_id = excluded.target_id, actor_id = excluded.actor_id, read = false, created_at = excluded.created_at
-    returning id, user_id ${PREPARED}`.execute(tx.db);
-  for (const row of rows) tx.emit({ type: 'notification.new', userId: row.user_id, notificationId: row.id });
+    returning id, user_id ${PREPARED}`;
+  return tx.send(statement, (rows) => {
+    for (const row of rows)
+      tx.emit({ type: 'notification.new', userId: row.user_id, notificationId: row.id });
+  });
 }
 
 /** Removes the notice with this `collapseKey`, once the member has seen what it was about. */

@@ -8,7 +8,7 @@ import { takeBuyNow } from '../auctions/buy-now';
 import type { Context } from '../platform/context';
 import { createOnce } from '../platform/create-once';
 import { PREPARED } from '../platform/database/prepared';
-import { groupCommit } from '../platform/group-commit';
+import { GroupCommit } from '../platform/group-commit';
 import { conflict, Failure, forbidden, invalid, notFound } from '../platform/http/failure';
 import { transact, type Tx } from '../platform/transaction';
 import { refuseTerms } from './delivery';
@@ -158,9 +158,9 @@ async function buyNow(tx: Tx, { viewer, body }: Request): Promise<Order> {
 }
 
 export function createCheckout(context: Context): (viewer: Viewer, body: NewOrder) => Promise<Order> {
-  const place = groupCommit<Request, Order | typeof BUY_NOW>(context, placeBatch);
+  const queue = new GroupCommit<Request, Order | typeof BUY_NOW>(context, placeBatch);
   return async (viewer, body) => {
-    const answer = await place({ viewer, body });
+    const answer = await queue.submit({ viewer, body });
     return answer === BUY_NOW ? transact(context, (tx) => buyNow(tx, { viewer, body })) : answer;
   };
 }

@@ -6,7 +6,7 @@ import { SECOND } from '../clock';
 import type { Settings } from '../settings';
 import { startEmbeddedDatabase } from './embedded';
 import { migrate } from './migrate';
-import { withPreparedStatements } from './prepared';
+import { pipelined } from './pipeline';
 import type { Db, Tables } from './tables';
 
 export interface Database {
@@ -39,13 +39,14 @@ export async function openDatabase(settings: Settings, log: Logger): Promise<Dat
   const embedded = serverUrl ? undefined : await startEmbeddedDatabase(url ? null : settings.DATA_DIR);
   const pool = new pg.Pool({
     types,
+    pipeline: true,
     ...(embedded?.poolConfig ?? { connectionString: url, ...SERVER_POOL }),
   });
   // Without listeners, a dropped connection would end the process. Its query fails by itself.
   pool.on('error', (error) => log.warn({ err: error }, 'An idle database connection was lost'));
   pool.on('connect', (client) => client.on('error', () => {}));
 
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }) });
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: pipelined(pool) }) });
   const close = async (): Promise<void> => {
     await db.destroy();
     await embedded?.stop();
