@@ -20,7 +20,7 @@ export async function withAccessToken(attempt: (accessToken: string) => Promise<
 }
 
 export async function request(endpoint: Endpoint, parts: RequestParts): Promise<unknown> {
-  if (endpoint.path.startsWith('/auth/')) return answerOf(await send(endpoint, parts));
+  if (endpoint.anonymous || endpoint.path.startsWith('/auth/')) return answerOf(await send(endpoint, parts));
   return withAccessToken((accessToken) => send(endpoint, parts, accessToken));
 }
 

@@ -18,6 +18,8 @@ export interface Endpoint {
   response?: z.ZodType;
   /** Defaults to 200, or to 204 when there is no `response`. */
   status?: 201 | 202;
+  /** Called without signing in, as every route under `/auth/` is. */
+  anonymous?: true;
 }
 
 type RequestPart = 'params' | 'query' | 'body';

@@ -24,5 +24,6 @@ export const privacyEndpoints = {
     path: '/safety-contact',
     summary: 'Where to reach the operator about safety or privacy. Null if they have named no address',
     response: z.object({ email: z.string().nullable() }),
+    anonymous: true,
   },
 } as const satisfies Record<string, Endpoint>;

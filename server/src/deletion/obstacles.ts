@@ -10,7 +10,7 @@ function openOrderOf(member: MemberId): Condition {
   return sql`(${member} in (orders.buyer_id, orders.seller_id) and orders.status not in ('completed', 'cancelled'))`;
 }
 
-export function liveAuctionOf(member: MemberId): Condition {
+function liveAuctionOf(member: MemberId): Condition {
   return sql`(listings.seller_id = ${member} and listings.type = 'auction' and listings.status = 'active')`;
 }
 

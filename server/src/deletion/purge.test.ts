@@ -76,9 +76,7 @@ test('a purge leaves nothing of the member in any table or in the media folder',
 
   await member.call(deletionEndpoints.request, { body: { password: member.password } });
   const kept = async () => [await reload(friend, sale), await reload(friend, purchase)];
-  expect(JSON.stringify([await kept(), await friend.call(privacyEndpoints.export)])).not.toMatch(
-    new RegExp(`Zed|${MARK}(?! lamp| chair)`),
-  );
+  expect(JSON.stringify([await kept(), await friend.call(privacyEndpoints.export)])).not.toContain(MARK);
 
   server.clock.advance(14 * DAY);
   await server.runJobs();

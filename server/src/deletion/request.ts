@@ -3,33 +3,23 @@ import { PURGE_AFTER_DAYS } from '@social-commerce/domain/deletion/terms';
 import type { Viewer } from '../access/viewer';
 import { withPassword } from '../accounts/change-password';
 import { endSignIns } from '../accounts/sign-ins';
-import { cancelAuction, removeBidsOf } from '../auctions/interventions';
+import { endLiveBusiness } from '../moderation/live-business';
 import { refreshDesks } from '../moderation/log';
-import { cancelOpenOrdersOf } from '../orders/cancel';
 import { after, DAY } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { conflict } from '../platform/http/failure';
 import type { Tx } from '../platform/transaction';
 import { handOverGroups } from './groups';
-import { findObstacles, liveAuctionOf } from './obstacles';
+import { findObstacles } from './obstacles';
 
-/** Ends whatever would leave another member waiting for a deleted one. */
 export async function windUp(tx: Tx, userId: string): Promise<void> {
-  const auctions = await tx.db
-    .selectFrom('listings')
-    .select('id')
-    .where(liveAuctionOf(userId))
-    .orderBy('id')
-    .execute();
-  for (const { id } of auctions) await cancelAuction(tx, id, 'The seller has left.');
-  await removeBidsOf(tx, userId);
-  await cancelOpenOrdersOf(tx, userId);
+  await endLiveBusiness(tx, userId, 'The seller has left.');
   await tx.db.deleteFrom('second_chances').where('bidder_id', '=', userId).execute();
   await handOverGroups(tx, userId);
 }
 
 /** Signs the member out everywhere, hides all that they made, and starts the wait for the purge. */
-export async function beginDeletion(tx: Tx, userId: string): Promise<void> {
+async function beginDeletion(tx: Tx, userId: string): Promise<void> {
   await tx.db
     .updateTable('users')
     .set({ status: 'deleting', push_token: null, is_moderator: false })
@@ -41,6 +31,10 @@ export async function beginDeletion(tx: Tx, userId: string): Promise<void> {
     .onConflict((clash) => clash.doNothing())
     .execute();
   await tx.db.deleteFrom('reset_codes').where('user_id', '=', userId).execute();
+  await tx.db
+    .deleteFrom('notifications')
+    .where('listing_id', 'in', tx.db.selectFrom('listings').select('id').where('seller_id', '=', userId))
+    .execute();
   await endSignIns(tx, userId);
   await windUp(tx, userId);
   await refreshDesks(tx);

@@ -1,10 +1,13 @@
+import { sql } from 'kysely';
+
 import type { Condition } from '../access/members';
-import { cancelAuction } from '../auctions/interventions';
+import { cancelAuction, removeBidsOf } from '../auctions/interventions';
 import { refreshBidders } from '../auctions/notices';
+import { cancelOpenOrdersOf } from '../orders/cancel';
 import type { Tx } from '../platform/transaction';
 import { AUCTION_STOPPED } from './decide';
 
-export async function cancelAuctionsOf(tx: Tx, sellerId: string): Promise<void> {
+export async function cancelAuctionsOf(tx: Tx, sellerId: string, reason = AUCTION_STOPPED): Promise<void> {
   const live = await tx.db
     .selectFrom('listings')
     .select('id')
@@ -13,7 +16,7 @@ export async function cancelAuctionsOf(tx: Tx, sellerId: string): Promise<void> 
     .where('status', '=', 'active')
     .orderBy('id')
     .execute();
-  for (const { id } of live) await cancelAuction(tx, id, AUCTION_STOPPED);
+  for (const { id } of live) await cancelAuction(tx, id, reason);
 }
 
 /** Ends the open offers that meet a condition on `second_chances` and `listings`. */
@@ -29,4 +32,12 @@ export async function endSecondChances(tx: Tx, which: Condition): Promise<void> 
     .execute();
   const memberIds = ended.flatMap((offer) => [offer.seller_id, offer.bidder_id]);
   refreshBidders(tx, memberIds);
+}
+
+/** Ends whatever would leave others waiting for a member who is gone. */
+export async function endLiveBusiness(tx: Tx, id: string, auctionReason?: string): Promise<void> {
+  await cancelAuctionsOf(tx, id, auctionReason);
+  await removeBidsOf(tx, id);
+  await endSecondChances(tx, sql`${id} in (listings.seller_id, second_chances.bidder_id)`);
+  await cancelOpenOrdersOf(tx, id);
 }

@@ -3,14 +3,12 @@ import { sql } from 'kysely';
 
 import type { Viewer } from '../access/viewer';
 import { endSignIns } from '../accounts/sign-ins';
-import { removeBidsOf } from '../auctions/interventions';
 import { notify } from '../notifications/notify';
-import { cancelOpenOrdersOf } from '../orders/cancel';
 import { conflict } from '../platform/http/failure';
 import type { Tx } from '../platform/transaction';
 import { lockAccount } from './accounts';
 import { settleReports } from './decide';
-import { cancelAuctionsOf, endSecondChances } from './live-business';
+import { endLiveBusiness } from './live-business';
 import { logAction } from './log';
 
 /** Their content needs no change: every read already leaves out a member who is not active. */
@@ -26,10 +24,7 @@ export async function suspend(tx: Tx, viewer: Viewer, id: string, reason: string
     .where('id', '=', id)
     .execute();
   await endSignIns(tx, id);
-  await cancelAuctionsOf(tx, id);
-  await removeBidsOf(tx, id);
-  await endSecondChances(tx, sql`${id} in (listings.seller_id, second_chances.bidder_id)`);
-  await cancelOpenOrdersOf(tx, id);
+  await endLiveBusiness(tx, id);
   // Reports on their content stay open, since that content would come back with a reinstatement.
   const aboutThem = sql<boolean>`subject_id = ${id} and target_type in ('user', 'store') and status = 'open'`;
   await settleReports(tx, aboutThem, 'actioned');

@@ -8,8 +8,8 @@ export function DeletionEffects(): ReactElement {
   return (
     <Section title="What happens">
       <Point icon="visibility-off" title="Right away">
-        You are signed out everywhere, and nobody can see your profile, posts, messages or listings. There is
-        no way back.
+        You are signed out everywhere, and members no longer see your profile, posts, messages or listings.
+        There is no way back.
       </Point>
       <Point icon="delete-outline" title={`Within ${PURGE_AFTER_DAYS} days`}>
         {`Your account and everything that you wrote or uploaded are erased. An open report about you can hold this back until day ${PURGE_BY_DAY}.`}

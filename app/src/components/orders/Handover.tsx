@@ -11,6 +11,7 @@ import { placeOf } from './meetingPlan';
 
 function describe(order: Order): string {
   if (order.delivery !== 'pickup') return order.shippingAddress ?? 'No address is shown.';
+  if (!order.location && !order.canChat) return 'No place is shown.';
   if (!order.location) return 'There is no pin. Agree on a public place in the chat.';
   if (order.locationIsExact) return `Exact pin: ${placeOf(order)}`;
   return `Near ${order.location.label || 'here'}. The exact pin shows once the seller accepts.`;

@@ -87,7 +87,7 @@ export const PROTECTIONS: Record<keyof Abilities, Protection> = {
     ],
     adult: [
       'Anyone can follow you',
-      'Your reels, old ones too, are open to every member, and new posts start as public. To keep choosing who follows and comments, turn on "Approve followers".',
+      'Your reels, old ones too, are open to every member, and new posts start as public. To keep choosing who follows, watches and comments, turn on "Approve followers".',
     ],
   },
   exchangeContactDetails: {

@@ -17,7 +17,7 @@ export function ProtectionsScreen({ navigation }: ScreenProps<'Protections'>): R
       <Text tone="secondary">
         {isTeen
           ? 'These come with every account under 18, and lift on your 18th birthday. The app tells no other member your age.'
-          : 'Your teen protections have lifted. You can keep this one on:'}
+          : 'At 18 the teen protections lift. You can turn this one back on.'}
       </Text>
       {!isTeen && (
         <Section flush>
