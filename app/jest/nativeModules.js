@@ -17,8 +17,12 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 
 jest.mock('@rnmapbox/maps', () => {
-  const parts = ['MapView', 'Camera', 'ShapeSource', 'CircleLayer', 'FillLayer', 'LineLayer', 'SymbolLayer'];
-  const maps = { setAccessToken: jest.fn(), ...Object.fromEntries(parts.map((name) => [name, name])) };
+  const parts = ['MapView', 'MarkerView', 'ShapeSource', 'FillLayer', 'LineLayer'];
+  const maps = {
+    setAccessToken: jest.fn(),
+    Camera: () => null,
+    ...Object.fromEntries(parts.map((name) => [name, name])),
+  };
   return { __esModule: true, default: maps, ...maps };
 });
 
@@ -61,3 +65,20 @@ jest.mock('expo-video', () => {
   };
   return { VideoView: 'VideoView', useVideoPlayer: () => player, createVideoPlayer: () => player };
 });
+
+// FlashList draws no rows until it has measured itself.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(700),
+    measureFirstChildLayout: sized(700),
+    measureItemLayout: sized(100),
+  };
+});
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
