@@ -165,6 +165,10 @@ test('a flag is cleared, kept until the next edit, or ends in removal', async ()
   const stale = because(rum, { decision: 'clear', revision: flags[1]?.revision });
   expect((await moderator.attempt(desk.decideFlag, stale)).error.code).toBe('edited');
   expect(await lastActions(moderator, 3)).toEqual(['clear_flag', 'keep_flag', 'remove_listing']);
+
+  await moderator.call(desk.decideFlag, { ...about(rum), body: { decision: 'keep', reason: 'Checked' } });
+  await setAge(seller, 16);
+  expect(idsOf({ items: await queue() })).toEqual([rum.id]);
 });
 
 test('decisions on orders are logged with who and why', async () => {

@@ -48,6 +48,9 @@ async function limitListings(tx: Tx, id: string): Promise<void> {
     .where('seller_id', '=', id)
     .returning(['id', 'type', 'status'])
     .execute();
+  // "Adults only" was a verdict on an adult's listing, so it has to be judged again.
+  const own = tx.db.selectFrom('listings').select('id').where('seller_id', '=', id);
+  await tx.db.deleteFrom('kept_flags').where('listing_id', 'in', own).execute();
   for (const listing of listings) {
     if (listing.type === 'auction' && listing.status === 'removed') await announceAuction(tx, listing.id);
   }
