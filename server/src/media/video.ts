@@ -6,6 +6,8 @@ import {
   Conversion,
   FilePathSource,
   Input,
+  Logging,
+  LogLevel,
   MATROSKA,
   MP4,
   Mp4OutputFormat,
@@ -25,6 +27,9 @@ import type { CleanFile } from './receive';
 /** A minute at 240 frames a second is 14,400. A small file can claim billions. */
 const MAX_PACKETS = 30_000;
 const WRITE_BYTES = 2 ** 20;
+
+// It would print its complaints about a damaged file between the lines of the structured log.
+Logging.level = LogLevel.Silent;
 
 function unreadable(): Failure {
   return invalid('file', "This file isn't a video that we can read. Use an MP4, MOV or WebM.", 'bad_video');

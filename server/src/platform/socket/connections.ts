@@ -4,6 +4,11 @@ import type { WebSocket } from 'ws';
 // A client this far behind has stopped reading. It catches up by reconnecting.
 const MAX_UNSENT_BYTES = 256 * 1024;
 
+export function sendOrDrop(socket: WebSocket, json: string | Buffer): void {
+  if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
+  else socket.send(json, { binary: false });
+}
+
 /** One signed-in socket. */
 export class Connection {
   constructor(
@@ -22,8 +27,7 @@ export class Connection {
 
   /** For a frame that was serialised once for many sockets. */
   sendJson(json: string | Buffer): void {
-    if (this.socket.bufferedAmount > MAX_UNSENT_BYTES) this.socket.terminate();
-    else this.socket.send(json, { binary: false });
+    sendOrDrop(this.socket, json);
   }
 }
 

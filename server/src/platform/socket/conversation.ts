@@ -14,7 +14,7 @@ import type { Context } from '../context';
 import type { FrameHandlers } from '../feature';
 import { invalid, invalidFields, notSignedIn, tooOften } from '../http/failure';
 import { toFailure } from '../http/to-failure';
-import { Connection } from './connections';
+import { Connection, sendOrDrop } from './connections';
 
 const SIGN_IN_WITHIN_MS = 30 * SECOND;
 const MAX_WAITING_FRAMES = 500;
@@ -103,7 +103,6 @@ export class Conversation {
   }
 
   private send(frame: ServerFrame): void {
-    if (this.connection) this.connection.send(frame);
-    else this.socket.send(JSON.stringify(frame));
+    sendOrDrop(this.socket, JSON.stringify(frame));
   }
 }
