@@ -106,6 +106,8 @@ describe('access', () => {
 describe('bad input', () => {
   const FRAME_TOO_LARGE = 1009;
   const SECOND_SHAPES = [
+    "PUT /uploads/:id: the owner's webm",
+    "PUT /uploads/:id: the owner's mp4",
     'POST /listings: an auction',
     'POST /orders: buy now',
     'POST /listings/:id/bids: a maximum',

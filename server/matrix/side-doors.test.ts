@@ -1,4 +1,5 @@
 import { accountEndpoints } from '@social-commerce/domain/accounts/endpoints';
+import { auctionEndpoints } from '@social-commerce/domain/auctions/endpoints';
 import { chatEndpoints } from '@social-commerce/domain/chat/endpoints';
 import { commentEndpoints } from '@social-commerce/domain/comments/endpoints';
 import { groupEndpoints } from '@social-commerce/domain/groups/endpoints';
@@ -10,6 +11,7 @@ import { peopleEndpoints } from '@social-commerce/domain/people/endpoints';
 import { promotionEndpoints } from '@social-commerce/domain/promotions/endpoints';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
+import { DAY, MINUTE } from '../src/platform/clock';
 import { startTestServer, type TestServer } from '../testing/harness';
 import { bid, listAuction } from '../testing/market';
 import type { Member } from '../testing/member';
@@ -159,6 +161,34 @@ test("a teen can't sell adult goods by listing them as something else", async ()
   expect((await decide('keep')).error.code).toBe('teen_seller');
   await decide('clear');
   expect((await tryMove(teen, order.id, 'accepted')).status).toBe(200);
+});
+
+test("a seller who turns out to be a teen can't relist or offer a second chance, and a teen's win stays on pickup", async () => {
+  const [seller, teen, rival, moderator] = [
+    await server.member(),
+    await server.teen(),
+    await server.member(),
+    await server.moderator(),
+  ];
+  const lot = await listAuction(seller, { deliveryOptions: ['shipping', 'pickup'] });
+  await bid(rival, lot.id, '50');
+  await bid(teen, lot.id, '60');
+  server.clock.advance(DAY + MINUTE);
+  await server.runJobs();
+  const [win] = (await teen.call(orderEndpoints.list, { query: { role: 'buyer' } })).items;
+  expect(win).toMatchObject({ delivery: 'pickup', deliveryChoices: ['pickup'] });
+  expect(win).not.toHaveProperty('shippingAddress');
+  const shipped = at(win!, { delivery: 'shipping', shippingAddress: '1 Bay Street' });
+  expect((await teen.attempt(orderEndpoints.changeDelivery, shipped)).error.code).toBe('pickup_only');
+
+  await tryMove(teen, win!.id, 'cancelled');
+  expect((await seller.call(listingEndpoints.get, about(lot))).canRelist).toBe(true);
+  await moderator.call(
+    moderationEndpoints.correctBirthDate,
+    at(seller, { birthDate: teen.user.birthDate, reason: 'School card' }),
+  );
+  for (const endpoint of [listingEndpoints.relist, auctionEndpoints.offerSecondChance])
+    expect((await seller.attempt(endpoint, at(lot, {}))).error.code).toBe('adults_only');
 });
 
 test('a block takes the pin off a finished order, and leaves it on one still to be collected', async () => {

@@ -86,6 +86,15 @@ function pathTrials(path: string, params: Call['params'] = {}): Trial[] {
   );
 }
 
+/** The file cut short, or with four bytes set as high as they go, which may be a size or a count. */
+function damaged(file: Buffer | undefined, name: string): Trial[] {
+  const places = file ? sample(fc.noBias(fc.nat(file.length - 4)), name, 10) : [];
+  return places.flatMap((place) => [
+    { name: `cut at byte ${place}`, text: file!.subarray(0, place) },
+    { name: `spoilt at byte ${place}`, text: Buffer.from(file!).fill(0xff, place, place + 4) },
+  ]);
+}
+
 function unreadable(oversize: string): Trial[] {
   return [...NOT_OBJECTS, oversize].map((text) => ({
     name: `the whole is ${JSON.stringify(text.slice(0, 20))}`,
@@ -116,6 +125,11 @@ export function trialsOf(stage: Stage, row: Row, call: Call): Trials {
       ...body.forbidden,
       ...(takesBody ? wholeBody : []),
     ],
-    odd: [...query.odd, ...body.odd, ...(takesBody || endpoint.method === 'GET' ? [] : wholeBody.slice(-4))],
+    odd: [
+      ...damaged(call.file, row.about),
+      ...query.odd,
+      ...body.odd,
+      ...(takesBody || endpoint.method === 'GET' ? [] : wholeBody.slice(-4)),
+    ],
   };
 }

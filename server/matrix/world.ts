@@ -2,6 +2,7 @@ import { accountEndpoints } from '@social-commerce/domain/accounts/endpoints';
 import { mediaEndpoints } from '@social-commerce/domain/media/endpoints';
 import { peopleEndpoints } from '@social-commerce/domain/people/endpoints';
 import { storeEndpoints } from '@social-commerce/domain/stores/endpoints';
+import { Mp4OutputFormat } from 'mediabunny';
 
 import { issueResetCode } from '../src/accounts/reset-codes';
 import { DAY } from '../src/platform/clock';
@@ -39,12 +40,16 @@ async function seedPeople(server: TestServer) {
 
 export type People = Awaited<ReturnType<typeof seedPeople>>;
 
+async function startUpload(member: Member, kind: 'image' | 'video', file: Buffer) {
+  const { uploadUrl } = await member.call(mediaEndpoints.startUpload, {
+    body: { kind, contentType: 'any', bytes: file.length },
+  });
+  return { params: { id: uploadUrl.split('/').at(-1)! }, file };
+}
+
 /** What each actor needs for calls about their own things. */
 async function seedBelongings(server: TestServer, member: Member, video: Buffer) {
   const store = await member.call(storeEndpoints.save, { body: { name: `Store of ${member.user.handle}` } });
-  const { uploadUrl } = await member.call(mediaEndpoints.startUpload, {
-    body: { kind: 'image', contentType: 'image/jpeg', bytes: 300 },
-  });
   const { code } = await transact(server.context, (tx) =>
     issueResetCode(server.context, tx, member.id, 7 * DAY),
   );
@@ -52,7 +57,6 @@ async function seedBelongings(server: TestServer, member: Member, video: Buffer)
     member,
     store,
     resetCode: code,
-    openUpload: { id: uploadUrl.split('/').at(-1) ?? '' },
     photoUrl: (await member.upload()).url,
     videoUrl: (await member.upload(video, 'video')).url,
   };
@@ -82,10 +86,19 @@ export async function seedWorld(server: TestServer) {
   await market.movePin();
   const desk = await seedDesk(people, market, social);
   own.suspended.member = await people.suspended.signInAgain();
+  const uploads = {
+    jpeg: await startUpload(owner, 'image', await picture().jpeg().toBuffer()),
+    webm: await startUpload(owner, 'video', video),
+    mp4: await startUpload(
+      owner,
+      'video',
+      await makeVideo({ seconds: 1, likeAPhone: true, format: new Mp4OutputFormat() }),
+    ),
+  };
   await server.runJobs();
   // Renews the tokens that lapsed when the clock moved.
   for (const { member } of Object.values(own)) await member.call(accountEndpoints.me);
-  return { ...people, ...market, ...social, ...desk, own, jpeg: await picture().jpeg().toBuffer() };
+  return { ...people, ...market, ...social, ...desk, own, uploads };
 }
 
 export type World = Awaited<ReturnType<typeof seedWorld>>;

@@ -54,10 +54,9 @@ export const ACCOUNT_ROWS = [
   row('POST /uploads', 'a picture', MEMBERS, () => ({
     body: { kind: 'image', contentType: 'image/jpeg', bytes: 300 },
   })),
-  row('PUT /uploads/:id', "the owner's upload", OWNER_SEES, (w) => ({
-    ...at(w.own.owner.openUpload),
-    file: w.jpeg,
-  })),
+  ...(['jpeg', 'webm', 'mp4'] as const).map((format) =>
+    row('PUT /uploads/:id', `the owner's ${format}`, OWNER_SEES, (w) => w.uploads[format]),
+  ),
   row('GET /media/:key', 'a file whose name one was given', ANYONE, (w) => ({
     params: { key: w.own.owner.photoUrl.split('/').at(-1)! },
   })),
