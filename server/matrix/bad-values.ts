@@ -6,7 +6,7 @@ const SEED = 20_270_106;
 const UNUSED_ID = '00000000-0000-4000-8000-000000000000';
 
 /** JSON that `JSON.stringify` can't write. It goes into the text as it is. */
-export class RawJson {
+class RawJson {
   constructor(readonly text: string) {}
 }
 
