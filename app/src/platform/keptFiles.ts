@@ -12,6 +12,11 @@ function folder(): Directory {
   return new Directory(Paths.document, 'kept', readCredentials()?.memberId ?? 'nobody');
 }
 
+/** For files handed to the share sheet, which another app may go on reading after it closes. */
+export function sharedFolder(): Directory {
+  return new Directory(Paths.cache, 'shared');
+}
+
 function fileOf(kept: KeptFile): File {
   const file = new File(folder(), kept.name);
   if (!file.exists) throw refusal('file_missing', 'This file is no longer on your device. Choose it again.');
@@ -45,7 +50,7 @@ export async function discardFile(kept: KeptFile): Promise<void> {
 }
 
 export async function discardAllFiles(): Promise<void> {
-  if (folder().exists) folder().delete();
+  for (const each of [folder(), sharedFolder()]) if (each.exists) each.delete();
 }
 
 /** Streams from disk, so a long video is never held in memory. */
