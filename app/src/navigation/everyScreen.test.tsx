@@ -43,7 +43,7 @@ const settle = () => act(() => jest.advanceTimersByTimeAsync(50));
 
 jest.mocked(send).mockImplementation(async ({ path, response }) => {
   try {
-    return { status: 200, data: response === meSchema ? me : response && sampleOf(response, take) };
+    return { status: 200, data: response === meSchema ? me : response ? sampleOf(response, take) : '' };
   } catch (error) {
     problems.push(`No sample answer for ${path}: ${error}`);
     throw error;
