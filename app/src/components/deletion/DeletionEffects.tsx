@@ -15,8 +15,8 @@ export function DeletionEffects(): ReactElement {
         {`Your account and everything that you wrote or uploaded are erased. An open report about you can hold this back until day ${PURGE_BY_DAY}.`}
       </Point>
       <Point icon="receipt-long" title="What stays">
-        People you traded with keep each order's date and amount, without your name. Your groups keep their
-        names and pass to other members.
+        People you traded with keep each order&apos;s date and amount, without your name. Your groups keep
+        their names and pass to other members.
       </Point>
     </Section>
   );

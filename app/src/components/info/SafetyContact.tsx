@@ -42,7 +42,7 @@ export function SafetyContact(): ReactElement {
             </>
           ) : (
             <Text>
-              They haven't given an address yet. To reach a moderator, choose Report in any More menu.
+              They haven&apos;t given an address yet. To reach a moderator, choose Report in any More menu.
             </Text>
           )
         }
