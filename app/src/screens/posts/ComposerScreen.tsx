@@ -9,12 +9,13 @@ import { PhotosField } from '@/components/media/PhotosField';
 import { FormHeader } from '@/components/ui/FormHeader';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { useOnline } from '@/hooks/useOnline';
+import { useOfflineCause, useOnline } from '@/hooks/useOnline';
 import type { ScreenProps } from '@/navigation/types';
 
 export function ComposerScreen({ route }: ScreenProps<'Composer'>): ReactElement {
   const form = usePostForm(route.params ?? {});
   const online = useOnline();
+  const cause = useOfflineCause();
   const action = { label: 'Post', onPress: form.submit, loading: form.submitting };
   return (
     <Screen scroll header={<FormHeader title="New post" action={action} />}>
@@ -22,7 +23,7 @@ export function ComposerScreen({ route }: ScreenProps<'Composer'>): ReactElement
         <Notice
           tone="warning"
           icon="cloud-off"
-          message="You're offline. Your post will be kept as a draft, with its photos, and sent when you reconnect."
+          message={`${cause} Your post will be kept as a draft, with its photos, and sent when you reconnect.`}
         />
       )}
       <FormNotice form={form} />
