@@ -10,10 +10,10 @@ export function memberSummary<Summary extends MemberSummary | null = MemberSumma
   column: string,
 ): RawBuilder<Summary> {
   return sql`(
-    select json_build_object(
-      'id', person.id, 'handle', person.handle, 'displayName', person.display_name, 'avatarUrl', person.avatar_url
-    )
-    from users as person where person.id = ${sql.ref(column)}
+    select to_json(summary) from (
+      select person.id, person.handle, person.display_name as "displayName", person.avatar_url as "avatarUrl"
+      from users as person where person.id = ${sql.ref(column)}
+    ) as summary
   )`;
 }
 

@@ -3,9 +3,9 @@ import type { SellerRecord } from '@social-commerce/domain/reviews/schemas';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { listingVisible } from '../access/listings';
 import type { Viewer } from '../access/viewer';
-import { PREPARED } from '../platform/database/prepared';
 import type { Db, Tables } from '../platform/database/tables';
 import { notFound } from '../platform/http/failure';
+import { readTemplate } from '../platform/read-template';
 import { sellerRecord } from '../reviews/record';
 import { presentListing, selectListings, type ListingRow } from './queries';
 import { relistable } from './relist';
@@ -13,6 +13,8 @@ import { relistable } from './relist';
 type Note = NonNullable<Listing['notes']>[number];
 
 interface DetailRow extends ListingRow {
+  flagged: boolean;
+  relisted_as: string | null;
   store_logo_url: string | null;
   seller_record: SellerRecord;
   notes: Note[] | null;
@@ -42,6 +44,8 @@ export function selectDetails(
     order by created_at desc limit 1
   )`;
   return selectListings(db, viewer).select([
+    'listings.flagged',
+    'listings.relisted_as',
     STORE_LOGO,
     SELLER_RECORD,
     NOTES,
@@ -51,23 +55,23 @@ export function selectDetails(
 }
 
 export function presentDetails(row: DetailRow, viewer: Viewer): Listing {
-  return {
-    ...presentListing(row, viewer),
+  return Object.assign(presentListing(row, viewer), {
     storeLogoUrl: row.store_logo_url,
     sellerRecord: row.seller_record,
     notes: (row.notes ?? []).map((note) => ({ ...note, createdAt: new Date(note.createdAt).toISOString() })),
-    flagged: row.flagged && row.seller_id === viewer.id,
+    flagged: row.flagged && row.listing.seller.id === viewer.id,
     canRelist: row.can_relist && viewer.abilities.createAuctions,
     relistedAsId: row.relisted_as,
     openOrderId: row.open_order_id,
-  };
+  });
 }
 
+const readDetails = readTemplate((db, viewer, { id, now }: { id: string; now: Date }) =>
+  selectDetails(db, viewer, now).where('listings.id', '=', id).where(listingVisible(viewer)),
+);
+
 export async function loadListing(db: Db, viewer: Viewer, id: string, now: Date): Promise<Listing> {
-  const row = await selectDetails(db, viewer, now)
-    .where('listings.id', '=', id)
-    .where(listingVisible(viewer))
-    .modifyEnd(PREPARED)
-    .executeTakeFirstOrThrow(() => notFound('listing'));
+  const [row] = await readDetails(db, viewer, { id, now });
+  if (!row) throw notFound('listing');
   return presentDetails(row, viewer);
 }

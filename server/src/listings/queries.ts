@@ -2,47 +2,114 @@ import type { MemberSummary } from '@social-commerce/domain/accounts/schemas';
 import type { Pin } from '@social-commerce/domain/listings/pin';
 import type { Listing } from '@social-commerce/domain/listings/schemas';
 import { toAmount, toOptionalAmount } from '@social-commerce/domain/money/amount';
-import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 
 import { seesExactPin } from '../access/listings';
 import type { Viewer } from '../access/viewer';
 import { memberSummary } from '../accounts/queries';
-import { presentAuctionFields } from '../auctions/present';
+import { presentAuctionFields, type AuctionRow } from '../auctions/present';
 import type { Db, Tables } from '../platform/database/tables';
+import { isoTime } from '../platform/iso-time';
 
 export const NEWEST_FIRST = { time: 'listings.created_at', id: 'listings.id' };
 
-export interface ListingRow extends Selectable<Tables['listings']> {
-  store_name: string;
-  seller: MemberSummary;
-  sees_exact_pin: boolean;
+const COLUMNS = [
+  'id',
+  'store_id',
+  'title',
+  'description',
+  'photo_urls',
+  'category',
+  'type',
+  'currency',
+  'price',
+  'quantity',
+  'status',
+  'delivery_options',
+  'exact_lat',
+  'exact_lng',
+  'public_lat',
+  'public_lng',
+  'location_label',
+  'hidden',
+] as const;
+
+const AUCTION_COLUMNS = [
+  'seller_id',
+  'status',
+  'hidden',
+  'start_bid',
+  'buy_now_price',
+  'auction_days',
+  'high_bid',
+  'high_bidder_id',
+  'high_ceiling',
+  'bid_count',
+  'cancel_reason',
+  'version',
+  'yard_sale_id',
+] as const;
+
+interface AuctionFacts extends Omit<AuctionRow, 'auction_ends_at'> {
+  auction_days: number;
+  auction_ends_at: string;
+  yard_sale_id: string | null;
   viewer_has_bid: boolean;
 }
 
-/** All that `presentListing` needs. The caller adds `listingVisible` or `listingOnOffer`. */
-export function selectListings(db: Db, viewer: Viewer): SelectQueryBuilder<Tables, 'listings', ListingRow> {
-  return db
-    .selectFrom('listings')
-    .selectAll('listings')
-    .select([
-      sql<string>`(select name from stores where stores.id = listings.store_id)`.as('store_name'),
-      memberSummary('listings.seller_id').as('seller'),
-      seesExactPin(viewer).as('sees_exact_pin'),
-      sql<boolean>`exists (select from bids where bidder_id = ${viewer.id} and listing_id = listings.id and removed is null)`.as(
-        'viewer_has_bid',
-      ),
-    ]);
+interface Facts extends Pick<Selectable<Tables['listings']>, (typeof COLUMNS)[number]> {
+  created_at: string;
+  store_name: string;
+  seller: MemberSummary;
+  sees_exact_pin: boolean;
+  auction: AuctionFacts | null;
 }
 
-function pinOf(row: ListingRow): Pin | null {
+export interface ListingRow {
+  listing: Facts;
+}
+
+function columns(names: readonly string[]): RawBuilder<unknown> {
+  return sql.raw(names.map((name) => `listings.${name}`).join(', '));
+}
+
+const auctionFacts = (viewer: Viewer): RawBuilder<AuctionFacts | null> => sql`
+  case when listings.type = 'auction' then (
+    select to_json(auction) from (
+      select ${columns(AUCTION_COLUMNS)}, listings.auction_ends_at,
+        exists (
+          select from bids where bidder_id = ${viewer.id} and listing_id = listings.id and removed is null
+        ) as viewer_has_bid
+    ) as auction
+  ) end`;
+
+/**
+ * All that `presentListing` needs, as one JSON value, which Node reads several times faster than 40 columns.
+ * The caller adds `listingVisible` or `listingOnOffer`.
+ */
+export function selectListings(db: Db, viewer: Viewer): SelectQueryBuilder<Tables, 'listings', ListingRow> {
+  const facts = sql<Facts>`(
+    select to_json(facts) from (
+      select ${columns(COLUMNS)}, ${isoTime('listings.created_at')} as created_at,
+        (select name from stores where stores.id = listings.store_id) as store_name,
+        ${memberSummary('listings.seller_id')} as seller,
+        ${seesExactPin(viewer)} as sees_exact_pin,
+        ${auctionFacts(viewer)} as auction
+    ) as facts
+  )`;
+  return db.selectFrom('listings').select(facts.as('listing'));
+}
+
+function pinOf(row: Facts): Pin | null {
   const lat = row.sees_exact_pin ? row.exact_lat : row.public_lat;
   const lng = row.sees_exact_pin ? row.exact_lng : row.public_lng;
   return lat === null || lng === null ? null : { lat, lng, label: row.location_label ?? '' };
 }
 
-export function presentListing(row: ListingRow, viewer: Viewer): Listing {
+export function presentListing({ listing: row }: ListingRow, viewer: Viewer): Listing {
   const common = {
     id: row.id,
+    type: row.type,
     storeId: row.store_id,
     storeName: row.store_name,
     seller: row.seller,
@@ -58,18 +125,18 @@ export function presentListing(row: ListingRow, viewer: Viewer): Listing {
     location: pinOf(row),
     locationIsExact: row.sees_exact_pin,
     underReview: row.hidden,
-    createdAt: row.created_at.toISOString(),
+    createdAt: row.created_at,
   };
-  // Spreading `common` would take a fifth of the time that a page of the Market needs.
-  if (row.type !== 'auction') return Object.assign(common, { type: row.type });
-  // A check on the table guarantees these for an auction.
-  const auction = row as ListingRow & { start_bid: number; auction_days: number; auction_ends_at: Date };
+  const { auction } = row;
+  if (!auction) return common as Exclude<Listing, { type: 'auction' }>;
   const terms = {
     type: 'auction' as const,
     startBid: toAmount(auction.start_bid),
     auctionDays: auction.auction_days,
-    viewerHasBid: row.viewer_has_bid,
-    yardSaleId: row.yard_sale_id,
+    viewerHasBid: auction.viewer_has_bid,
+    yardSaleId: auction.yard_sale_id,
   };
-  return Object.assign(common, terms, presentAuctionFields(auction, viewer.id));
+  const state = { ...auction, auction_ends_at: new Date(auction.auction_ends_at) };
+  // Spreading `common` would be several times slower.
+  return Object.assign(common, terms, presentAuctionFields(state, viewer.id));
 }

@@ -32,7 +32,7 @@ export function postsFeature(context: Context): Feature {
       route(endpoints.feed, ({ viewer, query }) =>
         withSponsored(context, viewer, HOME, {
           page: query,
-          read: (cursor) => readFeed(db, viewer, { ...query, cursor }),
+          read: (cursor) => readFeed(db, viewer, {}, { ...query, cursor }),
         }),
       ),
       route(endpoints.byMember, async ({ viewer, params, query }) => {

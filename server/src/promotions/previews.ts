@@ -28,11 +28,11 @@ end`;
 
 /** The columns of a listing that is joined to a promotion are all null when it promotes something else. */
 export function presentPreview(
-  row: { plain_preview: Preview | null; id: string | null },
+  row: { plain_preview: Preview | null; listing: ListingRow['listing'] | null },
   viewer: Viewer,
 ): Preview | null {
-  if (row.id === null) return row.plain_preview;
-  const listing = presentListing(row as unknown as ListingRow, viewer);
+  if (!row.listing?.id) return row.plain_preview;
+  const listing = presentListing({ listing: row.listing }, viewer);
   return listing.status === 'removed' ? null : { type: 'listing', listing };
 }
 
