@@ -10,6 +10,7 @@ import {
   type Rotation,
 } from 'mediabunny';
 
+import { vp8Frame } from '../src/demo/slide-show';
 import { picture } from './member';
 
 const WIDTH = 180;
@@ -37,13 +38,6 @@ interface VideoOptions {
   tags?: MetadataTags;
 }
 
-/** A lossy WebP picture is one VP8 key frame in a wrapper, which spares the tests an encoder. */
-async function keyFrame(background: string) {
-  const webp = await picture(background, WIDTH, HEIGHT).webp().toBuffer();
-  const chunk = webp.indexOf('VP8 ');
-  return webp.subarray(chunk + 8, chunk + 8 + webp.readUInt32LE(chunk + 4));
-}
-
 /** By default, a WebM of one colour that a browser can play. */
 export async function makeVideo({
   seconds = 3,
@@ -61,7 +55,9 @@ export async function makeVideo({
   output.setMetadataTags(tags);
   await output.start();
 
-  const frame = likeAPhone ? Uint8Array.of(0, 0, 0, 2, 0x65, 0x88) : await keyFrame(background);
+  const frame = likeAPhone
+    ? Uint8Array.of(0, 0, 0, 2, 0x65, 0x88)
+    : await vp8Frame(picture(background, WIDTH, HEIGHT));
   const codec = likeAPhone ? { codec: 'avc1.42001e', description: AVC_HEADERS } : { codec: 'vp8' };
   const decoderConfig = { ...codec, codedWidth: WIDTH, codedHeight: HEIGHT };
   for (let at = 0; at < seconds; at += 1 / FRAMES_A_SECOND)

@@ -5,15 +5,19 @@ import path from 'node:path';
 
 import { accountEndpoints } from '@social-commerce/domain/accounts/endpoints';
 import { auctionEndpoints } from '@social-commerce/domain/auctions/endpoints';
+import { promotionEndpoints } from '@social-commerce/domain/promotions/endpoints';
 import { searchEndpoints } from '@social-commerce/domain/search/endpoints';
-import type { AuctionListing, Listing } from '@social-commerce/domain/listings/schemas';
+import type { AuctionListing } from '@social-commerce/domain/listings/schemas';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 
 import { Client } from '../../testing/client';
 import { startTestServer } from '../../testing/harness';
 import { Member } from '../../testing/member';
+import { everyItem } from '../../testing/pages';
+import { adsInHome } from '../../testing/promotions';
 import { createStorage, POSTGRES_URL } from '../../testing/storage';
 import { SHORT_LOTS, STOCK } from '../demo/stock';
+import { YARD_SALE_LOTS } from '../demo/trade';
 import { MINUTE } from '../platform/clock';
 import { PACKAGE_FOLDER } from '../platform/package-folder';
 import type { Environment } from '../platform/settings';
@@ -39,25 +43,27 @@ async function startDemo(env: Environment) {
     });
     void ended.then(() => reject(new Error(output())));
   });
-  const [, email = '', password = ''] = /(demo\.shopper@\S+) +(\S+)/.exec(output()) ?? [];
-  const signIn = { email, password };
-  const shopper = new Member(url, await new Client(url).call(accountEndpoints.signIn, { body: signIn }));
+  const signInOf = (name: string) => {
+    const [, email = '', password = ''] = new RegExp(`(demo\\.${name}@\\S+) +(\\S+)`).exec(output()) ?? [];
+    return { email, password };
+  };
+  const enter = async (name: string) =>
+    new Member(url, await new Client(url).call(accountEndpoints.signIn, { body: signInOf(name) }));
+  const [signIn, shopper, moderator] = [
+    signInOf('shopper'),
+    await enter('shopper'),
+    await enter('moderator'),
+  ];
   const stop = () => {
     child.kill('SIGTERM');
     return ended;
   };
-  return { url, signIn, shopper, stop };
+  return { url, signIn, shopper, moderator, stop };
 }
 
 async function wholeMarket(member: Member) {
-  const listings: Listing[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await member.call(searchEndpoints.browse, { query: { cursor } });
-    listings.push(...page.items.flatMap((item) => (item.kind === 'listing' ? [item.listing] : [])));
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return listings;
+  const items = await everyItem((query) => member.call(searchEndpoints.browse, { query }));
+  return items.flatMap((item) => (item.kind === 'listing' ? [item.listing] : []));
 }
 
 // The demo always uses the embedded database, so a run on PostgreSQL would only repeat this test.
@@ -74,7 +80,9 @@ test.skipIf(POSTGRES_URL)(
     expect(new URL(first.url).hostname).toBe('127.0.0.1');
     expect((await readdir(DATA_DIR)).filter((name) => !before.includes(name))).toEqual(['demo']);
     const market = await wholeMarket(first.shopper);
-    expect(market).toHaveLength(STOCK.length + 4);
+    expect(market).toHaveLength(STOCK.length + YARD_SALE_LOTS.length + 4);
+    expect(await adsInHome(first.shopper)).toHaveLength(1);
+    expect((await first.moderator.call(promotionEndpoints.queue, { query: {} })).items).toHaveLength(1);
     expect(new Set(market.map(({ type }) => type))).toEqual(new Set(['sale', 'trade', 'free', 'auction']));
     expect(market.filter(({ storeName }) => !storeName.startsWith('Demo '))).toEqual([]);
 
@@ -99,7 +107,9 @@ test.skipIf(POSTGRES_URL)(
 
     const second = await startDemo(env);
     const titles = (await wholeMarket(second.shopper)).map(({ title }) => title);
-    expect(titles.sort()).toEqual([...STOCK, ...SHORT_LOTS].map(({ title }) => title).sort());
+    expect(titles.sort()).toEqual(
+      [...STOCK, ...YARD_SALE_LOTS, ...SHORT_LOTS].map(({ title }) => title).sort(),
+    );
     expect((await second.shopper.attempt(accountEndpoints.signIn, { body: first.signIn })).status).toBe(401);
     await second.stop();
   },
