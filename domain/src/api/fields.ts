@@ -32,7 +32,10 @@ function withTextChecks(schema: z.ZodString, maxCharacters: number): z.ZodString
       (text) => !UNSTORABLE.test(text),
       "This has a character that can't be saved. Remove it and try again.",
     )
-    .refine((text) => characterCount(text) <= maxCharacters, `Use at most ${maxCharacters} characters.`)
+    .refine(
+      (text) => text.length <= maxCharacters || characterCount(text) <= maxCharacters,
+      `Use at most ${maxCharacters} characters.`,
+    )
     .meta({ maxLength: maxCharacters });
 }
 

@@ -9,8 +9,7 @@ const WIRE_AMOUNT = /^\d{1,12}(\.\d\d)?$/;
 
 /** Reads an amount that `amountSchema` or `priceSchema` has checked. */
 export function toCents(amount: string): Cents {
-  const [whole = '', fraction = '00'] = amount.split('.');
-  return Number(whole + fraction);
+  return Number(amount.includes('.') ? amount.replace('.', '') : `${amount}00`);
 }
 
 export function toAmount(cents: Cents): string {

@@ -16,6 +16,11 @@ interface Account {
   today: CalendarDate;
   /** By sign-in id. */
   viewers: Promise<Map<string, Viewer>>;
+  loaded?: Map<string, Viewer>;
+}
+
+function hasExpired({ expiresAtMs }: AccessClaims, now: Date): boolean {
+  return expiresAtMs <= now.getTime();
 }
 
 /** Saves each request a signature check and a query. */
@@ -28,26 +33,40 @@ class SignInCache {
     context.bus.on('resync', () => this.accounts.clear());
   }
 
+  /** What `viewerOfToken` would give, when that needs no waiting. */
+  rememberedViewer(token: string): Viewer | undefined {
+    const claims = this.claims.get(token);
+    const now = this.context.clock();
+    if (!claims || hasExpired(claims, now)) return undefined;
+    return this.accountOn(claims.userId, this.context.localTime(now).date)?.loaded?.get(claims.signInId);
+  }
+
   async viewerOfToken(token: string): Promise<Viewer | null> {
     let claims = this.claims.get(token);
     if (!claims) {
       claims = (await readAccessToken(this.context, token)) ?? undefined;
       if (claims) this.claims.set(token, claims);
     }
-    return claims && claims.expiresAtMs > this.context.clock().getTime() ? this.viewerOf(claims) : null;
+    return claims && !hasExpired(claims, this.context.clock()) ? this.viewerOf(claims) : null;
   }
 
   /** Null once the sign-in has ended. */
   async viewerOf({ userId, signInId }: SignInKey): Promise<Viewer | null> {
     const today = this.context.localTime(this.context.clock()).date;
-    const known = this.accounts.get(userId);
-    const remembered = known?.today === today ? (await known.viewers).get(signInId) : undefined;
+    const known = this.accountOn(userId, today);
+    const remembered = known && (await known.viewers).get(signInId);
     if (remembered) return remembered;
     // An unknown sign-in may have begun a moment ago in another process, so look before refusing.
-    const viewers = this.load(userId, today);
-    this.accounts.set(userId, { today, viewers });
-    viewers.catch(() => this.accounts.delete(userId));
-    return (await viewers).get(signInId) ?? null;
+    const account: Account = { today, viewers: this.load(userId, today) };
+    this.accounts.set(userId, account);
+    account.viewers.catch(() => this.accounts.delete(userId));
+    account.loaded = await account.viewers;
+    return account.loaded.get(signInId) ?? null;
+  }
+
+  private accountOn(userId: string, today: CalendarDate): Account | undefined {
+    const account = this.accounts.get(userId);
+    return account?.today === today ? account : undefined;
   }
 
   private async load(userId: string, today: CalendarDate): Promise<Map<string, Viewer>> {

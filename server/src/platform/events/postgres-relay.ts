@@ -11,6 +11,8 @@ import type { BusEvent } from './events';
 const CHANNEL = 'social_commerce';
 const MAX_PAYLOAD_BYTES = 7800;
 const GATHER_MS = 5;
+/** Under steady load, so that few statements carry many events. */
+const PAUSE_MS = 25;
 const APPLICATION_NAME = 'social-commerce events';
 const ROLL_CALL_MS = 2 * SECOND;
 
@@ -58,8 +60,8 @@ export class PostgresRelay {
     });
     client.on('error', (error) => this.log.warn({ err: error }, 'The event connection failed'));
     client.on('notification', ({ payload = '', processId }) => {
-      const [origin, ...events] = JSON.parse(payload) as [string, ...BusEvent[]];
-      if (origin === this.origin) return;
+      if (payload.startsWith(`["${this.origin}"`)) return;
+      const [, ...events] = JSON.parse(payload) as [origin: string, ...BusEvent[]];
       // A batch with no events is a goodbye.
       this.peers.set(processId, events.length === 0);
       for (const event of events) this.bus.deliver(event);
@@ -88,9 +90,10 @@ export class PostgresRelay {
 
   // NOTIFY takes a lock that all commits share, so events go in batches, outside their transactions.
   private async sendWaiting(): Promise<void> {
+    await sleep(GATHER_MS);
     while (this.waiting.length > 0) {
-      await sleep(GATHER_MS);
       await this.send(this.pack(this.waiting.splice(0)));
+      await sleep(PAUSE_MS);
     }
     this.sending = undefined;
   }

@@ -37,9 +37,17 @@ function optionsOf(context: Context, route: Route): RouteOptions {
     schema: { ...schemaOf(endpoint, status), ...(audience === 'anyone' && { security: [] }) },
     config: perMinute === undefined ? {} : { rateLimit: { max: perMinute, timeWindow: MINUTE } },
     ...(audience !== 'anyone' && {
-      onRequest: async (request) => {
+      onRequest: (request, _reply, done) => {
         const token = request.headers.authorization?.replace(/^bearer +/i, '') ?? '';
-        request.viewer = admit(await signIns.viewerOfToken(token), audience);
+        const remembered = signIns.rememberedViewer(token);
+        if (remembered) {
+          request.viewer = admit(remembered, audience);
+          return done();
+        }
+        signIns
+          .viewerOfToken(token)
+          .then((viewer) => void (request.viewer = admit(viewer, audience)))
+          .then(done, done);
       },
     }),
     handler: (request, reply) => {
