@@ -7,7 +7,7 @@ import { Member, type MemberDetails } from './member';
 import { createStorage } from './storage';
 
 /** Runs like the real clock, from wherever a test has moved it. */
-export class TestClock {
+class TestClock {
   private offsetMs = 0;
   readonly now = () => new Date(Date.now() + this.offsetMs);
 

@@ -2,7 +2,7 @@ import { listingEndpoints } from '@social-commerce/domain/listings/endpoints';
 
 import { addEndpoints, mutation, paged, query } from './resource';
 
-export const listingsApi = addEndpoints({
+const listingsApi = addEndpoints({
   endpoints: (build) => ({
     listing: query(build, listingEndpoints.get, ['listings']),
     myListings: paged(build, listingEndpoints.mine, ['listings']),

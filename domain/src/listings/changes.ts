@@ -5,7 +5,7 @@ import { listingTypeSchema } from './kinds';
 import { listingFields, quantityFrom, type NewListing } from './new-listing';
 
 export const MAX_NOTES = 20;
-export const MAX_NOTE_LENGTH = 500;
+const MAX_NOTE_LENGTH = 500;
 
 export const listingChangesSchema = z
   .object({

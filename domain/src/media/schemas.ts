@@ -7,7 +7,7 @@ const MEGABYTE = 1024 * 1024;
 export const mediaKindSchema = z.enum(['image', 'video'], 'Choose image or video.');
 export type MediaKind = z.output<typeof mediaKindSchema>;
 
-export const MAX_UPLOAD_BYTES: Record<MediaKind, number> = { image: 10 * MEGABYTE, video: 100 * MEGABYTE };
+const MAX_UPLOAD_BYTES: Record<MediaKind, number> = { image: 10 * MEGABYTE, video: 100 * MEGABYTE };
 export const MAX_IMAGE_PIXELS = 50_000_000;
 export const MAX_VIDEO_SECONDS = 60;
 

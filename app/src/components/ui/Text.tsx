@@ -27,8 +27,6 @@ const textClasses = cva('font-sans', {
   defaultVariants: { variant: 'body', tone: 'primary' },
 });
 
-export type Tone = NonNullable<VariantProps<typeof textClasses>['tone']>;
-
 interface Props extends TextProps, VariantProps<typeof textClasses> {
   /** Digits of equal width, so that prices and countdowns don't jitter. */
   tabular?: boolean;

@@ -12,7 +12,7 @@ export interface AdminCommand {
   run(argument: string): Promise<string>;
 }
 
-export async function withContext<Result>(work: (context: Context) => Promise<Result>): Promise<Result> {
+async function withContext<Result>(work: (context: Context) => Promise<Result>): Promise<Result> {
   const context = await openContext(readSettings(process.env), systemClock);
   return work(context).finally(() => context.close());
 }
