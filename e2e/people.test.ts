@@ -74,7 +74,7 @@ test('a teen edits their profile, approves a follower, and later blocks them', a
   await test.step('Settings explains the locked switch, and lifts the block', async () => {
     await button(teen, 'Back').click();
     await button(teen, 'Settings').click();
-    await expect(teen.getByRole('switch', { name: /stays on until you turn 18/ })).toBeDisabled();
+    await expect(teen.getByRole('switch', { name: /turn this off once you are 18/ })).toBeDisabled();
     await expectAccessible(teen);
     await screenshot(teen, 'settings');
     await button(teen, 'Blocked people').click();

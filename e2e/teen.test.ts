@@ -88,8 +88,11 @@ test('at 18 the open app says what has changed, and the limits are gone', async 
   await screenshot(page, 'turned-18');
   await button(page, 'See what changed').click();
   await expect(page.getByText('You can run auctions and yard sales.')).toBeVisible();
-  await expect(page.getByRole('switch', { name: 'Approve followers' })).toBeEnabled();
+  const approval = page.getByRole('switch', { name: 'Approve followers' });
+  await expect(approval).toBeChecked();
   await screenshot(page, 'changed-at-18');
+  await approval.click();
+  await expect(approval).not.toBeChecked();
 
   await page.goto(`/listings/${rum.id}`);
   await expect(button(page, 'Order')).toBeEnabled();

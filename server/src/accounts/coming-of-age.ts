@@ -32,7 +32,7 @@ export function announceAdulthood(context: Context): Promise<void> {
         userId: id,
         kind: 'account',
         title: "You're 18. Happy birthday!",
-        body: 'Your teen limits have lifted, and new followers no longer need your approval. See what has changed.',
+        body: 'Your teen limits have lifted. See what has changed.',
         target: { type: 'protections', id },
       })),
     );

@@ -1,6 +1,6 @@
 import type { accountEndpoints } from '@social-commerce/domain/accounts/endpoints';
 import type { SignedIn } from '@social-commerce/domain/accounts/schemas';
-import { mayJoin, UNDER_AGE_MESSAGE } from '@social-commerce/domain/age/policy';
+import { isTeen, mayJoin, UNDER_AGE_MESSAGE } from '@social-commerce/domain/age/policy';
 import type { InputOf } from '@social-commerce/domain/api/endpoint';
 
 import type { Context } from '../platform/context';
@@ -48,6 +48,8 @@ export async function signUp(
         password_hash: passwordHash,
         display_name: form.displayName,
         birth_date: form.birthDate,
+        // Stored, so that the 18th birthday opens nothing that was posted for followers.
+        approve_followers: isTeen(form.birthDate, tx.today),
         created_at: tx.now,
       })
       .execute()

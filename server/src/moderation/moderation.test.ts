@@ -125,6 +125,9 @@ test('it also applies to their posts, followers, messages, invitations and promo
   expect((await inboxOf(kid)).map((thread) => thread.peer.id)).toEqual([friend.id]);
   expect((await kid.call(groupEndpoints.get, about(group))).membership).toBeNull();
   expect((await kid.call(promotionEndpoints.get, about(ad))).status).toBe('ended');
+
+  await setAge(kid, 18);
+  expect(await kid.call(accountEndpoints.me)).toMatchObject({ isTeen: false, approveFollowers: true });
 });
 
 test('under 13 suspends the account until the date is put right', async () => {

@@ -58,10 +58,10 @@ async function limitListings(tx: Tx, id: string): Promise<void> {
 
 async function limitAudience(tx: Tx, { id, approve_followers }: Account): Promise<void> {
   await tx.db.updateTable('posts').set({ visibility: 'followers' }).where('author_id', '=', id).execute();
+  if (approve_followers) return;
+  await tx.db.updateTable('users').set({ approve_followers: true }).where('id', '=', id).execute();
   // Those who followed without asking become requests.
-  if (!approve_followers) {
-    await tx.db.updateTable('follows').set({ approved: false }).where('followee_id', '=', id).execute();
-  }
+  await tx.db.updateTable('follows').set({ approved: false }).where('followee_id', '=', id).execute();
 }
 
 /** Withholds what would never have reached a teen: strangers' invitations, and their unanswered messages. */

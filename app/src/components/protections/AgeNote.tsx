@@ -19,7 +19,7 @@ const NOTES = {
   adult: {
     icon: 'cake',
     title: "You're 18. Happy birthday!",
-    text: 'Auctions of your own, delivery and shipping are open to you. Anyone can now message you, follow you and see your reels.',
+    text: 'Auctions of your own, delivery and shipping are open to you. Anyone can now message you. Whether you go on approving followers is your choice.',
     link: 'See what changed',
   },
 } as const;

@@ -86,8 +86,8 @@ export const PROTECTIONS: Record<keyof Abilities, Protection> = {
       'Only they see your reels, and your posts start as followers-only. Only they and your groups can comment. You are never suggested to others.',
     ],
     adult: [
-      'Anyone can follow you',
-      'Your reels, old ones too, are open to every member, and new posts start as public. To keep choosing who follows, watches and comments, turn on "Approve followers".',
+      'Followers are up to you',
+      'New posts start as public. With "Approve followers" off, anyone can follow you, comment and watch your reels, old ones too.',
     ],
   },
   exchangeContactDetails: {

@@ -35,7 +35,7 @@ export function ClipReview({ clip, caption, onRetake }: Props): ReactElement {
   const navigation = useNavigation();
   const showToast = useToast();
   const allowLeaving = useLeaveGuard(true);
-  const { abilities } = useMe();
+  const { approveFollowers } = useMe();
   const uri = useKeptFileUri(clip.video);
   const [publish] = usePublishReelMutation();
   const [percent, setPercent] = useState(0);
@@ -101,11 +101,7 @@ export function ClipReview({ clip, caption, onRetake }: Props): ReactElement {
         label="Caption"
         multiline
         maxCharacters={MAX_CAPTION_CHARACTERS}
-        hint={
-          abilities.reachStrangers
-            ? 'Anyone can watch this reel.'
-            : 'Only your followers can watch your reels.'
-        }
+        hint={approveFollowers ? 'Only your followers can watch your reels.' : 'Anyone can watch this reel.'}
       />
     </DarkScreen>
   );

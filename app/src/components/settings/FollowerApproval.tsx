@@ -14,7 +14,7 @@ export function FollowerApproval(): ReactElement {
   return (
     <SwitchRow
       label="Approve followers"
-      description={abilities.reachStrangers ? EFFECT : `${EFFECT} This stays on until you turn 18.`}
+      description={abilities.reachStrangers ? EFFECT : `${EFFECT} You can turn this off once you are 18.`}
       value={approveFollowers}
       disabled={saving || !abilities.reachStrangers}
       onChange={(approves) => void editMe({ body: { approveFollowers: approves } })}

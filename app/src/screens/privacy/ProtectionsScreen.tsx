@@ -17,7 +17,7 @@ export function ProtectionsScreen({ navigation }: ScreenProps<'Protections'>): R
       <Text tone="secondary">
         {isTeen
           ? 'These come with every account under 18, and lift on your 18th birthday. The app tells no other member your age.'
-          : 'At 18 the teen protections lift. You can turn this one back on.'}
+          : 'At 18 the teen limits lift. This setting changes only when you change it.'}
       </Text>
       {!isTeen && (
         <Section flush>

@@ -32,6 +32,8 @@ const rowsOfFirstRelease = (passwordHash: string) => `
   select id::uuid, handle || '@example.com', handle, '${passwordHash}', initcap(handle), '1990-05-17', now()
   from (values ('${SAM}', 'sam'), ('${ANN}', 'ann'), ('${BEN}', 'ben')) as member (id, handle);
 
+  update users set birth_date = '2000-01-01', created_at = '2016-01-01' where handle = 'ann';
+
   insert into stores (id, owner_id, name, currency, created_at) values ('${STORE}', '${SAM}', 'Bay Finds', 'BBD', now());
 
   insert into listings (id, store_id, seller_id, title, category, type, currency, price, quantity, delivery_options,
@@ -84,7 +86,8 @@ test('a database at migration 011 opens with its members, listings, bids, orders
     return new Member(server.url, await new Client(server.url).call(accountEndpoints.signIn, { body }));
   };
   const [sam, ann, teen] = await Promise.all([signIn('sam'), signIn('ann'), server.teen()]);
-  expect(sam.user).toMatchObject({ id: SAM, displayName: 'Sam', storeId: STORE });
+  expect(sam.user).toMatchObject({ id: SAM, displayName: 'Sam', storeId: STORE, approveFollowers: false });
+  expect(ann.user, 'who joined at 16').toMatchObject({ isTeen: false, approveFollowers: true });
 
   const find = async (member: Member, query: object) =>
     (await member.call(searchEndpoints.browse, { query })).items.map(

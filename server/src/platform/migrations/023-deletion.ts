@@ -10,4 +10,7 @@ alter table users
   -- The birth date whose 18th birthday was announced, so a corrected one gets its own announcement.
   add column came_of_age_for date;
 create index on users (birth_date);
+
+-- Whoever joined as a teen goes on approving followers after 18, until they turn that off.
+update users set approve_followers = true where birth_date + interval '18 years' > created_at at time zone 'UTC';
 `;
