@@ -1,7 +1,10 @@
 import { reportEndpoints } from '@social-commerce/domain/reports/endpoints';
 
-import { addEndpoints, mutation } from './resource';
+import { addEndpoints, mutation, query } from './resource';
 
-export const { useSendReportMutation } = addEndpoints({
-  endpoints: (build) => ({ sendReport: mutation(build, reportEndpoints.create, ['moderation']) }),
+export const { useSendReportMutation, useVerdictQuery } = addEndpoints({
+  endpoints: (build) => ({
+    sendReport: mutation(build, reportEndpoints.create, ['moderation']),
+    verdict: query(build, reportEndpoints.verdict, ['moderation']),
+  }),
 });

@@ -1,4 +1,7 @@
+import { z } from 'zod';
+
 import type { Endpoint } from '../api/endpoint';
+import { idParams } from '../api/fields';
 import { newReportSchema, reportSchema } from './schemas';
 
 export const reportEndpoints = {
@@ -9,5 +12,12 @@ export const reportEndpoints = {
     body: newReportSchema,
     response: reportSchema,
     status: 201,
+  },
+  verdict: {
+    method: 'GET',
+    path: '/me/verdicts/:id',
+    summary: 'Whether a moderator upheld the reports on something of yours, and why',
+    params: idParams,
+    response: z.object({ upheld: z.boolean(), reason: z.string().nullable() }),
   },
 } as const satisfies Record<string, Endpoint>;

@@ -39,6 +39,7 @@ export const MODERATION_ROWS = [
       body: { targetType, targetId: target(w).id, reason: 'spam' },
     })),
   ),
+  row('GET /me/verdicts/:id', 'a hidden listing', MEMBERS, (w) => at(w.hiddenSale)),
   row('GET /me/suspension', 'their own', EVEN_SUSPENDED),
   row('GET /moderation/reports', 'the queue', MODERATORS),
   row('GET /moderation/reports/:targetType/:targetId', 'a hidden listing', MODERATORS, (w) =>

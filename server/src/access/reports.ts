@@ -2,7 +2,7 @@ import type { ReportTargetType } from '@social-commerce/domain/reports/schemas';
 import { sql } from 'kysely';
 
 import { commentVisible } from './comments';
-import { groupVisible } from './groups';
+import { adminOfGroup, groupVisible } from './groups';
 import { listingVisible } from './listings';
 import { memberVisible, type Condition } from './members';
 import { messageVisible } from './messages';
@@ -42,4 +42,11 @@ export const REPORTABLE: Record<ReportTargetType, (viewer: Viewer) => Condition>
 /** A moderator never learns who reported them, and never judges their own case. */
 export function reportVisible(moderator: Viewer): Condition {
   return sql`reports.subject_id is distinct from ${moderator.id}`;
+}
+
+/** A decision on content is for its author, and on a group for each of its admins. */
+export function verdictVisible(viewer: Viewer): Condition {
+  return sql`(reports.target_type not in ('user', 'store') and (
+    reports.subject_id = ${viewer.id} or ${adminOfGroup(viewer.id, 'reports.target_id')}
+  ))`;
 }

@@ -45,7 +45,7 @@ async function loadBidders(db: Db, seller: Viewer, listingId: string): Promise<B
 async function findNext(db: Db, seller: Viewer, auction: Auction, now: Date): Promise<Candidate | Failure> {
   const { id } = auction;
   if (auction.relisted_as) return conflict('already_relisted', 'You have already relisted this auction.');
-  if (auction.hidden) return conflict('under_review', 'This listing is under review.');
+  if (auction.hidden) return conflict('under_review', 'This listing is hidden after a report.');
   const orders = await db
     .selectFrom('orders')
     .select(['buyer_id', 'status'])

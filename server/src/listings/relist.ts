@@ -26,7 +26,8 @@ export function relist(tx: Tx, viewer: Viewer, id: string, clientId: string | un
     const terms = termsOf(listing);
     requireOldEnough(viewer.abilities, terms);
     if (listing.relisted_as) throw conflict('already_relisted', 'You have already relisted this auction.');
-    if (listing.hidden) throw conflict('under_review', "An auction that is under review can't be relisted.");
+    if (listing.hidden)
+      throw conflict('under_review', "An auction that is hidden after a report can't be relisted.");
     if (!(await meets(tx, id, relistable(tx.now))))
       throw conflict(
         'not_unsold',

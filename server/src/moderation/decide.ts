@@ -12,10 +12,8 @@ import { stopByModerator } from '../promotions/ending';
 import { setHidden, type HideableType } from '../reports/hiding';
 import { lockTarget } from '../reports/targets';
 import { loadCase } from './cases';
+import { AUCTION_STOPPED, endSecondChances } from './live-business';
 import { logAction } from './log';
-
-/** Bidders are told no more than this: the moderator's reason is for the seller. */
-export const AUCTION_STOPPED = 'A moderator stopped this auction.';
 
 export async function settleReports(
   tx: Tx,
@@ -41,11 +39,16 @@ async function tellAuthor(
 
 async function hide(tx: Tx, reported: Case, type: HideableType, reason: string): Promise<void> {
   const id = reported.targetId;
-  await settleReports(tx, sql`target_id = ${id} and status = 'open'`, 'actioned');
+  // With none open, the moderator is reversing a dismissal.
+  await settleReports(tx, sql`target_id = ${id} and status = ${reported.status}`, 'actioned');
   await setHidden(tx, type, id, true);
-  if (type === 'listing') await cancelAuction(tx, id, AUCTION_STOPPED);
-  if (type === 'promotion') await stopByModerator(tx, id, reason);
-  else await tellAuthor(tx, reported, `A moderator hid your ${type}`, reason);
+  if (type === 'listing') {
+    await cancelAuction(tx, id, AUCTION_STOPPED);
+    await endSecondChances(tx, sql`listings.id = ${id}`);
+  }
+  // The reason for hiding a group is for its admins, not for those who advertise their posts in it.
+  await stopByModerator(tx, id, type === 'group' ? 'Its group was hidden.' : reason);
+  if (type !== 'promotion') await tellAuthor(tx, reported, `A moderator hid your ${type}`, reason);
 }
 
 async function restore(tx: Tx, reported: Case, type: HideableType): Promise<void> {

@@ -15,8 +15,7 @@ import { pageByTime } from '../platform/paging';
 import type { Tx } from '../platform/transaction';
 import { contentOf } from '../reports/content';
 import { listingChanged } from '../search/listing-changed';
-import { AUCTION_STOPPED } from './decide';
-import { endSecondChances } from './live-business';
+import { AUCTION_STOPPED, endSecondChances } from './live-business';
 import { logAction } from './log';
 
 const CONTENT = contentOf('listing', sql.ref('listings.id')).$castTo<Content>();

@@ -5,7 +5,9 @@ import { cancelAuction, removeBidsOf } from '../auctions/interventions';
 import { refreshBidders } from '../auctions/notices';
 import { cancelOpenOrdersOf } from '../orders/cancel';
 import type { Tx } from '../platform/transaction';
-import { AUCTION_STOPPED } from './decide';
+
+/** Bidders are told no more than this: the moderator's reason is for the seller. */
+export const AUCTION_STOPPED = 'A moderator stopped this auction.';
 
 export async function cancelAuctionsOf(tx: Tx, sellerId: string, reason = AUCTION_STOPPED): Promise<void> {
   const live = await tx.db

@@ -1,4 +1,5 @@
 import { END_REASON_TEXT, type EndReason } from '@social-commerce/domain/promotions/terms';
+import { sql } from 'kysely';
 
 import { earlier } from '../platform/clock';
 import type { Tx } from '../platform/transaction';
@@ -35,8 +36,17 @@ export async function endPromotion(
   await announce(tx, promotion, { title: 'Your promotion has ended', body: why });
 }
 
-/** For an upheld report. Does nothing to a promotion that is over already. */
-export async function stopByModerator(tx: Tx, id: string, reason?: string): Promise<void> {
-  const promotion = await lockPromotion(tx, id);
-  if (promotion && isOpen(promotion)) await endPromotion(tx, promotion, 'moderator', { reason });
+/** For an upheld report on an ad, on its target or on the target's group: none can be shown again, so none is billed. */
+export async function stopByModerator(tx: Tx, hiddenId: string, reason: string): Promise<void> {
+  const open = await tx.db
+    .selectFrom('promotions')
+    .selectAll()
+    .where('status', 'in', ['pending', 'active'])
+    .where(
+      sql<boolean>`(${hiddenId} in (id, target_id) or target_id in (select id from posts where group_id = ${hiddenId}))`,
+    )
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  for (const promotion of open) await endPromotion(tx, promotion, 'moderator', { reason });
 }

@@ -53,7 +53,7 @@ async function requirePromotable(tx: Tx, viewer: Viewer, target: Target): Promis
         : "Only public posts can be promoted, not a followers' or a private group's post.",
     );
   if (standing.hidden)
-    throw conflict('under_review', `This ${type} is under review, so it can't be promoted now.`);
+    throw conflict('under_review', `This ${type} is hidden after a report, so it can't be promoted now.`);
   if (!standing.on_offer)
     throw conflict('not_on_offer', "This listing has sold or ended, so it can't be promoted.");
   const open = await tx.db

@@ -57,6 +57,6 @@ export async function setHidden(tx: Tx, type: HideableType, id: string, hidden: 
     .where('target_id', '=', id)
     .execute();
   for (const userId of new Set(reports.flatMap((report) => [report.reporter_id, report.subject_id]))) {
-    if (userId) tx.emit({ type: 'data.changed', userId, topics: STALE[type] });
+    if (userId) tx.emit({ type: 'data.changed', userId, topics: [...STALE[type], 'moderation'] });
   }
 }

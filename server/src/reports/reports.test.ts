@@ -6,6 +6,7 @@ import { orderEndpoints } from '@social-commerce/domain/orders/endpoints';
 import { peopleEndpoints } from '@social-commerce/domain/people/endpoints';
 import { postEndpoints } from '@social-commerce/domain/posts/endpoints';
 import { promotionEndpoints } from '@social-commerce/domain/promotions/endpoints';
+import { reportEndpoints } from '@social-commerce/domain/reports/endpoints';
 import { afterAll, expect, test } from 'vitest';
 
 import { openThread, say, textsIn } from '../../testing/chat';
@@ -60,6 +61,51 @@ test('three reporters hide a post, a dismissal restores it, and they cannot hide
   await decide(moderator, reported, 'restore');
   expect(await seesPost(cal, post)).toBe(true);
   expect(await lastActions(moderator, 3)).toEqual(['dismiss', 'hide', 'restore']);
+});
+
+test('the author, and nobody else, learns that a report was upheld, also after a dismissal', async () => {
+  const author = await server.member();
+  const post = await publish(author, 'Free money');
+  const reported = target('post', post);
+  const verdictFor = (member: Member) => member.call(reportEndpoints.verdict, about(post));
+  const undecided = { upheld: false, reason: null };
+  await reportByAll(reported);
+  expect(await verdictFor(author)).toEqual(undecided);
+
+  await decide(moderator, reported, 'dismiss');
+  expect((await decide(moderator, reported, 'hide')).body.status).toBe('actioned');
+  expect(await verdictFor(author)).toEqual({ upheld: true, reason: 'Looked into it' });
+  expect(await verdictFor(ann)).toEqual(undecided);
+  await decide(moderator, reported, 'restore');
+  expect(await verdictFor(author)).toEqual(undecided);
+});
+
+test('hiding what an ad promotes, or its group, ends that ad and its bill, and no other', async () => {
+  const [author, reporter] = [await server.member(), await server.member()];
+  const group = await groupOf(author, 'public');
+  const [post, inGroup] = [
+    await publish(author, 'Pills'),
+    await publish(author, 'Hi', { groupId: group.id }),
+  ];
+  const listing = await listItem(author);
+  const ads = [
+    await runAd(author, moderator, 'post', post.id),
+    await runAd(author, moderator, 'post', inGroup.id),
+    await runAd(author, moderator, 'listing', listing.id),
+    await runAd(author, moderator, 'store', listing.storeId),
+  ];
+  for (const reported of [target('post', post), target('group', group), target('listing', listing)]) {
+    await report(reporter, reported);
+    await decide(moderator, reported, 'hide');
+  }
+  server.clock.advance(DAY + HOUR);
+  const stopped = { status: 'ended', endReason: 'moderator', daysRun: 1 };
+  expect(await Promise.all(ads.map((ad) => author.call(promotionEndpoints.get, about(ad))))).toMatchObject([
+    stopped,
+    stopped,
+    stopped,
+    { status: 'active', daysRun: 2 },
+  ]);
 });
 
 test('three simultaneous reports hide every kind of content, but never a person or a store', async () => {

@@ -5,6 +5,7 @@ import type { Feature } from '../platform/feature';
 import { route } from '../platform/http/route';
 import { transact } from '../platform/transaction';
 import { submitReport } from './submit';
+import { loadVerdict } from './verdict';
 
 export function reportsFeature(context: Context): Feature {
   return {
@@ -14,6 +15,7 @@ export function reportsFeature(context: Context): Feature {
         ({ viewer, body }) => transact(context, (tx) => submitReport(tx, viewer, body)),
         { perMinute: 20 },
       ),
+      route(reportEndpoints.verdict, ({ viewer, params }) => loadVerdict(context.db, viewer, params.id)),
     ],
   };
 }

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { serverNow } from '@/api/serverClock';
+import { HiddenTag } from '@/components/reports/HiddenTag';
 import { IconButton } from '@/components/ui/IconButton';
-import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { useReport } from '@/hooks/useReport';
 import { classes } from '@/lib/classes';
@@ -65,7 +65,7 @@ export function SentBubble({ message, earlier, later, peer }: Props): ReactEleme
         </View>
         {message.underReview && (
           <View>
-            <Tag label="Under review" tone="warning" />
+            <HiddenTag id={message.id} />
           </View>
         )}
         {endsRun && (

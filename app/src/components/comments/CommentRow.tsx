@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { useRemoveCommentMutation } from '@/api/comments';
 import { Byline } from '@/components/posts/Byline';
 import { ContentMenu } from '@/components/posts/ContentMenu';
-import { UnderReviewTag } from '@/components/posts/UnderReviewTag';
+import { HiddenTag } from '@/components/reports/HiddenTag';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useMe } from '@/hooks/useSession';
@@ -31,7 +31,7 @@ export function CommentRow({ comment, onReply }: { comment: Comment; onReply?: (
         />
       </View>
       <View className={classes('pl-11 pr-3', !onReply && 'pb-2')}>
-        {comment.hidden && <UnderReviewTag />}
+        {comment.hidden && <HiddenTag id={comment.id} />}
         <Text selectable>{comment.text}</Text>
         {onReply && (
           <Pressable

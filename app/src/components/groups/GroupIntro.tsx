@@ -4,8 +4,8 @@ import { isGroupAdmin } from '@social-commerce/domain/groups/standing';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { HiddenNotice } from '@/components/reports/HiddenNotice';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
 
@@ -28,13 +28,7 @@ export function GroupIntro({ group }: { group: Group }): ReactElement {
             {groupFacts(group)}
           </Text>
         </View>
-        {group.hidden && (
-          <Notice
-            tone="warning"
-            title="Under review"
-            message="Until a moderator decides, only admins can open this group."
-          />
-        )}
+        {group.hidden && <HiddenNotice id={group.id} audience="Only its admins can open it." />}
         {state === 'invited' && <InvitationAnswer group={group} />}
         {(state === undefined || state === 'requested') && <JoinButton group={group} />}
         {isGroupAdmin(group) && (

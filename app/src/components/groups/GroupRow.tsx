@@ -3,6 +3,7 @@ import type { Group } from '@social-commerce/domain/groups/schemas';
 import { thumbnailUrl } from '@social-commerce/domain/media/schemas';
 import type { ReactElement, ReactNode } from 'react';
 
+import { HiddenTag } from '@/components/reports/HiddenTag';
 import { Picture } from '@/components/ui/Picture';
 import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
@@ -26,7 +27,7 @@ export function GroupRow({ group, trailing }: { group: Group; trailing?: ReactNo
       trailing={trailing}
       onPress={() => navigation.navigate('Group', { id: group.id })}
     >
-      {group.hidden && <Tag label="Under review" tone="warning" />}
+      {group.hidden && <HiddenTag id={group.id} />}
       {group.requestCount > 0 && (
         <Tag label={`${plural(group.requestCount, 'request')} to join`} tone="accent" />
       )}

@@ -2,6 +2,7 @@ import type { Listing } from '@social-commerce/domain/listings/schemas';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { PinMap } from '@/components/map/PinMap';
+import { HiddenNotice } from '@/components/reports/HiddenNotice';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
@@ -36,18 +37,12 @@ export function ListingDetails({
           </Text>
         </View>
         {children}
-        {listing.underReview && (
-          <Notice
-            tone="warning"
-            title="Under review"
-            message="Only you can see this listing until a moderator has looked at it."
-          />
-        )}
+        {listing.underReview && <HiddenNotice id={listing.id} />}
         {listing.flagged && (
           <Notice
             tone="warning"
             title="Hidden from under-18s"
-            message="Its words suggest adult or banned goods, so a moderator will check it. Adults can still see it."
+            message="Its words suggest adult or banned goods, so only adults see it unless a moderator clears it."
           />
         )}
         {notes.length > 0 && (

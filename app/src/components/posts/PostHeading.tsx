@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useRemovePostMutation } from '@/api/posts';
+import { HiddenNotice } from '@/components/reports/HiddenNotice';
 import { Tag } from '@/components/ui/Tag';
 import { useAction } from '@/hooks/useAction';
 
 import { Byline } from './Byline';
 import { ContentMenu } from './ContentMenu';
-import { UnderReviewTag } from './UnderReviewTag';
 
 interface Props {
   post: Post;
@@ -59,7 +59,7 @@ export function PostHeading({ post, showGroup = true, onRemoved }: Props): React
       )}
       {post.hidden && (
         <View className="pr-3 pt-2">
-          <UnderReviewTag />
+          <HiddenNotice id={post.id} />
         </View>
       )}
     </View>

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Byline } from '@/components/posts/Byline';
-import { UnderReviewTag } from '@/components/posts/UnderReviewTag';
+import { HiddenNotice } from '@/components/reports/HiddenNotice';
 import { Text } from '@/components/ui/Text';
 
 export function ReelCaption({ reel }: { reel: Reel }): ReactElement {
@@ -13,7 +13,7 @@ export function ReelCaption({ reel }: { reel: Reel }): ReactElement {
       <View className="flex-row">
         <Byline author={reel.author} createdAt={reel.createdAt} avatarSize={32} overVideo />
       </View>
-      {reel.hidden && <UnderReviewTag />}
+      {reel.hidden && <HiddenNotice id={reel.id} />}
       {reel.caption ? (
         <Pressable
           role="button"

@@ -22,14 +22,14 @@ export function ReelGrid({ userId, header }: { userId: string; header?: ReactNod
       renderItem={(reel) => (
         <Pressable
           role="button"
-          aria-label={`Reel: ${reel.caption || 'no caption'}${reel.hidden ? ', under review' : ''}`}
+          aria-label={`Reel: ${reel.caption || 'no caption'}${reel.hidden ? ', hidden' : ''}`}
           onPress={() => navigation.dispatch(StackActions.push('Reel', { id: reel.id }))}
           className="p-px active:opacity-70"
         >
           <Picture uri={reel.thumbUrl} fallbackIcon="movie" className="aspect-[3/4] w-full">
             <Tag
               {...(reel.hidden
-                ? { tone: 'warning', label: 'Under review' }
+                ? { tone: 'warning', icon: 'visibility-off', label: 'Hidden' }
                 : { tone: 'overlay', icon: 'play-arrow', label: formatCountdown(reel.durationSec) })}
               className="absolute bottom-1 left-1"
             />

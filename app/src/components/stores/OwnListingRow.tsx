@@ -4,6 +4,7 @@ import { thumbnailUrl } from '@social-commerce/domain/media/schemas';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { priceLabel } from '@/components/market/priceLabel';
+import { HiddenTag } from '@/components/reports/HiddenTag';
 import { IconButton } from '@/components/ui/IconButton';
 import { Picture } from '@/components/ui/Picture';
 import { Row } from '@/components/ui/Row';
@@ -40,7 +41,11 @@ export function OwnListingRow({
     >
       {(listing.underReview || listing.flagged) && (
         <View className="items-start pt-1">
-          <Tag tone="warning" label={listing.underReview ? 'Under review' : 'Hidden from under-18s'} />
+          {listing.underReview ? (
+            <HiddenTag id={listing.id} />
+          ) : (
+            <Tag tone="warning" label="Hidden from under-18s" />
+          )}
         </View>
       )}
     </Row>
