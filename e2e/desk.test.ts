@@ -85,6 +85,11 @@ test('a moderator works through the queue, and members see each decision', async
       /Message by Rex/,
     ]);
     await expectAccessible(desk);
+    await expect(desk.getByRole('tab', { name: 'work waiting' })).toHaveText([
+      'Reports',
+      'Orders',
+      'Flagged',
+    ]);
     await screenshot(desk, 'desk-queue');
     await cases.first().click();
     await button(desk, /@kit/).click();
@@ -103,9 +108,21 @@ test('a moderator works through the queue, and members see each decision', async
     await desk.goto('/desk');
   });
 
-  await test.step('the post is restored, and the message hidden and its sender suspended', async () => {
+  await test.step('the post is hidden and restored, and the message hidden and its sender suspended', async () => {
+    const author = await openAs(ben, `/posts/${post.id}`);
+    await expect(shown(author, 'Under review')).toBeVisible();
     await button(desk, /Post by Ben Best/).click();
-    await decide(desk, 'Dismiss', 'An ordinary notice');
+    await button(desk, 'Hide post').click();
+    await desk.getByRole('radio', { name: 'It is spam' }).click();
+    await screenshot(desk, 'desk-decision');
+    await desk.getByRole('dialog').getByRole('button', { name: 'Hide post' }).click();
+    await expect(shown(author, 'Their reason: It is spam')).toBeVisible();
+    await screenshot(author, 'hidden-post');
+    await desk.getByRole('radio', { name: 'Settled' }).click();
+    await button(desk, /Post by Ben Best/).click();
+    await decide(desk, 'Restore post', 'An ordinary notice');
+    await expect(shown(author, 'Only you can see it')).toHaveCount(0);
+    await desk.getByRole('radio', { name: 'Open' }).click();
     await button(desk, /Message by Rex/).click();
     await expect(shown(desk, 'Is the phone still for sale?')).toBeVisible();
     await expect(shown(desk, 'He has no phone.')).toBeVisible();
@@ -137,7 +154,10 @@ test('a moderator works through the queue, and members see each decision', async
   });
 
   await test.step('a stuck order and a flag are settled, and the log has it all', async () => {
-    await desk.goto('/desk?panel=orders');
+    await desk.setViewportSize({ width: 320, height: 640 });
+    await desk.goto('/desk?panel=flagged');
+    await expect(desk.getByRole('tab', { name: 'Flagged' })).toBeInViewport({ ratio: 0.95 });
+    await desk.getByRole('tab', { name: 'Orders' }).click();
     await expect(shown(desk, 'It never came.')).toBeVisible();
     await screenshot(desk, 'desk-orders');
     await decide(desk, 'Cancel order', 'The seller does not answer');
@@ -151,7 +171,7 @@ test('a moderator works through the queue, and members see each decision', async
     await expect(shown(desk, 'No flagged listings')).toBeVisible();
 
     await desk.getByRole('tab', { name: 'Log' }).click();
-    await expect(shown(desk, 'By @mia')).toHaveCount(7);
+    await expect(shown(desk, 'By @mia')).toHaveCount(8);
     await expect(shown(desk, 'Threatening a buyer')).toBeVisible();
     await screenshot(desk, 'desk-log');
   });

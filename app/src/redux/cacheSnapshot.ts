@@ -17,8 +17,8 @@ function firstPageOnly(data: unknown): unknown {
   return pages && pageParams ? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) } : data;
 }
 
-// These hold other members' birth dates and private messages, which don't belong on a moderator's disk.
-const NEVER_KEPT = ['cases', 'case', 'deskAccount', 'helpRequests'];
+// These hold other members' birth dates, e-mail addresses and private messages, which don't belong on a moderator's disk.
+const NEVER_KEPT = ['cases', 'case', 'deskAccount', 'helpRequests', 'promotionBills', 'promotionQueue'];
 
 function isWorthKeeping({ data, error, endpointName = '' }: CacheEntry): boolean {
   if (NEVER_KEPT.includes(endpointName)) return false;

@@ -9,12 +9,16 @@ import { Text } from '@/components/ui/Text';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useToast } from '@/hooks/useToast';
 
+import { UsualReasons } from './UsualReasons';
+
 export interface DecisionWords {
   label: string;
   /** What will happen, and who reads the reason. */
   consequence: string;
   done: string;
   destructive?: boolean;
+  /** One tap fills in the reason. */
+  usualReasons?: string[];
 }
 
 interface Props extends DecisionWords {
@@ -23,7 +27,14 @@ interface Props extends DecisionWords {
 }
 
 /** Every decision is logged with its reason, so each button first asks for one. */
-export function DecisionButton({ label, consequence, done, destructive, onDecide }: Props): ReactElement {
+export function DecisionButton({
+  label,
+  consequence,
+  done,
+  destructive,
+  usualReasons,
+  onDecide,
+}: Props): ReactElement {
   const [open, setOpen] = useState(false);
   const toast = useToast();
   const form = useSchemaForm({
@@ -46,6 +57,13 @@ export function DecisionButton({ label, consequence, done, destructive, onDecide
       />
       <Sheet open={open} onClose={() => setOpen(false)} title={label}>
         <Text tone="secondary">{consequence}</Text>
+        {usualReasons && (
+          <UsualReasons
+            reasons={usualReasons}
+            value={form.values.reason}
+            onChange={(reason) => form.set('reason', reason)}
+          />
+        )}
         <FormText
           form={form}
           name="reason"

@@ -22,7 +22,9 @@ export function caseTitle({ targetType, subject }: CaseSummary): string {
 }
 
 const ALSO_ON_HIDING: Partial<Record<ReportTargetType, string>> = {
-  listing: ' A live auction is cancelled for good, and its bidders are told.',
+  listing: ' A live auction or promotion ends for good, and any bidders are told.',
+  post: ' Any promotion of it ends for good.',
+  reel: ' Any promotion of it ends for good.',
   promotion: ' The promotion and its bill end for good.',
 };
 
@@ -34,6 +36,7 @@ export function caseDecisionWords(decision: CaseDecision, reported: Case): Decis
       label: `Hide ${noun}`,
       consequence: `Only its author will see it, and they get your reason.${ALSO_ON_HIDING[targetType] ?? ''}`,
       done: 'Hidden',
+      usualReasons: ['It is spam', 'It is abusive', 'It is a scam', 'It is unsafe'],
       destructive: true,
     },
     restore: {
@@ -41,6 +44,7 @@ export function caseDecisionWords(decision: CaseDecision, reported: Case): Decis
       consequence:
         'It shows again, and its reports count as dismissed. A cancelled auction or ad stays ended.',
       done: 'Restored',
+      usualReasons: ['It was hidden by mistake'],
     },
     dismiss: {
       label: 'Dismiss',
@@ -49,6 +53,7 @@ export function caseDecisionWords(decision: CaseDecision, reported: Case): Decis
           ? "It shows again, and the same people can't hide it a second time."
           : 'The reports are closed, and nothing else changes.',
       done: 'Dismissed',
+      usualReasons: ['No rule was broken', 'Already dealt with'],
     },
   };
   return words[decision];
@@ -60,17 +65,20 @@ export const FLAG_DECISIONS: Record<FlagDecision, DecisionWords> = {
     consequence:
       'The words are harmless here, so they no longer keep it from teens. The seller gets your reason.',
     done: 'Flag cleared',
+    usualReasons: ['These are not adult goods'],
   },
   keep: {
     label: 'Adults only',
     consequence: 'It stays hidden from teens, and returns here if it is edited. The seller gets your reason.',
     done: 'Kept for adults',
+    usualReasons: ['It is alcohol', 'It is a blade'],
   },
   remove: {
     label: 'Remove listing',
     consequence:
       "For banned goods. Its bids and open orders are cancelled, and this can't be undone. The seller gets your reason.",
     done: 'Listing removed',
+    usualReasons: ['These goods are banned', 'Only adults can sell this'],
     destructive: true,
   },
 };

@@ -25,7 +25,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
-import { useOnline } from '@/hooks/useOnline';
+import { useOfflineCause, useOnline } from '@/hooks/useOnline';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useToast } from '@/hooks/useToast';
 import { plural } from '@/lib/plural';
@@ -47,6 +47,7 @@ interface Props {
 export function PromoteForm({ quote, terms, onSubmitted }: Props): ReactElement {
   const { targetType, targetId, preview, currency, pricesPerDay } = quote;
   const online = useOnline();
+  const offlineCause = useOfflineCause();
   const toast = useToast();
   const [create] = useCreatePromotionMutation();
   const form = useSchemaForm({
@@ -64,7 +65,9 @@ export function PromoteForm({ quote, terms, onSubmitted }: Props): ReactElement 
   const footer = (
     <>
       <FormNotice form={form} />
-      {!online && <Notice tone="warning" message="You're offline. You can submit once you are back." />}
+      {!online && (
+        <Notice tone="warning" message={`${offlineCause} You can submit when the connection is back.`} />
+      )}
       <View aria-live="polite" className="flex-row flex-wrap items-center justify-between gap-x-4">
         <Text variant="small" tone="secondary">
           Total, billed outside the app

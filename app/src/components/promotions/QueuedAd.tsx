@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useMe } from '@/hooks/useSession';
 import { formatDayAndClock } from '@/lib/dates';
 
+import { BehindTheCard } from './BehindTheCard';
 import { OpenTargetButton } from './OpenTargetButton';
 import { termsLine } from './promotionWords';
 
@@ -38,6 +39,7 @@ export function QueuedAd({ promotion, onDecide }: Props): ReactElement {
         {cautions.map((label) => (label ? <Tag key={label} tone="warning" label={label} /> : null))}
       </View>
       {preview && <AdCard advertiser={advertiser} preview={preview} size="whole" />}
+      {preview && <BehindTheCard key={promotion.id} preview={preview} />}
       {preview && <OpenTargetButton target={promotion} />}
       {isOwn ? (
         <Notice message="This one is yours, so another moderator must review it." />

@@ -7,19 +7,17 @@ import {
 import type { ReactElement } from 'react';
 
 import { useReviewPromotionMutation } from '@/api/promotions';
+import { UsualReasons } from '@/components/desk/UsualReasons';
 import { FormNotice } from '@/components/forms/FormNotice';
 import { FormText } from '@/components/forms/FormText';
 import { Button } from '@/components/ui/Button';
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useToast } from '@/hooks/useToast';
 
-const USUAL_REASONS = ['It is misleading', 'It offers banned goods', 'Its pictures are not suitable'].map(
-  (reason) => ({ value: reason, label: reason }),
-);
+const USUAL_REASONS = ['It is misleading', 'It offers banned goods', 'Its pictures are not suitable'];
 
 interface Props {
   promotion: QueuedPromotion;
@@ -67,9 +65,8 @@ export function VerdictForm({ promotion, decision, onDone }: Props): ReactElemen
         </>
       ) : (
         <>
-          <ChipGroup
-            label="Common reasons"
-            options={USUAL_REASONS}
+          <UsualReasons
+            reasons={USUAL_REASONS}
             value={form.values.reason}
             onChange={(reason) => form.set('reason', reason)}
           />

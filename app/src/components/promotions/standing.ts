@@ -34,7 +34,8 @@ export function standingOf({
         ? {
             tone: 'warning',
             title: 'Under review',
-            message: "It was reported, and isn't being shown until a moderator has looked.",
+            message:
+              "It was reported, and isn't being shown until a moderator has looked. Its days still count, so you may want to stop it.",
           }
         : { tone: 'success', title: 'Running', message: `It runs until${end}.` };
     case 'rejected':

@@ -9,19 +9,23 @@ interface Props {
 }
 
 const WIDEST_BAR = 32;
+/** A few bars keep a week's spacing, so that the first stands over its label. */
+const FEWEST_SLOTS = 7;
 
 export function BarChart({ label, bars }: Props): ReactElement {
   const { colors } = useTheme();
   const highest = Math.max(1, ...bars.map((bar) => bar.value));
+  const slots = Math.max(bars.length, FEWEST_SLOTS);
   return (
     <ChartFrame
       label={`${label}. ${bars.map((bar) => `${bar.label}: ${bar.value}`).join(', ')}`}
       top={highest.toLocaleString('en')}
       start={bars[0]?.label}
+      filled={bars.length / slots}
       end={bars.length > 1 ? bars.at(-1)?.label : undefined}
     >
       {(width) => {
-        const slot = width / bars.length;
+        const slot = width / slots;
         const barWidth = Math.min(slot * 0.7, WIDEST_BAR);
         return bars.map((bar, index) => {
           const height = (bar.value / highest) * CHART_HEIGHT;

@@ -11,10 +11,12 @@ interface Props {
   top: string;
   start?: string;
   end?: string;
+  /** The share of the width that the data takes, which the two labels span. */
+  filled?: number;
   children: (width: number) => ReactNode;
 }
 
-export function ChartFrame({ label, top, start, end, children }: Props): ReactElement {
+export function ChartFrame({ label, top, start, end, filled = 1, children }: Props): ReactElement {
   const [width, setWidth] = useState(0);
   return (
     <View accessible role="img" aria-label={label} className="gap-1">
@@ -29,7 +31,10 @@ export function ChartFrame({ label, top, start, end, children }: Props): ReactEl
           {width > 0 && children(width)}
         </Svg>
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-4">
+      <View
+        className="flex-row flex-wrap justify-between gap-x-4 self-start max-w-full"
+        style={{ minWidth: `${filled * 100}%` }}
+      >
         <Text variant="caption" tone="secondary">
           {start}
         </Text>

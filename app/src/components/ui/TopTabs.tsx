@@ -1,13 +1,13 @@
-import type { ReactElement } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Pressable, ScrollView, View, type LayoutRectangle } from 'react-native';
 import { classes } from '@/lib/classes';
 import { Text } from './Text';
 
 interface Props<Value extends string> {
-  tabs: readonly { value: Value; label: string }[];
+  tabs: readonly { value: Value; label: string; waiting?: boolean }[];
   value: Value;
   onChange: (value: Value) => void;
-  /** Tabs as wide as their labels, in a row that scrolls. */
+  /** Tabs as wide as their labels, in a row that scrolls to keep the chosen one in sight. */
   scrollable?: boolean;
 }
 
@@ -17,6 +17,18 @@ export function TopTabs<Value extends string>({
   onChange,
   scrollable,
 }: Props<Value>): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(0);
+  const [centres, setCentres] = useState<Partial<Record<Value, number>>>({});
+  const centre = centres[value];
+  useEffect(() => {
+    if (centre !== undefined) scroller.current?.scrollTo({ x: Math.max(0, centre - width / 2) });
+  }, [centre, width]);
+
+  function measure(tab: Value, { x, width: tabWidth }: LayoutRectangle): void {
+    setCentres((known) => ({ ...known, [tab]: x + tabWidth / 2 }));
+  }
+
   const row = (
     <View role="tablist" className="grow flex-row">
       {tabs.map((tab) => (
@@ -24,7 +36,9 @@ export function TopTabs<Value extends string>({
           key={tab.value}
           role="tab"
           aria-selected={tab.value === value}
+          aria-label={tab.waiting ? `${tab.label}, work waiting` : undefined}
           onPress={() => onChange(tab.value)}
+          onLayout={scrollable ? (event) => measure(tab.value, event.nativeEvent.layout) : undefined}
           className={classes(
             'min-h-12 items-center justify-end gap-2 pt-3 active:opacity-60',
             scrollable ? 'grow px-4' : 'flex-1 px-1',
@@ -37,6 +51,7 @@ export function TopTabs<Value extends string>({
           >
             {tab.label}
           </Text>
+          {tab.waiting && <View className="absolute right-1.5 top-2.5 h-2 w-2 rounded-full bg-danger" />}
           <View className={classes('h-1 w-8 rounded-full', tab.value === value && 'bg-accent')} />
         </Pressable>
       ))}
@@ -45,7 +60,13 @@ export function TopTabs<Value extends string>({
   return (
     <View className="border-b border-divider">
       {scrollable ? (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="grow">
+        <ScrollView
+          ref={scroller}
+          onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerClassName="grow"
+        >
           {row}
         </ScrollView>
       ) : (

@@ -6,6 +6,7 @@ import { ActionLog } from '@/components/desk/ActionLog';
 import { FlagQueue } from '@/components/desk/FlagQueue';
 import { HelpQueue } from '@/components/desk/HelpQueue';
 import { ReportQueue } from '@/components/desk/ReportQueue';
+import { useWaitingWork } from '@/components/desk/useWaitingWork';
 import { BillingList } from '@/components/promotions/BillingList';
 import { PromotionQueue } from '@/components/promotions/PromotionQueue';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -31,6 +32,7 @@ const ROWS = [PANELS.slice(0, 4), PANELS.slice(4)];
 
 export function DeskScreen({ route, navigation }: ScreenProps<'Desk'>): ReactElement {
   const { isModerator } = useMe();
+  const waiting = useWaitingWork(isModerator);
   const { value, Panel } = PANELS.find((panel) => panel.value === route.params?.panel) ?? PANELS[0];
   return (
     <Screen header={<Header title="Moderator's desk" />}>
@@ -40,7 +42,7 @@ export function DeskScreen({ route, navigation }: ScreenProps<'Desk'>): ReactEle
             <TopTabs
               key={row}
               scrollable
-              tabs={tabs}
+              tabs={tabs.map((tab) => ({ ...tab, waiting: waiting[tab.value] }))}
               value={value}
               onChange={(panel) => navigation.setParams({ panel })}
             />
