@@ -14,6 +14,7 @@ export interface RequestParts {
   params?: unknown;
   query?: unknown;
   body?: unknown;
+  giveUpAfterMs?: number;
 }
 
 export interface Reply {
@@ -37,7 +38,7 @@ export async function send(endpoint: Endpoint, parts: RequestParts, accessToken?
         Authorization: accessToken && `Bearer ${accessToken}`,
         'Content-Type': endpoint.body ? 'application/json' : false,
       },
-      timeout: GIVE_UP_AFTER_MS,
+      timeout: parts.giveUpAfterMs ?? GIVE_UP_AFTER_MS,
     });
     noteServerTime(Number(reply.headers[SERVER_TIME_HEADER]), askedAt);
     ended(!isGatewayStatus(reply.status));

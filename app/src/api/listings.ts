@@ -2,9 +2,9 @@ import { listingEndpoints } from '@social-commerce/domain/listings/endpoints';
 
 import { addEndpoints, mutation, paged, query } from './resource';
 
-const listingsApi = addEndpoints({
+export const listingsApi = addEndpoints({
   endpoints: (build) => ({
-    listing: query(build, listingEndpoints.get, ['listings']),
+    listing: query(build, listingEndpoints.get, ['listings', 'auctions']),
     myListings: paged(build, listingEndpoints.mine, ['listings']),
     createListing: mutation(build, listingEndpoints.create, ['listings']),
     editListing: mutation(build, listingEndpoints.edit, ['listings']),

@@ -59,9 +59,10 @@ export function mutation<E extends Endpoint>(
   build: Builder,
   endpoint: E,
   topics: Topic[],
+  giveUpAfterMs?: number,
 ): MutationDefinition<ArgumentOf<E>, ServerQuery, Topic, AnswerOf<E>, 'api'> {
   return build.mutation<AnswerOf<E>, ArgumentOf<E>>({
-    query: (argument: unknown) => ({ endpoint, parts: partsOf(argument) }),
+    query: (argument: unknown) => ({ endpoint, parts: { ...partsOf(argument), giveUpAfterMs } }),
     invalidatesTags: topics,
   });
 }

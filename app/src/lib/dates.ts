@@ -4,6 +4,8 @@ import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 
+import { serverNow } from '@/api/serverClock';
+
 /** An ISO timestamp, an ISO date (read as a local day), epoch milliseconds or a Date. */
 type Moment = string | number | Date;
 
@@ -31,7 +33,7 @@ export function formatDayAndClock(moment: Moment, now: Moment = Date.now()): str
 }
 
 /** "Just now", "5m ago", "3h ago", "2d ago", and the day itself after a week. */
-export function formatAgo(moment: Moment, now: Moment = Date.now()): string {
+export function formatAgo(moment: Moment, now: Moment = serverNow()): string {
   const minutes = differenceInMinutes(toDate(now), toDate(moment));
   if (minutes < 1) return 'Just now';
   if (minutes < HOUR) return `${minutes}m ago`;

@@ -30,7 +30,8 @@ export function keepFresh(dispatch: AppDispatch): () => void {
   const foreground = AppState.addEventListener('change', (state) => {
     if (state !== 'active') return;
     socket.wake();
-    refetch(['me']);
+    // A link that died in the background takes seconds to show it, and a lot may not have them.
+    refetch(['me', 'auctions']);
   });
   const listeners = [
     socket.onFrame('changed', (frame) => refetch(frame.topics)),

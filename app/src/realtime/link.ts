@@ -16,6 +16,7 @@ export interface Link {
   send: (frame: ClientFrame) => void;
   /** Asks for a sign of life now. */
   check: () => void;
+  owesAnswer: () => boolean;
   close: () => void;
 }
 
@@ -61,5 +62,5 @@ export function openLink(token: string, { onFrame, onLost }: LinkEvents): Link {
     onFrame(frame);
   };
 
-  return { send, check, close };
+  return { send, check, owesAnswer: () => awaitingAnswer, close };
 }

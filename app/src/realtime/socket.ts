@@ -84,6 +84,9 @@ export const socket = {
     else connect();
   },
 
+  /** Connected, with no sign of life still owed. */
+  isResponsive: (): boolean => ready && link?.owesAnswer() === false,
+
   /** False when it is not connected. Nothing is buffered: send again from `onReady`. */
   send(frame: ClientFrame): boolean {
     if (ready) link?.send(frame);

@@ -9,6 +9,8 @@ export interface SentBid {
   auto: boolean;
   /** `unknown`: the answer was lost. The server is then asked, and says `placed` or `missed`. */
   fate: 'sending' | 'unknown' | 'placed' | 'missed';
+  /** Why the server refused it, when the answer came after the sheet had closed. */
+  refusal?: string;
 }
 
 /** Each auction's bid that has had no answer, by listing id. Saved before it is sent, as the app may be closed mid-bid. */

@@ -4,7 +4,7 @@ import { minimumBid } from './increment';
 import { looksLikeSlip } from './limits';
 
 /** A bid that sets a price with this long or less left adds as much again to the end time. */
-const EXTENSION_MS = 120_000;
+export const EXTENSION_MS = 120_000;
 
 export interface AuctionState {
   startBid: Cents;

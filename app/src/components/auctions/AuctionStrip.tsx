@@ -18,6 +18,7 @@ interface Props {
 
 export function AuctionStrip({ auction, brief = false }: Props): ReactElement {
   const open = auction.status === 'active';
+  const priceName = open ? 'High bid' : 'Final price';
   return (
     <View
       className={classes(
@@ -25,7 +26,7 @@ export function AuctionStrip({ auction, brief = false }: Props): ReactElement {
         !brief && 'rounded-xl border border-divider bg-card p-4',
       )}
     >
-      <Figure label={auction.highBid === null ? 'Starting bid' : 'High bid'}>
+      <Figure label={auction.highBid === null ? 'Starting bid' : priceName}>
         <Text variant="heading" tabular testID={brief ? undefined : 'high-bid'}>
           {formatMoney(auction.highBid ?? auction.startBid, auction.currency)}
         </Text>

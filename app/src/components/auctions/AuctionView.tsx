@@ -10,6 +10,7 @@ import { OrderAction } from '@/components/orders/OrderAction';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useFollowedAuction, type Refetchable } from '@/hooks/useFollowedAuction';
+import { useOnline } from '@/hooks/useOnline';
 import { useHasPassed } from '@/hooks/useSecondsLeft';
 import { useMe } from '@/hooks/useSession';
 
@@ -21,6 +22,7 @@ import { SecondChancePanel } from './SecondChancePanel';
 import { SellerTools } from './SellerTools';
 import { SentBidNotice } from './SentBidNotice';
 import { standingOf } from './standing';
+import { useClosingVigil } from './useClosingVigil';
 import { WithdrawalNotice } from './WithdrawalNotice';
 
 export function AuctionView({ listing, ...query }: Refetchable & { listing: AuctionListing }): ReactElement {
@@ -30,6 +32,8 @@ export function AuctionView({ listing, ...query }: Refetchable & { listing: Auct
   const { id } = auction;
   const order = useAuctionInvolvementQuery({ params: { id } }).currentData?.order ?? null;
   const timeIsUp = useHasPassed(auction.auctionEndsAt);
+  const online = useOnline();
+  useClosingVigil(auction, query.refetch);
   const isSeller = auction.seller.id === me.id;
   const canReceive = deliveryChoices(auction.deliveryOptions, me.abilities.useDelivery).length > 0;
   const { tone, message, mayBid } = standingOf(auction, {
@@ -37,6 +41,7 @@ export function AuctionView({ listing, ...query }: Refetchable & { listing: Auct
     order,
     catchingUp,
     timeIsUp,
+    online,
     canReceive,
   });
   const open = auction.status === 'active';
@@ -49,13 +54,13 @@ export function AuctionView({ listing, ...query }: Refetchable & { listing: Auct
         <Notice tone={tone} message={message} />
         <SentBidNotice listingId={id} />
         {mayBid && auction.viewer.leading && <WithdrawalNotice auction={auction} />}
-        {mayBid && auction.buyNowPrice !== null && <OrderAction listing={auction} />}
+        {mayBid && !timeIsUp && <OrderAction listing={auction} />}
         {hadWinner && (isSeller || auction.viewerHasBid) && <SecondChancePanel listingId={id} />}
         {!open && <RelistButton auction={auction} />}
         {isSeller && open && !timeIsUp && <SellerTools auction={auction} />}
         <AuctionLinks auction={auction} />
       </ListingDetails>
-      {mayBid && <BidBar auction={auction} />}
+      {mayBid && <BidBar auction={auction} timeIsUp={timeIsUp} />}
       {order && (
         <View className="border-t border-divider bg-page px-4 py-3">
           <Button

@@ -14,7 +14,7 @@ import { BidForm } from './BidForm';
 import { Figure } from './Figure';
 import { WatchButton } from './WatchButton';
 
-export function BidBar({ auction }: { auction: AuctionListing }): ReactElement {
+export function BidBar({ auction, timeIsUp }: { auction: AuctionListing; timeIsUp: boolean }): ReactElement {
   const online = useOnline();
   const [open, setOpen] = useState(false);
   // Until it is known whether the last bid leads, another could raise the bidder's own price.
@@ -35,12 +35,12 @@ export function BidBar({ auction }: { auction: AuctionListing }): ReactElement {
           accessibilityLabel={maximum === null ? undefined : 'Change your maximum'}
           icon="gavel"
           className="max-w-44 grow"
-          disabled={!online || unsure}
+          disabled={!online || unsure || timeIsUp}
           onPress={() => setOpen(true)}
         />
       </View>
       <Sheet open={open} onClose={() => setOpen(false)} title="Place a bid">
-        <BidForm auction={auction} onDone={() => setOpen(false)} />
+        <BidForm auction={auction} timeIsUp={timeIsUp} onDone={() => setOpen(false)} />
       </Sheet>
     </View>
   );

@@ -11,20 +11,31 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useOnline } from '@/hooks/useOnline';
+import { useAppSelector } from '@/redux/hooks';
 
 import { AuctionStrip } from './AuctionStrip';
-import { mustBeTypedAgain, quickAmounts, standingMaximum } from './bidAmounts';
+import { mustBeTypedAgain, openingBid, quickAmounts } from './bidAmounts';
 import { SetbackNotice } from './SetbackNotice';
 import { SlipCheck } from './SlipCheck';
 import { useSendBid } from './useSendBid';
 
-export function BidForm({ auction, onDone }: { auction: AuctionListing; onDone: () => void }): ReactElement {
+interface Props {
+  auction: AuctionListing;
+  timeIsUp: boolean;
+  onDone: () => void;
+}
+
+export function BidForm({ auction, timeIsUp, onDone }: Props): ReactElement {
   const { currency, minimumBid, viewer } = auction;
   const online = useOnline();
-  const maximum = standingMaximum(auction);
+  const closed = !online || timeIsUp;
+  const opening = openingBid(
+    auction,
+    useAppSelector((state) => state.sentBids[auction.id]),
+  );
   // New bids never change the field: what is sent is always what the bidder saw.
-  const [typed, setTyped] = useState(maximum ?? minimumBid);
-  const [auto, setAuto] = useState(maximum !== null);
+  const [typed, setTyped] = useState(opening.amount);
+  const [auto, setAuto] = useState(opening.auto);
   const [problem, setProblem] = useState<string>();
   const [doubted, setDoubted] = useState<string>();
   const { send, sending, setback } = useSendBid(auction, onDone);
@@ -53,7 +64,7 @@ export function BidForm({ auction, onDone }: { auction: AuctionListing; onDone: 
         amount={doubted}
         minimum={minimumBid}
         currency={currency}
-        disabled={!online}
+        disabled={closed}
         onConfirmed={() => place(doubted)}
         onBack={() => setDoubted(undefined)}
       />
@@ -102,12 +113,12 @@ export function BidForm({ auction, onDone }: { auction: AuctionListing; onDone: 
         value={auto}
         onChange={setAuto}
       />
-      {setback && <SetbackNotice setback={setback} currency={currency} disabled={!online} onBid={place} />}
+      {setback && <SetbackNotice setback={setback} auction={auction} disabled={closed} onBid={place} />}
       <Button
         label={reading.amount ? `${action} · ${formatMoney(reading.amount, currency)}` : action}
         onPress={submit}
         loading={sending}
-        disabled={!online || beaten}
+        disabled={closed || beaten}
       />
       <Text variant="caption" tone="secondary" className="text-center">
         {online

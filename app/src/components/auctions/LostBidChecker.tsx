@@ -1,6 +1,8 @@
 import { auctionEndpoints } from '@social-commerce/domain/auctions/endpoints';
+import type { OwnBidding } from '@social-commerce/domain/auctions/schemas';
 import { useEffect, useEffectEvent } from 'react';
 
+import { bidAnswered } from '@/api/auctions';
 import { api } from '@/api/cache';
 import { call } from '@/api/client';
 import { isTemporary, toApiError } from '@/api/errors';
@@ -23,9 +25,10 @@ export function LostBidChecker(): null {
 
   useEffect(() => void dispatch(sendingInterrupted()), [dispatch]);
 
-  const report = useEffectEvent((bid: SentBid, placed: boolean) => {
+  const report = useEffectEvent((bid: SentBid, { auction, placed }: OwnBidding) => {
     const settled = { ...bid, fate: placed ? 'placed' : 'missed' } as const;
     dispatch(bidTracked(settled));
+    dispatch(bidAnswered(bid.listingId, auction, placed));
     dispatch(api.util.invalidateTags(['listings', 'auctions']));
     toast(`${bid.title}: ${describeFate(settled)}`, placed ? 'success' : 'danger');
   });
@@ -41,8 +44,8 @@ export function LostBidChecker(): null {
     async function ask(bid: SentBid): Promise<void> {
       try {
         const request = { params: { id: bid.listingId }, query: { clientId: bid.clientId } };
-        const { placed } = await call(auctionEndpoints.ownBidding, request);
-        if (wanted) report(bid, placed);
+        const answer = await call(auctionEndpoints.ownBidding, request);
+        if (wanted) report(bid, answer);
       } catch (thrown) {
         if (!wanted) return;
         const error = toApiError(thrown);

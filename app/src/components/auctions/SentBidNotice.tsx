@@ -1,24 +1,32 @@
 import type { ReactElement } from 'react';
 
+import { useOwnBiddingQuery } from '@/api/auctions';
 import { Notice } from '@/components/ui/Notice';
 import { useAppDispatch, useAppSelector } from '@/redux/hooks';
 import { bidForgotten } from '@/redux/sentBidsSlice';
 
 import { describeFate } from './sentBid';
 
-const TONES = { unknown: 'warning', placed: 'info', missed: 'danger' } as const;
+const TONES = { sending: 'info', unknown: 'warning', placed: 'info', missed: 'danger' } as const;
 
-/** What became of a bid whose answer was lost. It stays until it is read. */
+/** What became of a bid whose answer the sheet didn't get to show. It stays until it is read. */
 export function SentBidNotice({ listingId }: { listingId: string }): ReactElement | null {
   const dispatch = useAppDispatch();
-  const bid = useAppSelector((state) => state.sentBids[listingId]);
-  if (!bid || bid.fate === 'sending') return null;
+  const sent = useAppSelector((state) => state.sentBids[listingId]);
+  // A request that the network held up can still arrive after the server said that it had none.
+  const mayYetArrive = sent?.fate === 'missed' && sent.refusal === undefined;
+  const { currentData } = useOwnBiddingQuery(
+    { params: { id: listingId }, query: { clientId: sent?.clientId } },
+    { skip: !mayYetArrive },
+  );
+  if (!sent) return null;
+  const bid = mayYetArrive && currentData?.placed ? ({ ...sent, fate: 'placed' } as const) : sent;
   const dismiss = { label: 'OK', onPress: (): void => void dispatch(bidForgotten(listingId)) };
   return (
     <Notice
       tone={TONES[bid.fate]}
       message={describeFate(bid)}
-      action={bid.fate === 'unknown' ? undefined : dismiss}
+      action={bid.fate === 'placed' || bid.fate === 'missed' ? dismiss : undefined}
     />
   );
 }

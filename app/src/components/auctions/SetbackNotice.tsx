@@ -1,3 +1,4 @@
+import type { AuctionListing } from '@social-commerce/domain/listings/schemas';
 import { formatMoney } from '@social-commerce/domain/money/amount';
 import type { ReactElement } from 'react';
 
@@ -7,19 +8,20 @@ import type { Setback } from './useSendBid';
 
 interface Props {
   setback: Setback;
-  currency: string;
+  auction: AuctionListing;
   disabled: boolean;
   onBid: (amount: string) => void;
 }
 
 /** The amount on offer is the one in the server's answer. It never changes under the finger. */
-export function SetbackNotice({ setback, currency, disabled, onBid }: Props): ReactElement {
+export function SetbackNotice({ setback, auction, disabled, onBid }: Props): ReactElement {
   if (setback.kind === 'refused') return <Notice tone="danger" message={setback.message} />;
-  const minimum = formatMoney(setback.minimum, currency);
+  const minimum = formatMoney(setback.minimum, auction.currency);
+  const hasRival = setback.byMaximum || !(auction.viewer.leading || setback.minimum === auction.startBid);
   return (
     <Notice
       tone="danger"
-      title={`Outbid, the new minimum is ${minimum}`}
+      title={`${hasRival ? 'Outbid, the new minimum is' : 'The minimum is'} ${minimum}`}
       message={
         setback.byMaximum ? "Another bidder's auto-bid answered yours at once." : 'Your bid was not placed.'
       }

@@ -3,6 +3,8 @@ import { looksLikeSlip } from '@social-commerce/domain/auctions/limits';
 import type { AuctionFields } from '@social-commerce/domain/auctions/schemas';
 import { MAX_CENTS, toAmount, toCents } from '@social-commerce/domain/money/amount';
 
+import type { SentBid } from '@/redux/sentBidsSlice';
+
 const QUICK_STEPS = 3;
 
 /** 1, 5, 10, 50, 100… whole units: the largest that is at most a tenth of the amount. */
@@ -25,6 +27,13 @@ export function quickAmounts(minimum: string): string[] {
 export function standingMaximum({ viewer, highBid }: AuctionFields): string | null {
   const { maxAmount } = viewer;
   return maxAmount !== null && highBid !== null && toCents(maxAmount) > toCents(highBid) ? maxAmount : null;
+}
+
+/** What the sheet opens on. A bid that didn't get through needn't be typed again, while it is still enough. */
+export function openingBid(auction: AuctionFields, sent?: SentBid): { amount: string; auto: boolean } {
+  if (sent?.fate === 'missed' && toCents(sent.amount) >= toCents(auction.minimumBid)) return sent;
+  const maximum = standingMaximum(auction);
+  return { amount: maximum ?? auction.minimumBid, auto: maximum !== null };
 }
 
 /** Lowering a maximum is how a slip is mended, so that is never questioned. */

@@ -20,6 +20,7 @@ interface Knowledge {
 interface Viewpoint extends Knowledge {
   isSeller: boolean;
   timeIsUp: boolean;
+  online: boolean;
   /** False for a teen, where the lot has no pickup. */
   canReceive: boolean;
 }
@@ -49,7 +50,8 @@ export function standingOf(auction: AuctionListing, viewpoint: Viewpoint): Stand
   if (auction.status !== 'active') return outcomeOf(auction, viewpoint);
   if (auction.paused)
     return { tone: 'warning', message: 'Bidding is paused while this listing is reviewed.' };
-  if (viewpoint.timeIsUp) return CONFIRMING;
+  // A last-second bid may have added time, so an open bid sheet keeps what was typed.
+  if (viewpoint.timeIsUp) return { ...CONFIRMING, mayBid: !viewpoint.isSeller && viewpoint.canReceive };
   if (viewpoint.isSeller)
     return { tone: 'info', message: 'This is your auction. The highest bid at the end wins.' };
   if (!viewpoint.canReceive)
@@ -58,6 +60,12 @@ export function standingOf(auction: AuctionListing, viewpoint: Viewpoint): Stand
       message: "This lot has no pickup, and under 18 it is pickup only, so you can't bid on it.",
     };
 
+  if (auction.viewer.leading && !viewpoint.online)
+    return {
+      tone: 'warning',
+      message: 'You were leading when we last heard. That may have changed.',
+      mayBid: true,
+    };
   if (auction.viewer.leading && viewpoint.catchingUp)
     return { tone: 'info', message: 'Checking who leads…', mayBid: true };
   if (auction.viewer.leading) return { tone: 'success', message: "You're the highest bidder.", mayBid: true };

@@ -1,11 +1,15 @@
 import type { AuctionListing } from '@social-commerce/domain/listings/schemas';
-import { useRef, useState } from 'react';
+import { formatMoney } from '@social-commerce/domain/money/amount';
+import { useEffect, useRef, useState } from 'react';
 
-import { usePlaceBidMutation } from '@/api/auctions';
+import { bidAnswered, usePlaceBidMutation } from '@/api/auctions';
 import { newClientId } from '@/api/clientId';
 import { toApiError } from '@/api/errors';
+import { useToast } from '@/hooks/useToast';
 import { useAppDispatch, useAppSelector } from '@/redux/hooks';
-import { bidForgotten, bidTracked } from '@/redux/sentBidsSlice';
+import { bidForgotten, bidTracked, type SentBid } from '@/redux/sentBidsSlice';
+
+import { describeFate } from './sentBid';
 
 export type Setback =
   /** `byMaximum`: the bid counted, and the leader's maximum answered it at once. */
@@ -24,7 +28,19 @@ export function useSendBid({ id, title, currency }: AuctionListing, onDone: () =
   const earlier = useAppSelector((state) => state.sentBids[id]);
   const [placeBid] = usePlaceBidMutation();
   const [setback, setSetback] = useState<Setback>();
+  const toast = useToast();
   const busy = useRef(false);
+  // The member may close the sheet before the answer comes, and the auction's end closes it too.
+  const sheetOpen = useRef(false);
+  useEffect(() => {
+    sheetOpen.current = true;
+    return (): void => void (sheetOpen.current = false);
+  }, []);
+
+  function tellOfRefusal(bid: SentBid): void {
+    dispatch(bidTracked(bid));
+    toast(`${title}: ${describeFate(bid)}`, 'danger');
+  }
 
   async function send(amount: string, auto: boolean): Promise<void> {
     // Trying an unanswered bid again reuses its id, so it can't count twice.
@@ -43,8 +59,13 @@ export function useSendBid({ id, title, currency }: AuctionListing, onDone: () =
     }
 
     dispatch(bidForgotten(id));
+    if (data) dispatch(bidAnswered(id, data, true));
     if (data?.viewer.leading) onDone();
+    else if (data && !sheetOpen.current)
+      toast(`${title}: Outbid, the new minimum is ${formatMoney(data.minimumBid, currency)}`, 'danger');
     else if (data) setSetback({ kind: 'outbid', amount, minimum: data.minimumBid, byMaximum: true });
+    else if (!sheetOpen.current || failure.code === 'auction_ended')
+      tellOfRefusal({ ...bid, fate: 'missed', refusal: failure.message });
     else if (failure.code === 'outbid')
       setSetback({ kind: 'outbid', amount, minimum: String(failure.extras.minimum), byMaximum: false });
     else setSetback({ kind: 'refused', message: failure.message });

@@ -9,7 +9,7 @@ import { useOnline } from '@/hooks/useOnline';
 import { useMe } from '@/hooks/useSession';
 import { classes } from '@/lib/classes';
 
-import { OFFER_WORDS, offerOf } from './offer';
+import { OFFER_WORDS, offerOf, type Offer } from './offer';
 import { OrderSheet } from './OrderSheet';
 
 interface Props {
@@ -20,8 +20,10 @@ interface Props {
 /** A listing's Order, Offer trade, Request or Buy now button, with its sheet. */
 export function OrderAction({ listing, className }: Props): ReactElement | null {
   const me = useMe();
-  const offer = offerOf(listing, me.abilities.useDelivery, useOnline());
-  const [open, setOpen] = useState(false);
+  const current = offerOf(listing, me.abilities.useDelivery, useOnline());
+  const [opened, setOpened] = useState<Offer>();
+  // A first bid takes buy now away. An open sheet says so, where vanishing would look like a purchase.
+  const offer = current ?? (opened && { ...opened, obstacle: 'Someone has bid, so buy now is gone.' });
   if (!offer || listing.seller.id === me.id) return null;
 
   const { action, icon } = OFFER_WORDS[listing.type];
@@ -33,7 +35,7 @@ export function OrderAction({ listing, className }: Props): ReactElement | null 
         icon={icon}
         variant={isAuction ? 'outline' : 'primary'}
         disabled={offer.obstacle !== undefined}
-        onPress={() => setOpen(true)}
+        onPress={() => setOpened(offer)}
       />
       {offer.obstacle ? (
         <Text variant="caption" tone="secondary" className="text-center">
@@ -44,8 +46,8 @@ export function OrderAction({ listing, className }: Props): ReactElement | null 
         key={listing.id}
         listing={listing}
         offer={offer}
-        open={open}
-        onClose={() => setOpen(false)}
+        open={opened !== undefined}
+        onClose={() => setOpened(undefined)}
       />
     </View>
   );
