@@ -4,7 +4,8 @@ import type { FrameOf } from '@social-commerce/domain/socket/frames';
 
 import type { Connection } from '../platform/socket/connections';
 
-const SENDS_A_TURN = 200;
+/** A bid needs about five turns of the event loop, and waits for one slice at each. */
+const SENDS_A_TURN = 50;
 
 interface State {
   version: number;
