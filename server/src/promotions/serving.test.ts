@@ -131,6 +131,16 @@ test('whatever is not eligible is never served', async () => {
   for (const ad of ads) expect((await seller.call(endpoints.get, about(ad))).underReview).toBe(true);
 });
 
+test('an ad that a reader hid stays hidden from them when it is run again', async () => {
+  const [reader, other] = [await newReader(), await newReader()];
+  const first = await postAd();
+  await reader.call(endpoints.hide, about(first));
+  await owner.call(endpoints.stop, about(first));
+  const again = await runAd(owner, moderator, 'post', first.targetId);
+  expect(await idsInHome(other)).toContain(again.id);
+  expect(await idsInHome(reader)).toEqual([]);
+});
+
 test('an edit, a sale or the clock stops an ad at once, with no job', async () => {
   const reader = await newReader();
   const [edited, sold, lot] = [await listItem(owner), await listItem(owner), await listAuction(owner)];

@@ -17,6 +17,7 @@ import type { Tx } from '../platform/transaction';
 import { announce } from './announce';
 import { endPromotion, isOpen, lockPromotion } from './ending';
 import { loadPreviews, titleOf } from './previews';
+import type { StoredPromotion } from './tables';
 
 interface Standing {
   owner_id: string;
@@ -94,6 +95,16 @@ export async function quote(tx: Tx, settings: Settings, viewer: Viewer, target: 
   };
 }
 
+/** Readers who hid an ad were told that they won't see it again, so running it again doesn't bring it back. */
+async function keepHidden(tx: Tx, { id, owner_id, target_id }: StoredPromotion): Promise<void> {
+  await sql`
+    insert into hidden_promotions (user_id, promotion_id, created_at)
+    select user_id, ${id}::uuid, min(hiding.created_at)
+    from hidden_promotions as hiding join promotions on promotions.id = hiding.promotion_id
+    where owner_id = ${owner_id} and target_id = ${target_id}
+    group by user_id`.execute(tx.db);
+}
+
 export function submit(tx: Tx, settings: Settings, viewer: Viewer, body: NewPromotion): Promise<string> {
   const { targetType, targetId, tier, days, clientId } = body;
   return createOnce(tx, { userId: viewer.id, route: 'promotions', clientId }, async (id) => {
@@ -119,6 +130,7 @@ export function submit(tx: Tx, settings: Settings, viewer: Viewer, body: NewProm
       })
       .returningAll()
       .executeTakeFirstOrThrow();
+    await keepHidden(tx, promotion);
     await announce(tx, promotion);
   });
 }
