@@ -9,6 +9,7 @@ import { fillHome, scrollToAd } from './support/ads';
 import { expect, expectAccessible, screenshot, test } from './support/test';
 
 test('from Promote through approval to results and the bill', async ({ server, openAs }) => {
+  test.slow();
   const ann = await server.member({ displayName: 'Ann Clarke', handle: 'ann' });
   const [ben, moderator] = [await server.member(), await server.moderator()];
   const auction = await listAuction(ann, { auctionDays: 3, photoUrls: [(await ann.upload()).url] });

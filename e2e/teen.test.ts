@@ -56,13 +56,17 @@ test('a teen is welcomed, and buys, bids and sells by pickup', async ({ server, 
     await bidMinimum(page);
   });
 
-  await test.step("selling, with the buyer's phone number hidden", async () => {
+  await test.step("selling, with both sides' phone numbers kept out", async () => {
     await page.goto('/sell');
     await expect(page.getByText('You can run auctions once you are 18.')).toBeVisible();
     await expect(page.getByRole('radio', { name: 'Auction' })).toHaveCount(0);
     await page.getByRole('textbox', { name: 'Title' }).fill('Chemistry textbook');
     await page.getByRole('radio', { name: 'Books' }).click();
     await page.getByRole('textbox', { name: 'Price' }).fill('20');
+    await page.getByRole('textbox', { name: 'Description' }).fill('Call me on 246 555 0123');
+    await button(page, 'Publish listing').click();
+    await button(page, 'Keep editing').click();
+    await page.getByRole('textbox', { name: 'Description' }).fill('Fourth edition');
     await button(page, 'Publish listing').click();
     await expect(page).toHaveURL(/\/listings\//);
     const order = await adult.call(orderEndpoints.place, {

@@ -15,6 +15,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useThinkAgain } from '@/hooks/useThinkAgain';
 
 const COUNTER_FROM = MAX_COMMENT_CHARACTERS - 100;
 
@@ -37,10 +38,12 @@ export function CommentBox({
 }: Props): ReactElement {
   const [send] =
     commentsApi.endpoints[subject.type === 'post' ? 'commentOnPost' : 'commentOnReel'].useMutation();
+  const thinkAgain = useThinkAgain();
   const form = useSchemaForm({
     schema: newCommentSchema,
     initialValues: { text: '' },
     async onSubmit({ text }, { clientId }): Promise<void> {
+      if (!(await thinkAgain(text))) return;
       await send({ params: { id: subject.id }, body: { text, clientId, parentId: answering?.id } }).unwrap();
       form.reset();
       onSent();

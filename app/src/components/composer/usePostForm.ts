@@ -9,6 +9,7 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
 import { useMe } from '@/hooks/useSession';
+import { useThinkAgain } from '@/hooks/useThinkAgain';
 import { useToast } from '@/hooks/useToast';
 import { useAppDispatch, useAppSelector } from '@/redux/hooks';
 import { draftQueued, selectDrafts, type PostDraft } from '@/redux/postDraftsSlice';
@@ -47,6 +48,7 @@ export function usePostForm({
     return 'queued';
   }
 
+  const thinkAgain = useThinkAgain();
   const form = useSchemaForm<PostValues, typeof newPostSchema>({
     schema: newPostSchema,
     initialValues: {
@@ -57,6 +59,7 @@ export function usePostForm({
     },
     toInput: (values) => ({ ...values, mediaUrls: values.photos.map(photoKey) }),
     async onSubmit({ text }, { clientId, values }): Promise<void> {
+      if (!(await thinkAgain(text))) return;
       const outcome = await sendOrQueue({ ...values, text, clientId: refused?.clientId ?? clientId });
       // The member may have discarded the post during a slow upload.
       if (!navigation.isFocused()) return;

@@ -33,7 +33,7 @@ export function CancelOrder({ order, role }: { order: Order; role: Party }): Rea
     }),
     initialValues: { status: 'cancelled', reason: '' },
     onSubmit: async (move) => {
-      if (!(await thinkAgain(move.reason ?? ''))) return;
+      if (!(await thinkAgain(move.reason))) return;
       await moveOrders({ body: { ...move, orderIds: [order.id] } }).unwrap();
       setOpen(false);
     },

@@ -50,7 +50,7 @@ export function OrderSheet({ listing, offer, open, onClose }: Props): ReactEleme
       expectedPrice: offer.unitPrice,
     }),
     onSubmit: async (body, { clientId }) => {
-      if (!(await thinkAgain(body.note ?? ''))) return;
+      if (!(await thinkAgain(body.note))) return;
       const { id } = await placeOrder({ body: { ...body, clientId } }).unwrap();
       form.reset();
       onClose();

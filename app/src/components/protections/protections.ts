@@ -95,7 +95,7 @@ export const PROTECTIONS: Record<keyof Abilities, Protection> = {
     icon: 'phonelink-lock',
     teen: [
       'Phone numbers and links',
-      'They are hidden in order notes. Before you send a number or an address, we ask you to think again.',
+      'They are hidden in order notes. Before you send or post a number or an address, we ask you to think again.',
     ],
     adult: [
       'Notes in full',

@@ -15,6 +15,7 @@ import { useKeptFileUri } from '@/hooks/useKeptFileUri';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useMe } from '@/hooks/useSession';
+import { useThinkAgain } from '@/hooks/useThinkAgain';
 import { useToast } from '@/hooks/useToast';
 
 import type { Clip } from './clip';
@@ -42,10 +43,12 @@ export function ClipReview({ clip, caption, onRetake }: Props): ReactElement {
   // A retry doesn't send again a video that has already arrived.
   const videoUrl = useRef<string>(undefined);
 
+  const thinkAgain = useThinkAgain();
   const form = useSchemaForm({
     schema: captionSchema,
     initialValues: { caption },
     async onSubmit(body, { clientId }): Promise<void> {
+      if (!(await thinkAgain(body.caption))) return;
       videoUrl.current ??= (
         await uploadFile(clip.video, 'video', (sent) => setPercent(Math.round(sent * 100)))
       ).url;

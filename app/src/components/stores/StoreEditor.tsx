@@ -14,6 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useThinkAgain } from '@/hooks/useThinkAgain';
 
 interface Props {
   /** Null opens a new one. */
@@ -24,6 +25,7 @@ interface Props {
 
 export function StoreEditor({ store, introduction, onSaved }: Props): ReactElement {
   const [saveStore] = useSaveStoreMutation();
+  const thinkAgain = useThinkAgain();
   const form = useSchemaForm({
     schema: storeEndpoints.save.body.omit({ logoUrl: true }),
     initialValues: {
@@ -33,6 +35,7 @@ export function StoreEditor({ store, introduction, onSaved }: Props): ReactEleme
       currency: store?.currency ?? DEFAULT_CURRENCY,
     },
     async onSubmit(body, { values }): Promise<void> {
+      if (!(await thinkAgain(body.name, body.description))) return;
       const logoUrl = values.logo && (await uploadPhoto(values.logo));
       await saveStore({ body: { ...body, logoUrl } }).unwrap();
       form.reset({ ...values, logo: logoUrl });

@@ -5,6 +5,7 @@ import { newClientId } from '@/api/clientId';
 import { discardPhotos, startUpload, uploadPhotos } from '@/components/media/photos';
 import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
 import { useMe } from '@/hooks/useSession';
+import { useThinkAgain } from '@/hooks/useThinkAgain';
 import { useAppDispatch, useAppSelector } from '@/redux/hooks';
 import {
   draftKey,
@@ -49,6 +50,7 @@ export function useListingForm(options: ListingFormOptions): DraftedForm {
   const [clientId, setClientId] = useState(() => draft?.clientId ?? newClientId());
   const saved = useRef(false);
 
+  const thinkAgain = useThinkAgain();
   const form = useSchemaForm({
     schema: options.editing ? editedListingSchema : newListingSchema,
     initialValues: restored,
@@ -59,6 +61,7 @@ export function useListingForm(options: ListingFormOptions): DraftedForm {
       quantity: values.type === 'auction' ? 1 : readQuantity(values.quantity),
     }),
     async onSubmit(terms, { values }): Promise<void> {
+      if (!(await thinkAgain(terms.title, terms.description))) return;
       const id = await save({ ...terms, photoUrls: await uploadPhotos(values.photos) }, clientId);
       if (id === undefined) return setClientId(newClientId());
       saved.current = true;

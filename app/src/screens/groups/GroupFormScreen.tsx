@@ -16,14 +16,17 @@ import { OptionCard } from '@/components/ui/OptionCard';
 import { Screen } from '@/components/ui/Screen';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useThinkAgain } from '@/hooks/useThinkAgain';
 import type { ScreenProps } from '@/navigation/types';
 
 export function GroupFormScreen({ navigation }: ScreenProps<'GroupForm'>): ReactElement {
   const [createGroup] = useCreateGroupMutation();
+  const thinkAgain = useThinkAgain();
   const form = useSchemaForm({
     schema: groupEndpoints.create.body,
     initialValues: { name: '', topic: '', description: '', privacy: 'public', cover: null as Photo | null },
     async onSubmit(body, { clientId, values: { cover } }): Promise<void> {
+      if (!(await thinkAgain(body.name, body.description))) return;
       const coverUrl = cover && (await uploadPhoto(cover));
       const { id } = await createGroup({ body: { ...body, coverUrl, clientId } }).unwrap();
       discardPhotos([cover]);

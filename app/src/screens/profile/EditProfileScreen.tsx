@@ -14,15 +14,18 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useMe } from '@/hooks/useSession';
+import { useThinkAgain } from '@/hooks/useThinkAgain';
 
 export function EditProfileScreen(): ReactElement {
   const { displayName, handle, bio, avatarUrl } = useMe();
   const goBack = useGoBack();
   const [editMe] = useEditMeMutation();
+  const thinkAgain = useThinkAgain();
   const form = useSchemaForm({
     schema: accountEndpoints.editMe.body,
     initialValues: { displayName, handle, bio, avatar: avatarUrl as Photo | null },
     async onSubmit(body, { values: { avatar } }): Promise<void> {
+      if (!(await thinkAgain(body.displayName, body.bio))) return;
       await editMe({ body: { ...body, avatarUrl: avatar && (await uploadPhoto(avatar)) } }).unwrap();
       discardPhotos([avatar]);
       allowLeaving();
