@@ -1,7 +1,8 @@
+import type { Route } from '@playwright/test';
 import { auctionEndpoints } from '@social-commerce/domain/auctions/endpoints';
 
 import { bid, listAuction } from '../server/testing/market';
-import { openBidSheet } from './support/bidding';
+import { bidMinimum, openBidSheet } from './support/bidding';
 import { expect, expectAccessible, screenshot, test } from './support/test';
 
 test('a slip is questioned and withdrawn, and a lost answer is found out', async ({ server, openAs }) => {
@@ -47,6 +48,84 @@ test('a slip is questioned and withdrawn, and a lost answer is found out', async
     const history = await ann.call(auctionEndpoints.history, { params: { id }, query: {} });
     expect(history.items.map((row) => row.withdrawn)).toEqual([false, true]);
   });
+});
+
+test('a lot is won in its last minute with a dead socket, held-up bids and a slow phone clock', async ({
+  server,
+  openAs,
+}) => {
+  const [seller, ann, ben] = await Promise.all([server.member(), server.member(), server.member()]);
+  const { id, auctionEndsAt } = await listAuction(seller);
+  server.clock.set(Date.parse(auctionEndsAt) - 59_000);
+  const page = await openAs(ann, '/bids');
+  await page.clock.setSystemTime(server.clock.now().getTime() - 300_000);
+  await page.routeWebSocket(/./, () => undefined);
+  await page.goto(`/listings/${id}`);
+  await expect(page.getByRole('timer')).toHaveText(/^0:\d\d$/);
+  const bids = `**/listings/${id}/bids`;
+
+  await test.step('a refusal is told though the sheet has closed', async () => {
+    const held = new Promise<Route>((resolve) => void page.route(bids, resolve, { times: 1 }));
+    const sheet = await openBidSheet(page);
+    await sheet.getByRole('button', { name: 'Place bid' }).click();
+    await sheet.getByRole('button', { name: 'Close' }).click();
+    await expect(page.getByText('Sending your bid of BBD 50.00')).toBeVisible();
+    await bid(ben, id, '50');
+    await (await held).continue();
+    await expect(
+      page.getByText(/^Your bid .* was not placed. Outbid, the new minimum is BBD 52.50/),
+    ).toBeVisible();
+  });
+
+  await test.step('the answer to a bid shows without a refetch', async () => {
+    await expect(page.getByTestId('high-bid')).toHaveText('BBD 50.00');
+    // Ben's bid added two minutes, and so will Ann's.
+    server.clock.set(Date.parse(auctionEndsAt) + 60_000);
+    const listing = `**/listings/${id}`;
+    await page.route(listing, (route) => route.fulfill({ status: 500 }));
+    await bidMinimum(page);
+    server.clock.set(Date.parse(auctionEndsAt) + 180_000);
+    await page.unroute(listing);
+    await page.reload();
+    await expect(page.getByRole('timer')).toHaveText(/^0:\d\d$/);
+  });
+
+  await test.step('a rival is seen without the socket', async () => {
+    await bid(ben, id, '60');
+    await expect(page.getByText("You've been outbid.")).toBeVisible();
+  });
+
+  await test.step('a bid reported as not placed is corrected when it arrives after all', async () => {
+    const held = new Promise<Route>((resolve) => void page.route(bids, resolve, { times: 1 }));
+    await (await openBidSheet(page)).getByRole('button', { name: 'Place bid' }).click();
+    const route = await held;
+    await route.abort();
+    await expect(page.getByText('Your bid of BBD 63.00 was not placed.', { exact: true })).toBeVisible();
+    const body = route.request().postDataJSON();
+    server.clock.set((await ann.call(auctionEndpoints.bid, { params: { id }, body })).auctionEndsAt);
+    await server.runJobs();
+    await expect(page.getByText('You won at BBD 63.00.')).toBeVisible();
+    await expect(page.getByText('Your bid of BBD 63.00 went through.')).toBeVisible();
+  });
+});
+
+test('buy now gives way to a first bid, or ends the auction with an order', async ({ server, openAs }) => {
+  const [seller, ann, ben] = await Promise.all([server.member(), server.member(), server.member()]);
+  const taken = await listAuction(seller, { buyNowPrice: '300' });
+  const free = await listAuction(seller, { buyNowPrice: '200' });
+  const page = await openAs(ann, `/listings/${taken.id}`);
+  const confirm = page.getByRole('button', { name: 'Confirm purchase' });
+  await page.getByRole('button', { name: 'Buy now for BBD 300.00' }).click();
+  await bid(ben, taken.id, '50');
+  await expect(page.getByRole('dialog').getByText('Someone has bid, so buy now is gone.')).toBeVisible();
+  await expect(confirm).toBeDisabled();
+
+  await page.goto(`/listings/${free.id}`);
+  await page.getByRole('button', { name: 'Buy now for BBD 200.00' }).click();
+  await confirm.click();
+  await expect(page.getByText('Waiting for the seller')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByText('You won at BBD 200.00.')).toBeVisible();
 });
 
 test('My bids and the watchlist stay live, and a teen is told why a lot is out of reach', async ({
@@ -113,7 +192,6 @@ test('a seller adds a note, cancels with a reason, and relists', async ({ server
   await page.getByRole('button', { name: 'Relist' }).click();
   await expect(page.getByText('This is your auction.')).toBeVisible();
   await expect(page).not.toHaveURL(new RegExp(id));
-  await annPage.reload();
   await annPage.getByRole('button', { name: 'See the new auction' }).click();
   await expect(annPage.getByRole('button', { name: 'Bid', exact: true })).toBeEnabled();
 });

@@ -58,6 +58,14 @@ test('a yard sale is drafted from photos, outlives a restart, and gets one live 
   await screenshot(page, 'yard-sale');
   await expectAccessible(page);
 
+  const buyerPage = await openAs(buyer, `/yard-sales/${id}`);
+  await expect(buyerPage.getByRole('button', { name: /Cricket bat/ })).toContainText('Leading');
+  server.clock.set(lots[2]?.auctionEndsAt ?? '');
+  await server.runJobs();
+  await expect(buyerPage.getByText('This yard sale has ended.')).toBeVisible();
+  await buyerPage.getByRole('button', { name: /You won 1 lot/ }).click();
+  await buyerPage.waitForURL('**/orders?role=buyer');
+
   await page.goto('/new-yard-sale');
   await expect(page.getByText('0 of 30 added.')).toBeVisible();
 });

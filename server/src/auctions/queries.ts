@@ -8,6 +8,7 @@ import { PREPARED } from '../platform/database/prepared';
 import type { Db, Tables } from '../platform/database/tables';
 import { notFound } from '../platform/http/failure';
 import type { Tx } from '../platform/transaction';
+import { refreshBidders } from './notices';
 import { presentPublicAuction, type AuctionRow } from './present';
 
 export type Auction = Selectable<Tables['listings']> & AuctionRow;
@@ -60,6 +61,16 @@ export async function changeAuction(
     .executeTakeFirstOrThrow();
   tx.emit(stateFrame(auction));
   tx.emit({ type: 'data.changed', userId: auction.seller_id, topics: ['listings'] });
+  // Their devices hold a reminder of an end that may have moved or gone.
+  const watchers = await tx.db
+    .selectFrom('watchlist')
+    .select('user_id')
+    .where('listing_id', '=', id)
+    .execute();
+  refreshBidders(
+    tx,
+    watchers.map((row) => row.user_id),
+  );
   return auction;
 }
 

@@ -165,6 +165,16 @@ describe('ending in 15 minutes', () => {
     expect(await endingNotices(id)).toEqual(told);
   });
 
+  test("is taken off a watcher's device when the lot is bought outright", async () => {
+    const [watcher, buyer] = await Promise.all([server.member(), server.member()]);
+    const { id } = await listAuction(seller, { buyNowPrice: '300' });
+    await watch(watcher, id);
+    const socket = await watcher.connect();
+    await buyer.call(orderEndpoints.place, { body: { listingId: id, delivery: 'pickup' } });
+    expect((await socket.next('changed')).topics).toContain('auctions');
+    expect(await reminders(watcher)).toEqual([]);
+  });
+
   test('comes again for an auction that got time back, and never for a member who turned it off', async () => {
     const [ann, muted] = await Promise.all([server.member(), server.member()]);
     const { id, auctionEndsAt } = await listAuction(seller);

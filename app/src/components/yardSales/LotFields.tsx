@@ -1,5 +1,5 @@
 import { readTypedAmount } from '@social-commerce/domain/money/typed-amount';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AddPhotoTile } from '@/components/media/AddPhotoTile';
@@ -8,6 +8,7 @@ import { discardPhotos } from '@/components/media/photos';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { useConfirm } from '@/hooks/useConfirm';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import type { DraftLot } from '@/redux/yardSaleDraftSlice';
 
@@ -15,17 +16,43 @@ interface Props {
   lot: DraftLot;
   number: number;
   currency: string;
-  errorOf: (field: 'title' | 'startBid' | 'photoUrl') => string | undefined;
-  onChange: (changes: Partial<DraftLot>) => void;
-  onRemove: () => void;
+  titleError: string | undefined;
+  startBidError: string | undefined;
+  photoError: string | undefined;
+  /** Takes null to remove the lot. */
+  onEdit: (key: string, changes: Partial<DraftLot> | null) => void;
 }
 
-export function LotFields({ lot, number, currency, errorOf, onChange, onRemove }: Props): ReactElement {
+/** Memoised, or each key press would draw all thirty lots again. */
+export const LotFields = memo(function LotFields({
+  lot,
+  number,
+  currency,
+  titleError,
+  startBidError,
+  photoError,
+  onEdit,
+}: Props): ReactElement {
+  const confirm = useConfirm();
+  const onChange = (changes: Partial<DraftLot>): void => onEdit(lot.key, changes);
   const { pick, picking, problem } = usePhotoPicker(([photo = null]) => {
     onChange({ photo });
     discardPhotos([lot.photo]);
   });
-  const photoProblem = problem ?? errorOf('photoUrl');
+  const photoProblem = problem ?? photoError;
+
+  async function remove(): Promise<void> {
+    const question = {
+      title: 'Remove this lot?',
+      message: lot.title,
+      confirmLabel: 'Remove',
+      destructive: true,
+    };
+    if (lot.title.trim() !== '' && !(await confirm(question))) return;
+    onEdit(lot.key, null);
+    discardPhotos([lot.photo]);
+  }
+
   return (
     <View
       role="group"
@@ -38,7 +65,7 @@ export function LotFields({ lot, number, currency, errorOf, onChange, onRemove }
           icon="delete-outline"
           color="secondary"
           label={`Remove lot ${number}`}
-          onPress={onRemove}
+          onPress={() => void remove()}
         />
       </View>
       <View className="flex-row items-start gap-3">
@@ -65,7 +92,7 @@ export function LotFields({ lot, number, currency, errorOf, onChange, onRemove }
             label="Title"
             value={lot.title}
             onChangeText={(title) => onChange({ title })}
-            error={errorOf('title')}
+            error={titleError}
           />
           <TextField
             label="Starting bid"
@@ -75,7 +102,7 @@ export function LotFields({ lot, number, currency, errorOf, onChange, onRemove }
             prefix={currency}
             value={lot.startBid}
             onChangeText={(startBid) => onChange({ startBid })}
-            error={errorOf('startBid') && readTypedAmount(lot.startBid, currency).problem}
+            error={startBidError && readTypedAmount(lot.startBid, currency).problem}
           />
         </View>
       </View>
@@ -86,4 +113,4 @@ export function LotFields({ lot, number, currency, errorOf, onChange, onRemove }
       ) : null}
     </View>
   );
-}
+});

@@ -1,13 +1,12 @@
 import { MAX_LOTS } from '@social-commerce/domain/yard-sales/new-yard-sale';
-import type { ReactElement } from 'react';
+import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { newClientId } from '@/api/clientId';
 import { AddPhotoTile } from '@/components/media/AddPhotoTile';
-import { discardPhotos, type Photo } from '@/components/media/photos';
+import type { Photo } from '@/components/media/photos';
 import { UploadFailure } from '@/components/media/UploadFailure';
 import { FieldFrame } from '@/components/ui/FieldFrame';
-import { useConfirm } from '@/hooks/useConfirm';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import type { DraftLot } from '@/redux/yardSaleDraftSlice';
 
@@ -15,7 +14,6 @@ import { LotFields } from './LotFields';
 import type { YardSaleFormState } from './useYardSaleForm';
 
 export function LotsField({ form, currency }: { form: YardSaleFormState; currency: string }): ReactElement {
-  const confirm = useConfirm();
   const { lots } = form.values;
   const room = MAX_LOTS - lots.length;
 
@@ -24,22 +22,17 @@ export function LotsField({ form, currency }: { form: YardSaleFormState; currenc
     form.set('lots', [...lots, ...added]);
   }
 
-  function change(changed: DraftLot): void {
-    form.set(
+  const latest = useRef(form);
+  useLayoutEffect(() => {
+    latest.current = form;
+  });
+  const edit = useCallback((key: string, changes: Partial<DraftLot> | null): void => {
+    const { values, set } = latest.current;
+    set(
       'lots',
-      lots.map((lot) => (lot.key === changed.key ? changed : lot)),
+      values.lots.flatMap((lot) => (lot.key === key ? (changes ? { ...lot, ...changes } : []) : lot)),
     );
-  }
-
-  async function remove({ key, title, photo }: DraftLot): Promise<void> {
-    const question = { title: 'Remove this lot?', message: title, confirmLabel: 'Remove', destructive: true };
-    if (title.trim() !== '' && !(await confirm(question))) return;
-    form.set(
-      'lots',
-      lots.filter((lot) => lot.key !== key),
-    );
-    discardPhotos([photo]);
-  }
+  }, []);
 
   const { pick, picking, problem } = usePhotoPicker(add);
   const full = picking || room <= 0;
@@ -51,15 +44,20 @@ export function LotsField({ form, currency }: { form: YardSaleFormState; currenc
           lot={lot}
           number={index + 1}
           currency={currency}
-          errorOf={(field) => form.errorOf(`lots.${index}.${field}`)}
-          onChange={(changes) => change({ ...lot, ...changes })}
-          onRemove={() => void remove(lot)}
+          titleError={form.errorOf(`lots.${index}.title`)}
+          startBidError={form.errorOf(`lots.${index}.startBid`)}
+          photoError={form.errorOf(`lots.${index}.photoUrl`)}
+          onEdit={edit}
         />
       ))}
       <UploadFailure photos={lots.flatMap((lot) => lot.photo ?? [])} />
       <FieldFrame
         label={lots.length === 0 ? 'Add lots' : 'Add more lots'}
-        hint={`Each photo becomes a lot. ${lots.length} of ${MAX_LOTS} added.`}
+        hint={
+          picking
+            ? 'Getting your photos ready…'
+            : `Each photo becomes a lot. ${lots.length} of ${MAX_LOTS} added.`
+        }
         error={problem ?? (lots.length === 0 ? form.errorOf('lots') : undefined)}
       >
         <View className="flex-row flex-wrap gap-2">

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { publicLink } from '@/api/address';
 import { useYardSaleQuery } from '@/api/yardSales';
 import { Loaded } from '@/components/lists/Loaded';
-import { ListingCard } from '@/components/market/ListingCard';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { LotTile } from '@/components/yardSales/LotTile';
 import { YardSaleSummary } from '@/components/yardSales/YardSaleSummary';
 import { useTask } from '@/hooks/useAction';
 import { useToast } from '@/hooks/useToast';
@@ -35,8 +35,8 @@ export function YardSaleScreen({ route }: ScreenProps<'YardSale'>): ReactElement
             tabIndex={0}
             keyExtractor={(lot) => lot.id}
             contentContainerStyle={{ paddingHorizontal: 8 }}
-            ListHeaderComponent={<YardSaleSummary sale={sale} />}
-            renderItem={({ item }) => <ListingCard listing={item} />}
+            ListHeaderComponent={<YardSaleSummary sale={sale} page={query} />}
+            renderItem={({ item }) => <LotTile lot={item} page={query} />}
           />
         )}
       </Loaded>
