@@ -7,6 +7,13 @@ export type Condition = RawBuilder<boolean>;
 export type MemberId = string | Expression<unknown>;
 
 export function eitherBlocks(one: MemberId, other: MemberId): Condition {
+  // One member's blocks are read once for the whole query. Asked row by row, even an empty table is slow.
+  if (typeof one === 'string') {
+    return sql`((${other} in (
+      select blocked_id from blocks where blocker_id = ${one}
+      union all select blocker_id from blocks where blocked_id = ${one}
+    )) is true)`;
+  }
   return sql`(
     exists (select from blocks where blocker_id = ${one} and blocked_id = ${other})
     or exists (select from blocks where blocker_id = ${other} and blocked_id = ${one})
@@ -31,6 +38,11 @@ export function follows(follower: MemberId, followee: MemberId): Condition {
   return sql`exists (
     select from follows as link where link.follower_id = ${follower} and link.followee_id = ${followee} and link.approved
   )`;
+}
+
+/** All whom the member follows, for a query that would otherwise ask `follows` of very many rows. */
+export function followeesOf(follower: string): RawBuilder<string> {
+  return sql`select followee_id from follows where follower_id = ${follower} and approved`;
 }
 
 /** The member in `column`, and so all that they made, is active, and neither has blocked the other. */

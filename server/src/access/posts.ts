@@ -12,7 +12,8 @@ export function inGroup(member: MemberId, groupColumn: string): Condition {
 
 /** A group's members see all its posts. Others see one only if the group is public and its visibility allows. */
 export function postVisible(viewer: Viewer): Condition {
-  return sql`(posts.author_id = ${viewer.id} or (
+  // Without `coalesce` the planner expects few to pass, and reads all of a group's posts to find its newest.
+  return sql`coalesce(posts.author_id = ${viewer.id} or (
     not posts.hidden
     and ${memberVisible(viewer, 'posts.author_id')}
     and not exists (select from groups as home where home.id = posts.group_id and home.hidden)
@@ -20,5 +21,5 @@ export function postVisible(viewer: Viewer): Condition {
       not exists (select from groups as home where home.id = posts.group_id and home.privacy = 'private')
       and (posts.visibility = 'public' or ${follows(viewer.id, sql.ref('posts.author_id'))})
     ))
-  ))`;
+  ), false)`;
 }

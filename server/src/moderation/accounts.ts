@@ -7,7 +7,7 @@ import { sql, type RawBuilder, type Selectable } from 'kysely';
 
 import { reportVisible } from '../access/reports';
 import type { Viewer } from '../access/viewer';
-import { containsWords, wordsOf } from '../people/name-match';
+import { namedBy, wordsOf } from '../people/name-match';
 import type { Db, Tables } from '../platform/database/tables';
 import { forbidden, notFound } from '../platform/http/failure';
 import { decodeCursor, encodeCursor } from '../platform/paging';
@@ -28,11 +28,7 @@ export async function listAccounts(
   const rows = await db
     .selectFrom('users')
     .selectAll()
-    .where(
-      words.length > 0
-        ? containsWords(sql`users.folded_name || ' ' || users.handle`, words)
-        : sql<boolean>`status = 'suspended'`,
-    )
+    .where(words.length > 0 ? await namedBy(db, words) : sql<boolean>`status = 'suspended'`)
     .where('handle', '>', cursor ? decodeCursor(cursor, exactText(30)) : '')
     .orderBy('handle')
     .limit(limit + 1)

@@ -4,11 +4,11 @@ import type { Person } from '@social-commerce/domain/people/schemas';
 import { sql } from 'kysely';
 import { z } from 'zod';
 
-import { approvesFollowers, follows } from '../access/members';
+import { approvesFollowers, followeesOf, follows } from '../access/members';
 import type { Viewer } from '../access/viewer';
 import type { Db } from '../platform/database/tables';
 import { decodeCursor, encodeCursor } from '../platform/paging';
-import { containsWords, wordsOf } from './name-match';
+import { namedBy, wordsOf } from './name-match';
 import { listFollows, presentPerson, visiblePeople } from './queries';
 
 const SUGGESTION_COUNT = 10;
@@ -29,14 +29,14 @@ export async function searchPeople(
   const phrase = sql`fold_name(${words.join(' ')})`;
   const rank = sql<number>`case
     when users.handle = ${phrase} then 0
-    when ${follows(viewer.id, sql.ref('users.id'))} then 1
+    when users.id in (${followeesOf(viewer.id)}) then 1
     when starts_with(users.folded_name, ${phrase}) or starts_with(users.handle, ${phrase}) then 2
     else 3
   end`;
   let matches = visiblePeople(db, viewer)
     .select(rank.as('rank'))
     .where('users.id', '<>', viewer.id)
-    .where(containsWords(sql`users.folded_name || ' ' || users.handle`, words))
+    .where(await namedBy(db, words))
     .orderBy('rank')
     .orderBy('users.handle')
     .limit(limit + 1);

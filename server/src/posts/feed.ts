@@ -1,6 +1,7 @@
 import type { FeedItem } from '@social-commerce/domain/posts/schemas';
 import { sql, type RawBuilder } from 'kysely';
 
+import { followeesOf, type Condition } from '../access/members';
 import { postVisible } from '../access/posts';
 import type { Viewer } from '../access/viewer';
 import { beyond, pageTemplate, type Position } from '../platform/paging';
@@ -9,8 +10,9 @@ import { NEWEST_POSTS, presentPost, selectPosts } from './queries';
 type Place = Position & { limit: number };
 
 /**
- * The newest visible posts of many authors, or of many groups. A page of N can only come from the N sources
- * that posted last, so each source costs one index probe, however many posts there are in all.
+ * The newest visible posts of many authors, or of many groups. One index probe gives each source's latest post.
+ * A page of N reaches back no further than the Nth of those that is visible, so only the sources that have
+ * posted since are read, however many posts there are in all.
  */
 function newestFrom(
   viewer: Viewer,
@@ -18,21 +20,28 @@ function newestFrom(
   sources: RawBuilder<unknown>,
   { limit, ...position }: Place,
 ): RawBuilder<unknown> {
-  const newest = (source: string, count: number): RawBuilder<unknown> => sql`
+  const newest = (source: string, wanted: Condition, count: number): RawBuilder<unknown> => sql`
     select posts.created_at, posts.id from posts
-    where ${sql.ref(column)} = ${sql.ref(source)} and ${beyond(NEWEST_POSTS, position)} and ${postVisible(viewer)}
+    where ${sql.ref(column)} = ${sql.ref(source)} and ${beyond(NEWEST_POSTS, position)} and ${wanted}
     order by posts.created_at desc, posts.id desc limit ${sql.lit(count)}`;
-  return sql`
-    select candidate.* from (
-      select source.id from (${sources}) as source (id), lateral (${newest('source.id', 1)}) as latest
-      order by latest.created_at desc, latest.id desc limit ${sql.lit(limit + 1)}
-    ) as recent, lateral (${newest('recent.id', limit + 1)}) as candidate`;
+  const since = sql`coalesce((select created_at from horizon), '-infinity')`;
+  return sql`(
+    with latest as materialized (
+      select source.id as source_id, post.*
+      from (${sources}) as source (id), lateral (${newest('source.id', sql`true`, 1)}) as post
+    ), horizon as materialized (
+      select created_at from (select * from latest order by created_at desc offset 0) as ordered
+      where (select ${postVisible(viewer)} from posts where posts.id = ordered.id)
+      order by created_at desc offset ${sql.lit(limit)} limit 1
+    )
+    select candidate.* from latest,
+      lateral (${newest('latest.source_id', sql`posts.created_at >= ${since} and ${postVisible(viewer)}`, limit + 1)}) as candidate
+    where latest.created_at >= ${since}
+  )`;
 }
 
 function onPage(viewer: Viewer, page: Place): RawBuilder<boolean> {
-  const authors = sql`
-    select followee_id from follows where follower_id = ${viewer.id} and approved
-    union all select ${viewer.id}::uuid`;
+  const authors = sql`${followeesOf(viewer.id)} union all select ${viewer.id}::uuid`;
   const groups = sql`select group_id from memberships where user_id = ${viewer.id} and state = 'active'`;
   return sql`posts.id = any (array(
     select id from (

@@ -79,6 +79,19 @@ test('a long misspelt word is mended, and a short word is taken as meant', async
   expect(await alerts(member)).toEqual(['Bicycle', 'Boat']);
 });
 
+test.each([
+  [{ q: 'zy' }, 'Zydeco records'],
+  [{ q: 'wheelbarr' }, 'Wheelbarrow'],
+  [{ q: 'x-ray lamps' }, 'Lamp for X ray film'],
+  [{ q: 'Самовар' }, 'самовар'],
+  [{ type: 'sale' }, 'Anything for sale'],
+  [{ minPrice: '1' }, 'Anything with a price'],
+])('the index of saved searches finds %o for "%s"', async (search, title) => {
+  const member = await waitingFor([search]);
+  await seller.list(title);
+  expect(await alerts(member)).toEqual([title]);
+});
+
 test('no alert carries adult goods to a teen, crosses a block or goes to the seller', async () => {
   const search = [{ q: 'crate' }];
   const [teen, blocker, adult] = await Promise.all([

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { listingVisible } from '../access/listings';
 import { isActive, type Condition } from '../access/members';
 import { notify } from '../notifications/notify';
+import { PREPARED } from '../platform/database/prepared';
 import type { Tx } from '../platform/transaction';
 
 function savedSearchMatches(alias: string): Condition {
@@ -35,7 +36,9 @@ export async function listingChanged(tx: Tx, listingId: string): Promise<void> {
       select distinct listings.id, saved.user_id
       from listings
         join search_entries as entry on entry.listing_id = listings.id and entry.replaced_by is null
-        join saved_searches as saved on entry.id > saved.after_entry and ${savedSearchMatches('entry')}
+        join lateral (
+          select * from saved_searches where clues && (select clues_given(entry.words)) offset 0
+        ) as saved on entry.id > saved.after_entry and ${savedSearchMatches('entry')}
       where listings.id = ${listingId} and listings.seller_id <> saved.user_id
         and ${listingVisible(saver)} and ${isActive(saver.id)}
         and not exists (
@@ -45,9 +48,8 @@ export async function listingChanged(tx: Tx, listingId: string): Promise<void> {
       on conflict do nothing
       returning user_id
     )
-    select told.user_id, listings.seller_id, listings.title from told, listings where listings.id = ${listingId}`.execute(
-    tx.db,
-  );
+    select told.user_id, listings.seller_id, listings.title from told, listings where listings.id = ${listingId}
+    ${PREPARED}`.execute(tx.db);
   await notify(
     tx,
     rows.map((alert) => ({

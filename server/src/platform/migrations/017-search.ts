@@ -164,6 +164,19 @@ create trigger reenter_changed_listing
   execute function reenter_listing();
 create trigger forget_listing after delete on listings for each row execute function reenter_listing();
 
+-- A listing can match a saved search only if they share a clue: the start of one of the search's words or,
+-- if it has none, of its tag. So a new listing is checked against few searches.
+create function clues_wanted(terms tsquery, tag text) returns text[] language sql immutable parallel safe as $$
+  select array(
+    select distinct left(word[1], 5)
+    from regexp_matches(coalesce(terms::text, '#' || coalesce(tag, '')), '[^ ''&|():*]+', 'g') as word
+  )
+$$;
+
+create function clues_given(words tsvector) returns text[] language sql immutable parallel safe as $$
+  select array(select distinct left(word, size) from unnest(tsvector_to_array(words)) as word, generate_series(1, 5) as size)
+$$;
+
 create table saved_searches (
   id uuid primary key,
   user_id uuid not null references users on delete cascade,
@@ -178,10 +191,12 @@ create table saved_searches (
   lat float8,
   lng float8,
   radius_km float8,
+  clues text[] not null generated always as (clues_wanted(terms, coalesce(category, type))) stored,
   after_entry bigint not null,
   created_at timestamptz not null
 );
 create index on saved_searches (user_id, created_at, id);
+create index on saved_searches using gin (clues) with (fastupdate = off);
 
 create table saved_search_alerts (
   listing_id uuid not null references listings on delete cascade,
