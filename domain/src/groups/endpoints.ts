@@ -62,6 +62,12 @@ export const groupEndpoints = {
     summary: 'Leave, decline an invitation, or take back a request',
     params: idParams,
   },
+  close: {
+    method: 'DELETE',
+    path: '/groups/:id',
+    summary: 'Delete a group and its posts, as an admin who is its only member',
+    params: idParams,
+  },
   invite: {
     method: 'POST',
     path: '/groups/:id/invites',

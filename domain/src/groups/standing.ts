@@ -17,3 +17,8 @@ export function seesInside(group: Group): boolean {
 export function isRemovable(group: Group, { userId, role }: Membership): boolean {
   return role !== 'admin' || userId !== group.ownerId;
 }
+
+/** The last admin can't leave, so with nobody to hand over to they close the group instead. */
+export function isClosable(group: Group): boolean {
+  return isGroupAdmin(group) && group.memberCount === 1;
+}

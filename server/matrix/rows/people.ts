@@ -37,6 +37,9 @@ export const PEOPLE_ROWS = [
   row('POST /groups/:id/leave', 'a group with one admin', members(OK, { owner: 409 }), (w) =>
     at(w.privateGroup),
   ),
+  row('DELETE /groups/:id', 'a group with other members', members(403, { owner: 409 }), (w) =>
+    at(w.privateGroup),
+  ),
   row('POST /groups/:id/invites', 'an adult', ADMIN, (w) => at(w.privateGroup, { userId: w.stranger.id })),
   row('POST /groups/:id/invites', 'a teen', ADMIN, (w) => at(w.privateGroup, { userId: w.youth.id })),
   row('POST /groups/:id/invites', 'someone blocked', members(403, { owner: 404 }), (w) =>

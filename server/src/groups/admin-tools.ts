@@ -1,7 +1,7 @@
 import type { AnswerOf, InputOf } from '@social-commerce/domain/api/endpoint';
 import type { groupEndpoints } from '@social-commerce/domain/groups/endpoints';
 import type { Membership } from '@social-commerce/domain/groups/schemas';
-import { isRemovable } from '@social-commerce/domain/groups/standing';
+import { isClosable, isRemovable } from '@social-commerce/domain/groups/standing';
 import { sql } from 'kysely';
 
 import { reaches } from '../access/contact';
@@ -101,4 +101,11 @@ export async function removeMember(tx: Tx, viewer: Viewer, { id, userId }: Targe
   if (row.state === 'active') {
     await tx.db.insertInto('group_removals').values({ group_id: id, user_id: userId }).execute();
   }
+}
+
+export async function closeGroup(tx: Tx, viewer: Viewer, id: string): Promise<void> {
+  const roster = await lockAsAdmin(tx, viewer, id);
+  if (!isClosable(roster.group))
+    throw conflict('has_members', 'Others are in this group. Make one of them an admin, and leave instead.');
+  await roster.dissolve();
 }

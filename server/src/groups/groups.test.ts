@@ -148,6 +148,21 @@ test('the last admin cannot leave, even when two try at once', async () => {
   expect(leaving.map(({ status }) => status).sort()).toEqual([204, 409]);
 });
 
+test('an admin with nobody to hand over to closes the group, which ends its invitations', async () => {
+  const [ann, bob, cai] = await three();
+  const group = await startGroup(ann, { privacy: 'public' });
+  await join(bob, group);
+  await invite(ann, group, cai);
+  expect((await bob.attempt(endpoints.close, about(group))).status).toBe(403);
+  expect((await ann.attempt(endpoints.close, about(group))).error.code).toBe('has_members');
+
+  await bob.call(endpoints.leave, about(group));
+  expect((await ann.attempt(endpoints.leave, about(group))).error.code).toBe('last_admin');
+  await ann.call(endpoints.close, about(group));
+  expect((await ann.attempt(endpoints.get, about(group))).status).toBe(404);
+  expect((await cai.call(endpoints.mine, { query: { state: 'invited' } })).items).toEqual([]);
+});
+
 test("a stranger's invitation to a teen looks sent, and never reaches them", async () => {
   const [ann, adult, teen] = await Promise.all([server.member(), server.member(), server.teen()]);
   const [group, other] = [await startGroup(ann), await startGroup(ann)];

@@ -85,6 +85,18 @@ export class Roster {
     await this.announce(row);
   }
 
+  /** Deletes the group, and with it its posts, invitations and requests. */
+  async dissolve(): Promise<void> {
+    const { id } = this.group;
+    const rows = await this.tx.db
+      .deleteFrom('memberships')
+      .where('group_id', '=', id)
+      .returningAll()
+      .execute();
+    await this.tx.db.deleteFrom('groups').where('id', '=', id).execute();
+    for (const row of rows) this.announceToMember(row);
+  }
+
   /** Notifies members of what the viewer did. */
   tell(userIds: string[], title: string, body: string): Promise<void> {
     const { id } = this.group;
@@ -104,8 +116,12 @@ export class Roster {
     );
   }
 
-  private async announce({ user_id, withheld }: MembershipRow): Promise<void> {
+  private announceToMember({ user_id, withheld }: MembershipRow): void {
     if (!withheld) this.tx.emit({ type: 'data.changed', userId: user_id, topics: MEMBERSHIP_TOPICS });
+  }
+
+  private async announce(row: MembershipRow): Promise<void> {
+    this.announceToMember(row);
     for (const userId of await this.adminIds())
       this.tx.emit({ type: 'data.changed', userId, topics: ['groups'] });
   }

@@ -4,7 +4,7 @@ import type { Context } from '../platform/context';
 import type { Feature } from '../platform/feature';
 import { route } from '../platform/http/route';
 import { transact } from '../platform/transaction';
-import { approveRequest, inviteMember, promoteMember, removeMember } from './admin-tools';
+import { approveRequest, closeGroup, inviteMember, promoteMember, removeMember } from './admin-tools';
 import { createGroup, joinGroup, leaveGroup } from './joining';
 import { listMembers, listOwnGroups, loadGroup, searchGroups, searchInvitees } from './queries';
 
@@ -35,6 +35,9 @@ export function groupsFeature(context: Context): Feature {
       ),
       route(endpoints.leave, ({ viewer, params }) =>
         transact(context, (tx) => leaveGroup(tx, viewer, params.id)),
+      ),
+      route(endpoints.close, ({ viewer, params }) =>
+        transact(context, (tx) => closeGroup(tx, viewer, params.id)),
       ),
       route(
         endpoints.invite,

@@ -1,12 +1,13 @@
 import type { Group } from '@social-commerce/domain/groups/schemas';
-import { isGroupMember } from '@social-commerce/domain/groups/standing';
+import { isClosable, isGroupMember } from '@social-commerce/domain/groups/standing';
 import { useState, type ReactElement } from 'react';
 
-import { useLeaveGroupMutation } from '@/api/groups';
+import { useCloseGroupMutation, useLeaveGroupMutation } from '@/api/groups';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useReport } from '@/hooks/useReport';
 import { useMe } from '@/hooks/useSession';
 
@@ -14,6 +15,8 @@ export function GroupMenu({ group }: { group: Group }): ReactElement | null {
   const confirm = useConfirm();
   const [open, setOpen] = useState(false);
   const [leave] = useAction(useLeaveGroupMutation(), { success: `You left ${group.name}` });
+  const [close] = useAction(useCloseGroupMutation(), { success: `${group.name} is closed` });
+  const goBack = useGoBack();
   const report = useReport();
   const isFounder = useMe().id === group.ownerId;
   if (isFounder && !isGroupMember(group)) return null;
@@ -26,6 +29,16 @@ export function GroupMenu({ group }: { group: Group }): ReactElement | null {
       destructive: true,
     });
     if (agreed) await leave({ params: { id: group.id } });
+  }
+
+  async function askAndClose(): Promise<void> {
+    const agreed = await confirm({
+      title: `Close ${group.name}?`,
+      message: "You're its only member. The group and all its posts are deleted. This can't be undone.",
+      confirmLabel: 'Close group',
+      destructive: true,
+    });
+    if (agreed && (await close({ params: { id: group.id } }))) goBack();
   }
 
   return (
@@ -41,12 +54,19 @@ export function GroupMenu({ group }: { group: Group }): ReactElement | null {
             icon: 'outlined-flag',
             onPress: () => report({ targetType: 'group', targetId: group.id }),
           },
-          isGroupMember(group) && {
-            label: 'Leave group',
-            icon: 'logout',
+          isClosable(group) && {
+            label: 'Close group',
+            icon: 'delete-outline',
             destructive: true,
-            onPress: () => void askAndLeave(),
+            onPress: () => void askAndClose(),
           },
+          isGroupMember(group) &&
+            !isClosable(group) && {
+              label: 'Leave group',
+              icon: 'logout',
+              destructive: true,
+              onPress: () => void askAndLeave(),
+            },
         ]}
       />
     </>
