@@ -50,8 +50,10 @@ test('a message is repeated until it is acknowledged, and holds back only its ow
   acknowledge(other);
   reconnected.emit();
   expect(await sent()).toEqual(['A']);
-  refuse(first, 'server_error');
-  expect(await sent(10_000)).toEqual(['A']);
+  for (const code of ['server_error', 'unavailable', 'storage_full']) {
+    refuse(first, code);
+    expect(await sent(10_000)).toEqual(['A']);
+  }
   acknowledge(first);
   expect(await sent()).toEqual(['B']);
 });

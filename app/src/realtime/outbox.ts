@@ -15,7 +15,7 @@ import { store } from '@/redux/store';
 import { socket } from './socket';
 
 const TRY_AGAIN_AFTER_MS = 10_000;
-const PASSING_CODES = ['server_error', 'too_often', 'not_signed_in'];
+const PASSING_CODES = ['server_error', 'unavailable', 'storage_full', 'too_often', 'not_signed_in'];
 
 function outbox(): QueuedMessage[] {
   return store.getState().chat.outbox;

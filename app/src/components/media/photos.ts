@@ -12,8 +12,11 @@ export type Photo = string | KeptFile;
 export type UploadState =
   { stage: 'sending'; fraction: number } | { stage: 'sent' } | { stage: 'failed'; message: string };
 
+/** The server sweeps an upload that stays unused for a week, and a draft can wait longer than that. */
+const UPLOAD_GOOD_FOR_MS = 24 * 60 * 60 * 1000;
+
 // Uploads live outside the fields, so they go on when a form is left and a queue can finish them.
-const uploads = new Map<string, Promise<string>>();
+const uploads = new Map<string, { url: Promise<string>; startedAt: number }>();
 const states = new Map<string, UploadState>();
 const changed = createSignal();
 
@@ -42,8 +45,10 @@ export function photoKey(photo: Photo): string {
 /** The photo's URL. It joins an upload that is under way, and tries again after one that failed. */
 export function uploadPhoto(photo: Photo): Promise<string> {
   if (typeof photo === 'string') return Promise.resolve(photo);
-  const url = uploads.get(photo.name) ?? upload(photo);
-  uploads.set(photo.name, url);
+  const earlier = uploads.get(photo.name);
+  if (earlier && Date.now() - earlier.startedAt < UPLOAD_GOOD_FOR_MS) return earlier.url;
+  const url = upload(photo);
+  uploads.set(photo.name, { url, startedAt: Date.now() });
   return url;
 }
 
