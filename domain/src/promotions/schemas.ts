@@ -144,7 +144,7 @@ export const promotionReviewSchema = z
     /** The revision that the moderator looked at. An approval is refused if it has been edited since. */
     revision: z.int('Send a whole number.').optional(),
   })
-  .refine(({ decision, reason }) => decision === 'approve' || reason, {
+  .refine(({ decision, reason }) => decision === 'approve' || reason !== '', {
     path: ['reason'],
     error: 'Tell the advertiser why.',
   });

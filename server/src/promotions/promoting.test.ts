@@ -134,6 +134,12 @@ test('review is for moderators, never of their own, and a rejection gives its re
     amount: '0.00',
   });
   expect(await notices(owner)).toEqual(['Your promotion was not approved']);
+  const { body: again } = await tryPromote(owner, 'post', made.targetId);
+  await review(moderator, again, { decision: 'reject' });
+  expect(await reload(owner, again)).toMatchObject({
+    status: 'rejected',
+    reason: "It isn't suitable as an ad.",
+  });
 
   const { body: own } = await tryPromote(moderator, 'post', (await publish(moderator, 'Mine')).id);
   expect((await review(moderator, own, { decision: 'approve' })).error.code).toBe('own_promotion');

@@ -46,13 +46,18 @@ async function approve(
   await announce(tx, promotion, { title: 'Your promotion was approved', body });
 }
 
-async function reject(tx: Tx, promotion: StoredPromotion, reason = ''): Promise<void> {
+async function reject(tx: Tx, promotion: StoredPromotion, reason: string): Promise<void> {
   await tx.db
     .updateTable('promotions')
     .set({ status: 'rejected', reason, changes: [] })
     .where('id', '=', promotion.id)
     .execute();
   await announce(tx, promotion, { title: 'Your promotion was not approved', body: reason });
+}
+
+function usualReason({ decision, teenSafe }: PromotionReview): string {
+  if (decision === 'reject') return "It isn't suitable as an ad.";
+  return teenSafe ? 'Suitable for teens.' : 'Suitable for adults only.';
 }
 
 export async function reviewPromotion(
@@ -66,12 +71,13 @@ export async function reviewPromotion(
   if (promotion.status !== 'pending')
     throw conflict('not_pending', 'This promotion is no longer waiting for review.');
   const approved = review.decision === 'approve';
-  await (approved ? approve(tx, viewer, promotion, review) : reject(tx, promotion, review.reason));
+  const reason = review.reason || usualReason(review);
+  await (approved ? approve(tx, viewer, promotion, review) : reject(tx, promotion, reason));
   await logAction(tx, {
     moderatorId: viewer.id,
     action: approved ? 'approve_promotion' : 'reject_promotion',
     targetType: 'promotion',
     targetId: id,
-    reason: review.reason || (review.teenSafe ? 'Suitable for teens.' : 'Suitable for adults only.'),
+    reason,
   });
 }
