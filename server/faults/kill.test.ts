@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { mediaEndpoints } from '@social-commerce/domain/media/endpoints';
 import { orderEndpoints } from '@social-commerce/domain/orders/endpoints';
+import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { DAY, MINUTE } from '../src/platform/clock';
@@ -109,7 +110,13 @@ test(
       await storm.rage(20);
       enough.abort();
       await storm.expectNothingLostOrDoubled();
-      for (const file of await uploads) expect((await uploader.fetch(file)).status).toBe(200);
+      const bytesOf = async (file: string) => Buffer.from(await (await uploader.fetch(file)).arrayBuffer());
+      for (const file of await uploads) {
+        // Decoding fails on a file that was cut short.
+        expect((await sharp(await bytesOf(file)).toBuffer({ resolveWithObject: true })).info.width).toBe(
+          1200,
+        );
+      }
 
       const orderedIds = async () => {
         const orders = await everyItem((page) =>

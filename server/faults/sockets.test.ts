@@ -22,6 +22,7 @@ test('a socket that stops reading is dropped, and others go on', async () => {
   stalled.raw.pause();
 
   const { bus, connections } = server.context;
+  expect(connections.of(sleeper.id)).toHaveLength(1);
   // Enough to fill the kernel's buffers many times over.
   for (let burst = 0; burst < 500 && connections.of(sleeper.id).length > 0; burst++) {
     for (let frame = 0; frame < 500; frame++)
@@ -66,6 +67,7 @@ test('a request that is under way at shutdown is answered', async () => {
   const storage = await createStorage();
   onTestFinished(storage.remove);
   const server = await spawnServer(storage.settings);
+  onTestFinished(async () => void (await server.kill()));
   const member = await Member.signUp(server.url);
   const socket = await member.socket();
   const body = JSON.stringify({ name: 'Late store' });

@@ -17,7 +17,7 @@ function isPortTaken(error: unknown): error is { port: number } {
 
 function explain(error: unknown): unknown {
   if (isPortTaken(error))
-    return `Port ${error.port} is in use. Stop what is using it, or set PORT to another.`;
+    return `Port ${error.port} is in use. Stop what is using it, or set ${String(error.port) === process.env.METRICS_PORT ? 'METRICS_PORT' : 'PORT'} to another.`;
   return error instanceof OperatorError || error instanceof Outage ? error.message : error;
 }
 

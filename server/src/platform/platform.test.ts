@@ -92,11 +92,16 @@ test.runIf(!POSTGRES_URL)('the embedded database refuses a second server, and va
 });
 
 test.runIf(POSTGRES_URL)('events cross to a second server, also after its listener was cut', async () => {
-  const second = await startTestServer({ settings: server.storage, clock: server.clock });
+  const DATABASE_URL = `${server.storage.DATABASE_URL}?application_name=market`;
+  const second = await startTestServer({
+    settings: { ...server.storage, DATABASE_URL },
+    clock: server.clock,
+  });
   const member = await second.member();
   const socket = await member.socket();
-  await sql`select pg_terminate_backend(pid) from pg_stat_activity
+  const cut = await sql`select pg_terminate_backend(pid) from pg_stat_activity
     where application_name = 'social-commerce events' and datname = current_database()`.execute(server.db);
+  expect(cut.rows).toHaveLength(2);
   await socket.next('resync');
   await expect
     .poll(

@@ -1,11 +1,12 @@
 import { execFile } from 'node:child_process';
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { lstat, readdir, readFile, rename, rm, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { listingEndpoints } from '@social-commerce/domain/listings/endpoints';
 import { sql } from 'kysely';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 
+import { liveFullLife, tableNames } from '../../../testing/full-life';
 import { startTestServer, type TestServer } from '../../../testing/harness';
 import { bid, listAuction } from '../../../testing/market';
 import { CLI } from '../../../testing/process';
@@ -20,14 +21,10 @@ function admin(env: Environment, ...args: string[]) {
   });
 }
 
-async function everyRow({ db }: TestServer) {
-  const { rows: tables } = await sql<{ name: string }>`
-    select tablename as name from pg_tables where schemaname = 'public' and tablename not like 'kysely%'`.execute(
-    db,
-  );
+async function everyRow(server: TestServer) {
   const contents: Record<string, string[]> = {};
-  for (const { name } of tables) {
-    const { rows } = await sql`select * from ${sql.id(name)}`.execute(db);
+  for (const name of await tableNames(server)) {
+    const { rows } = await sql`select * from ${sql.id(name)}`.execute(server.db);
     contents[name] = rows.map((row) => JSON.stringify(row)).sort();
   }
   return contents;
@@ -36,6 +33,11 @@ async function everyRow({ db }: TestServer) {
 const original = await createStorage(null);
 afterAll(() => original.remove());
 const first = await startTestServer({ settings: original.settings });
+await liveFullLife(first);
+// Exactly two of the batches in which rows are moved.
+await sql`insert into discarded_media select 'later-' || n, 'infinity' from generate_series(1, 4000) as n`.execute(
+  first.db,
+);
 const [seller, bidder] = [await first.member(), await first.member()];
 const photo = await seller.upload();
 const lot = await listAuction(seller, {
@@ -49,9 +51,13 @@ const whileRunning = await admin(original.settings, 'backup', archive);
 await first.runJobs();
 const rowsBefore = await everyRow(first);
 await first.stop();
+// As an operator does to keep the media on another disk.
+const inData = (name: string) => path.join(original.settings.DATA_DIR, name);
+await rename(inData('media'), inData('other-disk'));
+await symlink(inData('other-disk'), inData('media'));
 
 async function expectWhole(settings: Environment) {
-  const server = await startTestServer({ settings });
+  const server = await startTestServer({ settings, clock: first.clock });
   onTestFinished(server.stop);
   expect(await everyRow(server)).toEqual(rowsBefore);
   // The signing secret came along, so the member is still signed in.
@@ -69,14 +75,16 @@ test('a backup restores to the same rows and media, and overwrites nothing', asy
   expect(await admin(original.settings, 'backup', archive)).toMatch(/^refused: .* exists/);
   expect(await admin(original.settings, 'restore', archive)).toMatch(/^refused: .*holds data already/);
 
-  const restored = { DATA_DIR: path.join(original.settings.DATA_DIR, 'restored') };
+  const restored = { DATA_DIR: inData('restored') };
   expect(await admin(restored, 'backup', `${archive}2`)).toMatch(/^refused: There is no database/);
+  expect(await admin(restored, 'reset-code', 'ann')).toMatch(/^refused: There is no database/);
   const bytes = await readFile(archive);
   await writeFile(`${archive}.cut`, bytes.subarray(0, bytes.length / 2));
   expect(await admin(restored, 'restore', `${archive}.cut`)).toMatch(/^refused: .*can't be unpacked/);
   expect(await readdir(restored.DATA_DIR)).toEqual(['database.lock']);
 
   expect(await admin(restored, 'restore', archive)).toMatch(/^Restored/);
+  expect((await lstat(path.join(restored.DATA_DIR, 'media'))).isDirectory()).toBe(true);
   await expectWhole(restored);
 }, 120_000);
 
@@ -87,6 +95,8 @@ test.runIf(POSTGRES_URL)(
     onTestFinished(() => target.remove());
     const DATABASE_URL = String(target.settings.DATABASE_URL);
     expect(await admin(original.settings, 'move-to-postgres', DATABASE_URL)).toMatch(/^Copied \d+ rows/);
+    await expect(startTestServer({ settings: original.settings })).rejects.toThrow('was moved to PostgreSQL');
+    await rm(inData('moved-to-postgres'));
     expect(await admin(original.settings, 'move-to-postgres', DATABASE_URL)).toMatch(
       /^refused: .*has members/,
     );

@@ -27,7 +27,8 @@ async function writeBackup(file: string): Promise<string> {
   try {
     const parts = partsOf(DATA_DIR).map((part) => path.basename(part));
     await pipeline(
-      create({ cwd: DATA_DIR, gzip: { level: 1 }, portable: true, strict: true }, parts),
+      // Either folder may be a link to another disk.
+      create({ cwd: DATA_DIR, follow: true, gzip: { level: 1 }, portable: true, strict: true }, parts),
       createWriteStream(unfinished, { mode: 0o600, flush: true }),
     );
     await rename(unfinished, file);

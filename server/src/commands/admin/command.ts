@@ -3,6 +3,7 @@ import { handleSchema } from '@social-commerce/domain/accounts/schemas';
 import { systemClock } from '../../platform/clock';
 import { openContext, type Context } from '../../platform/context';
 import { OperatorError, readSettings } from '../../platform/settings';
+import { requireDatabaseIn } from './embedded-folder';
 
 export interface AdminCommand {
   name: string;
@@ -13,7 +14,10 @@ export interface AdminCommand {
 }
 
 async function withContext<Result>(work: (context: Context) => Promise<Result>): Promise<Result> {
-  const context = await openContext(readSettings(process.env), systemClock);
+  const settings = readSettings(process.env);
+  // Opening a mistyped folder would make an empty database in it.
+  if (!settings.DATABASE_URL) requireDatabaseIn(settings.DATA_DIR);
+  const context = await openContext(settings, systemClock);
   return work(context).finally(() => context.close());
 }
 

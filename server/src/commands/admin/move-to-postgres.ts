@@ -1,4 +1,5 @@
 import { copyDatabase } from '../../platform/database/copy';
+import { markAsMoved } from '../../platform/database/moved';
 import { openDatabase } from '../../platform/database/open';
 import { createLog } from '../../platform/log';
 import { OperatorError } from '../../platform/settings';
@@ -14,6 +15,7 @@ async function move(url: string): Promise<string> {
   try {
     const target = await openDatabase({ ...settings, DATABASE_URL: url }, log);
     const rows = await copyDatabase(source.db, target.db).finally(() => target.close());
+    markAsMoved(settings.DATA_DIR);
     return `Copied ${rows} rows. Start the server with DATABASE_URL set to that address, and the same DATA_DIR for the media.`;
   } finally {
     await source.close();

@@ -39,7 +39,7 @@ async function copyTable(source: Db, target: Db, { name, columns }: Table): Prom
   const table = sql.id(name);
   const list = sql.join(columns.map((column) => sql.id(column)));
   await sql`truncate ${table}`.execute(target);
-  await sql`declare copied cursor for select to_json(source)::text as row from ${table} as source`.execute(
+  await sql`declare copied cursor for select to_json(source.*)::text as row from ${table} as source`.execute(
     source,
   );
   for (let total = 0; ;) {

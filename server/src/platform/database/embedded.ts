@@ -8,6 +8,7 @@ import type { PoolConfig } from 'pg';
 
 import type { WorkerRequest } from './embedded-worker';
 import { lockFolder } from './folder-lock';
+import { refuseIfMoved } from './moved';
 
 const TERMINATE_MESSAGE = 'X'.charCodeAt(0);
 
@@ -62,6 +63,7 @@ export interface EmbeddedDatabase {
 
 /** Without a folder the database lives in memory. If its thread fails later, so does the process. */
 export async function startEmbeddedDatabase(dataFolder: string | null): Promise<EmbeddedDatabase> {
+  if (dataFolder !== null) refuseIfMoved(dataFolder);
   const unlock = dataFolder === null ? undefined : lockFolder(dataFolder);
   const worker = new Worker(createRequire(import.meta.url).resolve('#embedded-worker'), {
     workerData: dataFolder === null ? null : databaseFolder(dataFolder),

@@ -15,6 +15,8 @@ const GATHER_MS = 5;
 const PAUSE_MS = 25;
 const APPLICATION_NAME = 'social-commerce events';
 const ROLL_CALL_MS = 2 * SECOND;
+/** A machine that dies closes no connection, so PostgreSQL ends one that has stopped calling the roll. */
+const SILENCE_MS = 15 * SECOND;
 
 /** Carries the bus between processes with LISTEN/NOTIFY, on a connection of its own. */
 export class PostgresRelay {
@@ -52,7 +54,6 @@ export class PostgresRelay {
   private async connect(): Promise<void> {
     const client = new pg.Client({
       connectionString: this.url,
-      application_name: APPLICATION_NAME,
       query_timeout: 10 * SECOND,
       connectionTimeoutMillis: 10 * SECOND,
       keepAlive: true,
@@ -67,7 +68,11 @@ export class PostgresRelay {
       for (const event of events) this.bus.deliver(event);
     });
     await client.connect();
-    await client.query(`listen ${CHANNEL}`);
+    // Named here, because a name in the URL would override the client's option and spoil the roll call.
+    await client.query(`
+      set application_name = '${APPLICATION_NAME}';
+      set idle_session_timeout = ${SILENCE_MS};
+      listen ${CHANNEL}`);
     if (this.stopped) return client.end();
     client.once('end', () => void this.reconnect());
     this.client = client;

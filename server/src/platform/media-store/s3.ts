@@ -4,7 +4,7 @@ import type { Readable } from 'node:stream';
 
 import { NotFound, S3 } from '@aws-sdk/client-s3';
 
-import { SECOND } from '../clock';
+import { MINUTE, SECOND } from '../clock';
 import { Outage } from '../outage';
 import type { Settings } from '../settings';
 import type { MediaStore } from './media-store';
@@ -30,6 +30,9 @@ export function s3MediaStore(settings: Settings): MediaStore {
     // A slow phone holds a connection for a whole video, so the default of 50 would soon be used up.
     requestHandler: {
       connectionTimeout: 10 * SECOND,
+      // Until the answer begins, so that a store that hangs is an outage too.
+      requestTimeout: MINUTE,
+      throwOnRequestTimeout: true,
       httpAgent: { maxSockets: Infinity },
       httpsAgent: { maxSockets: Infinity },
     },
