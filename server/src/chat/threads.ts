@@ -5,10 +5,11 @@ import { toAmount, type Cents } from '@social-commerce/domain/money/amount';
 import { sql, type SelectQueryBuilder } from 'kysely';
 
 import { reachesSide } from '../access/contact';
-import { follows, memberVisible } from '../access/members';
+import { follows } from '../access/members';
 import { shownInThread, sideVisible } from '../access/messages';
 import type { Viewer } from '../access/viewer';
 import { memberSummary } from '../accounts/queries';
+import { loadPerson } from '../people/queries';
 import type { Db, Tables } from '../platform/database/tables';
 import { invalid, notFound } from '../platform/http/failure';
 import { newId } from '../platform/ids';
@@ -99,12 +100,7 @@ export function listThreads(db: Db, viewer: Viewer, page: PageQuery): Promise<Pa
 /** The other member learns of the thread only when a message reaches them. */
 export async function openDirectThread(tx: Tx, viewer: Viewer, peerId: string): Promise<Thread> {
   if (peerId === viewer.id) throw invalid('userId', "You can't message yourself.");
-  await tx.db
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', peerId)
-    .where(memberVisible(viewer, 'users.id'))
-    .executeTakeFirstOrThrow(() => notFound('member'));
+  await loadPerson(tx.db, viewer, peerId);
 
   const [first, second] = viewer.id < peerId ? [viewer.id, peerId] : [peerId, viewer.id];
   const { id } = await tx.db

@@ -1,5 +1,6 @@
 import { postEndpoints as endpoints } from '@social-commerce/domain/posts/endpoints';
 
+import { loadPerson } from '../people/queries';
 import type { Context } from '../platform/context';
 import type { Feature } from '../platform/feature';
 import { route } from '../platform/http/route';
@@ -10,7 +11,6 @@ import { withSponsored } from '../promotions/sponsored-page';
 import { readFeed } from './feed';
 import { requireGroupReader } from './groups';
 import { loadPost, NEWEST_POSTS, presentPost, selectPosts } from './queries';
-import { requireVisibleAuthor } from './subjects';
 import { publishPost, removePost } from './write';
 
 const POSTS_A_MINUTE = 60;
@@ -36,7 +36,7 @@ export function postsFeature(context: Context): Feature {
         }),
       ),
       route(endpoints.byMember, async ({ viewer, params, query }) => {
-        await requireVisibleAuthor(db, viewer, params.id);
+        await loadPerson(db, viewer, params.id);
         const posts = selectPosts(db, viewer).where('posts.author_id', '=', params.id);
         return pageByTime(posts, NEWEST_POSTS, query, (row) => presentPost(row, viewer));
       }),

@@ -3,7 +3,6 @@ import type { Published, Subject } from '@social-commerce/domain/posts/schemas';
 import { sql, type RawBuilder } from 'kysely';
 
 import { commentVisible, mayComment } from '../access/comments';
-import { memberVisible } from '../access/members';
 import { postVisible } from '../access/posts';
 import { reelVisible } from '../access/reels';
 import type { Viewer } from '../access/viewer';
@@ -77,13 +76,4 @@ export async function requireSubject(
   );
   if (!rows[0]) throw notFound(type);
   return rows[0];
-}
-
-export async function requireVisibleAuthor(db: Db, viewer: Viewer, id: string): Promise<void> {
-  await db
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', id)
-    .where(memberVisible(viewer, 'users.id'))
-    .executeTakeFirstOrThrow(() => notFound('profile'));
 }

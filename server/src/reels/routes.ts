@@ -1,11 +1,11 @@
 import { reelEndpoints as endpoints } from '@social-commerce/domain/reels/endpoints';
 
+import { loadPerson } from '../people/queries';
 import type { Context } from '../platform/context';
 import type { Feature } from '../platform/feature';
 import { route } from '../platform/http/route';
 import { pageByTime } from '../platform/paging';
 import { transact } from '../platform/transaction';
-import { requireVisibleAuthor } from '../posts/subjects';
 import { loadReel, presentReel, selectReels } from './queries';
 import { publishReel, removeReel } from './write';
 
@@ -30,7 +30,7 @@ export function reelsFeature(context: Context): Feature {
         transact(context, (tx) => removeReel(tx, viewer, params.id)),
       ),
       route(endpoints.byMember, async ({ viewer, params, query }) => {
-        await requireVisibleAuthor(db, viewer, params.id);
+        await loadPerson(db, viewer, params.id);
         const reels = selectReels(db, viewer).where('reels.author_id', '=', params.id);
         return pageByTime(reels, NEWEST_FIRST, query, (row) => presentReel(row, viewer));
       }),

@@ -8,6 +8,7 @@ import { orderVisible } from '../access/orders';
 import type { Viewer } from '../access/viewer';
 import { memberSummary } from '../accounts/queries';
 import { readableBy } from '../orders/present';
+import { loadPerson } from '../people/queries';
 import type { Db, Tables } from '../platform/database/tables';
 import { notFound } from '../platform/http/failure';
 import { pageByTime } from '../platform/paging';
@@ -63,12 +64,7 @@ export async function reviewsOfSeller(
   id: string,
   query: PageQuery,
 ): Promise<Page<Review>> {
-  await db
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', id)
-    .where(memberVisible(viewer, 'users.id'))
-    .executeTakeFirstOrThrow(() => notFound('store'));
+  await loadPerson(db, viewer, id);
   const reviews = selectReviews(db, viewer)
     .where('subject_id', '=', id)
     .where('subject_role', '=', 'seller')

@@ -2,14 +2,13 @@ import { MAX_TITLE_LENGTH } from '@social-commerce/domain/listings/new-listing';
 import type { Listing } from '@social-commerce/domain/listings/schemas';
 import type { ReactElement } from 'react';
 import { FormText } from '@/components/forms/FormText';
-import { PinField } from '@/components/map/PinField';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { FieldFrame } from '@/components/ui/FieldFrame';
-import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { useMe } from '@/hooks/useSession';
-import { DeliveryField } from './DeliveryField';
+import { BannedGoodsNotice } from './BannedGoodsNotice';
 import { GoodsWarning } from './GoodsWarning';
+import { HandoverFields } from './HandoverFields';
 import { categoryChoices } from './listingChoices';
 import { ListingTerms } from './ListingTerms';
 import type { ListingFormState } from './useListingForm';
@@ -21,7 +20,7 @@ interface Props {
 }
 
 export function ListingFields({ form, currency, editing }: Props): ReactElement {
-  const { title, description, category, deliveryOptions, location } = form.values;
+  const { title, description, category } = form.values;
   const categories = categoryChoices(useMe().abilities);
   return (
     <>
@@ -48,18 +47,9 @@ export function ListingFields({ form, currency, editing }: Props): ReactElement 
         <ListingTerms form={form} currency={currency} editing={editing} />
       </Section>
       <Section title="Handover">
-        <DeliveryField
-          value={deliveryOptions}
-          onChange={(next) => form.set('deliveryOptions', next)}
-          error={form.errorOf('deliveryOptions')}
-        />
-        <PinField
-          value={location}
-          onChange={(pin) => form.set('location', pin)}
-          error={form.errorOf('location')}
-        />
+        <HandoverFields form={form} />
       </Section>
-      <Notice icon="block" message="Firearms, drugs, tobacco and vapes are banned." />
+      <BannedGoodsNotice />
     </>
   );
 }

@@ -2,10 +2,10 @@ import { lotEndMs } from '@social-commerce/domain/yard-sales/new-yard-sale';
 import type { ReactElement } from 'react';
 
 import { FormNotice } from '@/components/forms/FormNotice';
-import { PinField } from '@/components/map/PinField';
 import { discardPhotos } from '@/components/media/photos';
-import { DeliveryField } from '@/components/stores/DeliveryField';
+import { BannedGoodsNotice } from '@/components/stores/BannedGoodsNotice';
 import { DurationField } from '@/components/stores/DurationField';
+import { HandoverFields } from '@/components/stores/HandoverFields';
 import { Button } from '@/components/ui/Button';
 import { FormHeader } from '@/components/ui/FormHeader';
 import { Notice } from '@/components/ui/Notice';
@@ -28,7 +28,7 @@ interface Props {
 export function YardSaleEditor({ currency, onPublished }: Props): ReactElement {
   const confirm = useConfirm();
   const form = useYardSaleForm(currency, onPublished);
-  const { lots, auctionDays, deliveryOptions, location } = form.values;
+  const { lots, auctionDays } = form.values;
   const closing = useAtServerTime((nowMs) => {
     const first = formatDayAndClock(lotEndMs(nowMs, auctionDays, 0));
     if (lots.length < 2) return `The first lot closes about ${first}.`;
@@ -81,18 +81,9 @@ export function YardSaleEditor({ currency, onPublished }: Props): ReactElement {
           onChange={(days) => form.set('auctionDays', days)}
           hint={closing}
         />
-        <DeliveryField
-          value={deliveryOptions}
-          onChange={(options) => form.set('deliveryOptions', options)}
-          error={form.errorOf('deliveryOptions')}
-        />
-        <PinField
-          value={location}
-          onChange={(pin) => form.set('location', pin)}
-          error={form.errorOf('location')}
-        />
+        <HandoverFields form={form} />
       </Section>
-      <Notice icon="block" message="Firearms, drugs, tobacco and vapes are banned." />
+      <BannedGoodsNotice />
       {lots.length > 0 && (
         <Button
           label="Discard draft"

@@ -4,16 +4,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useCreateGroupMutation } from '@/api/groups';
-import { FormNotice } from '@/components/forms/FormNotice';
+import { FormScreen } from '@/components/forms/FormScreen';
 import { FormText } from '@/components/forms/FormText';
 import { PRIVACIES, TOPIC_OPTIONS } from '@/components/groups/groupLabels';
 import { ImageField } from '@/components/media/ImageField';
 import { discardPhotos, uploadPhoto, type Photo } from '@/components/media/photos';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { FieldFrame } from '@/components/ui/FieldFrame';
-import { FormHeader } from '@/components/ui/FormHeader';
 import { OptionCard } from '@/components/ui/OptionCard';
-import { Screen } from '@/components/ui/Screen';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useThinkAgain } from '@/hooks/useThinkAgain';
@@ -37,16 +35,7 @@ export function GroupFormScreen({ navigation }: ScreenProps<'GroupForm'>): React
   const allowLeaving = useLeaveGuard(form.dirty);
 
   return (
-    <Screen
-      scroll
-      header={
-        <FormHeader
-          title="New group"
-          action={{ label: 'Create', onPress: form.submit, loading: form.submitting }}
-        />
-      }
-      footer={form.notice && <FormNotice form={form} />}
-    >
+    <FormScreen title="New group" submitLabel="Create" form={form}>
       <FormText form={form} name="name" label="Name" maxCharacters={MAX_GROUP_NAME} autoCapitalize="words" />
       <FieldFrame label="Topic" error={form.errorOf('topic')}>
         <ChipGroup
@@ -82,6 +71,6 @@ export function GroupFormScreen({ navigation }: ScreenProps<'GroupForm'>): React
         value={form.values.cover}
         onChange={(cover) => form.set('cover', cover)}
       />
-    </Screen>
+    </FormScreen>
   );
 }

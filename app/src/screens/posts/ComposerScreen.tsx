@@ -3,12 +3,10 @@ import type { ReactElement } from 'react';
 
 import { AudienceFields } from '@/components/composer/AudienceFields';
 import { usePostForm } from '@/components/composer/usePostForm';
-import { FormNotice } from '@/components/forms/FormNotice';
+import { FormScreen } from '@/components/forms/FormScreen';
 import { FormText } from '@/components/forms/FormText';
 import { PhotosField } from '@/components/media/PhotosField';
-import { FormHeader } from '@/components/ui/FormHeader';
 import { Notice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
 import { useOfflineCause, useOnline } from '@/hooks/useOnline';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -16,9 +14,8 @@ export function ComposerScreen({ route }: ScreenProps<'Composer'>): ReactElement
   const form = usePostForm(route.params ?? {});
   const online = useOnline();
   const cause = useOfflineCause();
-  const action = { label: 'Post', onPress: form.submit, loading: form.submitting };
   return (
-    <Screen scroll header={<FormHeader title="New post" action={action} />}>
+    <FormScreen title="New post" submitLabel="Post" form={form}>
       {!online && (
         <Notice
           tone="warning"
@@ -26,7 +23,6 @@ export function ComposerScreen({ route }: ScreenProps<'Composer'>): ReactElement
           message={`${cause} Your post will be kept as a draft, with its photos, and sent when you reconnect.`}
         />
       )}
-      <FormNotice form={form} />
       <FormText
         form={form}
         name="text"
@@ -44,6 +40,6 @@ export function ComposerScreen({ route }: ScreenProps<'Composer'>): ReactElement
         onChange={(photos) => form.set('photos', photos)}
       />
       <AudienceFields form={form} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -3,12 +3,10 @@ import { MAX_BIO_LENGTH } from '@social-commerce/domain/accounts/schemas';
 import type { ReactElement } from 'react';
 
 import { useEditMeMutation } from '@/api/me';
-import { FormNotice } from '@/components/forms/FormNotice';
+import { FormScreen } from '@/components/forms/FormScreen';
 import { FormText } from '@/components/forms/FormText';
 import { ImageField } from '@/components/media/ImageField';
 import { discardPhotos, uploadPhoto, type Photo } from '@/components/media/photos';
-import { FormHeader } from '@/components/ui/FormHeader';
-import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -35,16 +33,7 @@ export function EditProfileScreen(): ReactElement {
   const allowLeaving = useLeaveGuard(form.dirty);
 
   return (
-    <Screen
-      scroll
-      header={
-        <FormHeader
-          title="Edit profile"
-          action={{ label: 'Save', onPress: form.submit, loading: form.submitting }}
-        />
-      }
-      footer={form.notice && <FormNotice form={form} />}
-    >
+    <FormScreen title="Edit profile" submitLabel="Save" form={form}>
       <ImageField
         label="Picture"
         shape="circle"
@@ -65,6 +54,6 @@ export function EditProfileScreen(): ReactElement {
       <Text variant="small" tone="secondary">
         Every member can see these, so leave out your address, school and phone number.
       </Text>
-    </Screen>
+    </FormScreen>
   );
 }
