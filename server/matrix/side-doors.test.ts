@@ -159,7 +159,10 @@ test("a teen can't sell adult goods by listing them as something else", async ()
   expect(await noticesOf(teen)).toEqual(['New order']);
   expect((await tryMove(teen, order.id, 'accepted')).error.code).toBe('adults_only');
   expect((await decide('keep')).error.code).toBe('teen_seller');
+  expect((await reload(teen, order)).awaitsCheck).toBe(true);
+  expect((await reload(buyer, order)).awaitsCheck).toBe(false);
   await decide('clear');
+  expect((await reload(teen, order)).awaitsCheck).toBe(false);
   expect((await tryMove(teen, order.id, 'accepted')).status).toBe(200);
 });
 

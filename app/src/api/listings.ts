@@ -7,7 +7,7 @@ export const listingsApi = addEndpoints({
     listing: query(build, listingEndpoints.get, ['listings', 'auctions']),
     myListings: paged(build, listingEndpoints.mine, ['listings']),
     createListing: mutation(build, listingEndpoints.create, ['listings']),
-    editListing: mutation(build, listingEndpoints.edit, ['listings']),
+    editListing: mutation(build, listingEndpoints.edit, ['listings', 'orders']),
     removeListing: mutation(build, listingEndpoints.remove, ['listings']),
     restockListing: mutation(build, listingEndpoints.restock, ['listings']),
     addListingNote: mutation(build, listingEndpoints.addNote, ['listings']),

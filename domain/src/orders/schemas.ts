@@ -36,6 +36,8 @@ export const orderSchema = z.object({
   awaitsAddress: z.boolean(),
   /** Others took the stock first, so it can't be accepted until there is more. */
   awaitsStock: z.boolean(),
+  /** A teen can't accept while their listing is flagged. Only they are told, so that it marks nobody out. */
+  awaitsCheck: z.boolean(),
   /** Where to collect it: the public pin at first, and the seller's own once accepted. */
   location: pinSchema.nullable(),
   locationIsExact: z.boolean(),

@@ -98,6 +98,6 @@ export async function decideFlag(
   await notify(tx, [
     { userId: listing.seller_id, kind: 'account', title, body: `${listing.title}: ${reason}`, target },
   ]);
-  tx.emit({ type: 'data.changed', userId: listing.seller_id, topics: ['listings', 'stores'] });
+  tx.emit({ type: 'data.changed', userId: listing.seller_id, topics: ['listings', 'stores', 'orders'] });
   await logAction(tx, { moderatorId: viewer.id, action, targetType: 'listing', targetId: id, reason });
 }

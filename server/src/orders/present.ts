@@ -58,7 +58,7 @@ function meetingPlace(row: OrderRow, viewer: Viewer): Pick<Order, 'location' | '
 export function presentOrder(row: OrderRow, viewer: Viewer, now: Date): Order {
   const role = roleIn(row, viewer);
   const isParty = role !== 'moderator';
-  const { useDelivery } = viewer.abilities;
+  const { useDelivery, seeAdultGoods } = viewer.abilities;
   const choosesDelivery = role === 'buyer' && row.status === 'placed' && row.origin !== 'order';
   const mayReview =
     isParty &&
@@ -88,6 +88,8 @@ export function presentOrder(row: OrderRow, viewer: Viewer, now: Date): Order {
     ...(useDelivery && { shippingAddress: isParty && row.buyer ? row.shipping_address : null }),
     awaitsAddress: row.status === 'placed' && lacksAddress(row.delivery, row.shipping_address),
     awaitsStock: row.status === 'placed' && row.listing !== null && row.listing.stock < row.qty,
+    awaitsCheck:
+      row.status === 'placed' && role === 'seller' && !seeAdultGoods && Boolean(row.listing?.adultsOnly),
     ...meetingPlace(row, viewer),
     note: row.buyer && row.note && readableBy(viewer, row.note),
     status: row.status,

@@ -17,7 +17,13 @@ import type { StoredOrder } from './tables';
 export interface OrderRow extends StoredOrder {
   buyer: MemberSummary | null;
   seller: MemberSummary | null;
-  listing: { offered: Delivery[]; stock: number; exactPin: Pin | null; publicPin: Pin | null } | null;
+  listing: {
+    offered: Delivery[];
+    stock: number;
+    adultsOnly: boolean;
+    exactPin: Pin | null;
+    publicPin: Pin | null;
+  } | null;
   in_touch: boolean;
   reviewed_by: string[];
   /** Each asker's latest request, by their id. */
@@ -51,7 +57,7 @@ const DETAILS = [
   party('orders.seller_id').as('seller'),
   sql
     .raw<OrderRow['listing']>(
-      `(select json_build_object('offered', delivery_options, 'stock', quantity,
+      `(select json_build_object('offered', delivery_options, 'stock', quantity, 'adultsOnly', adults_only,
         'exactPin', ${pin('exact')}, 'publicPin', ${pin('public')})
       from listings where listings.id = orders.listing_id)`,
     )

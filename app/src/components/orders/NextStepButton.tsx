@@ -20,6 +20,11 @@ interface Props {
   className?: string;
 }
 
+function obstacleTo(orders: readonly Order[]): string {
+  if (orders.some((order) => order.awaitsAddress)) return 'The buyer has to add an address first.';
+  return orders.some((order) => order.awaitsCheck) ? 'Your listing has to be cleared first.' : '';
+}
+
 export function NextStepButton({ orders, role, className }: Props): ReactElement | null {
   const online = useOnline();
   const confirm = useConfirm();
@@ -42,8 +47,7 @@ export function NextStepButton({ orders, role, className }: Props): ReactElement
     if (agreed) await moveOrders({ body: { orderIds: orders.map((order) => order.id), status: to } });
   }
 
-  const awaitsAddress = orders.some((order) => order.awaitsAddress);
-  const obstacle = !online ? NEEDS_CONNECTION : awaitsAddress ? 'The buyer has to add an address first.' : '';
+  const obstacle = online ? obstacleTo(orders) : NEEDS_CONNECTION;
   return (
     <View className={classes('gap-1', className)}>
       <Button label={label} loading={busy} disabled={obstacle !== ''} onPress={() => void advance(status)} />

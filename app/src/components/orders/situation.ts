@@ -45,6 +45,13 @@ export function situationOf(order: Order, role: Party): Situation {
       'warning',
     );
   }
+  if (order.awaitsCheck) {
+    return {
+      tone: 'warning',
+      title: 'Your listing needs a check',
+      message: `Its words suggest goods for adults. Change them, or wait for a moderator to clear it. The order lapses on ${due}.`,
+    };
+  }
   if (order.awaitsAddress) {
     return say(
       ['Add your address', `${other} can't accept until you do. The order lapses on ${due}.`],

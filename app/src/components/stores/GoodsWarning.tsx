@@ -25,11 +25,14 @@ export function GoodsWarning({ category, title, description }: Props): ReactElem
     : 'Only adults can sell alcohol and blades.';
   const advice =
     mention.kind === 'banned' ? 'Nobody may sell firearms, drugs, tobacco or vapes here.' : adultAdvice;
+  const otherwise = seeAdultGoods
+    ? 'go ahead: under-18s will see it once a moderator has checked.'
+    : 'use other words, or a moderator must check it before you can accept an order.';
   return (
     <Notice
       tone="warning"
       title={`This mentions “${mention.term}”`}
-      message={`${advice} If it is something else, go ahead: under-18s will see it once a moderator has checked.`}
+      message={`${advice} If it is something else, ${otherwise}`}
     />
   );
 }
