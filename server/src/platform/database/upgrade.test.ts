@@ -1,3 +1,5 @@
+import { rm } from 'node:fs/promises';
+
 import { randomUUID } from 'node:crypto';
 
 import { accountEndpoints } from '@social-commerce/domain/accounts/endpoints';
@@ -18,7 +20,7 @@ import { sell } from '../../../testing/selling';
 import { createStorage } from '../../../testing/storage';
 import { hashPassword } from '../../accounts/passwords';
 import { migrations } from '../migrations';
-import { startEmbeddedDatabase } from './embedded';
+import { databaseFolder, startEmbeddedDatabase } from './embedded';
 import { migrate } from './migrate';
 import type { Tables } from './tables';
 
@@ -67,6 +69,8 @@ async function storageOfFirstRelease() {
   const storage = await createStorage();
   onTestFinished(storage.remove);
   const { DATA_DIR, DATABASE_URL } = storage.settings;
+  // A test's storage starts as a copy of a migrated database.
+  await rm(databaseFolder(DATA_DIR), { recursive: true, force: true });
   const embedded = DATABASE_URL ? undefined : await startEmbeddedDatabase(DATA_DIR);
   const pool = new pg.Pool(embedded?.poolConfig ?? { connectionString: DATABASE_URL });
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
