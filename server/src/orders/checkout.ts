@@ -7,7 +7,7 @@ import type { Viewer } from '../access/viewer';
 import { takeBuyNow } from '../auctions/buy-now';
 import type { Context } from '../platform/context';
 import { createOnce } from '../platform/create-once';
-import { PREPARED } from '../platform/database/prepared';
+import { KEYED_PLANS, PREPARED } from '../platform/database/prepared';
 import { GroupCommit } from '../platform/group-commit';
 import { conflict, Failure, forbidden, invalid, notFound } from '../platform/http/failure';
 import { transact, type Tx } from '../platform/transaction';
@@ -113,6 +113,7 @@ async function claimClientIds(tx: Tx, clientIds: Map<OrderDraft, string>): Promi
 }
 
 async function placeBatch(tx: Tx, requests: Request[]): Promise<(Order | Failure | typeof BUY_NOW)[]> {
+  void tx.send(KEYED_PLANS);
   const standings = await readStandings(tx, requests);
   const drafts: OrderDraft[] = [];
   const clientIds = new Map<OrderDraft, string>();
