@@ -138,6 +138,8 @@ test("an auction's card in the Market is live, and the reader controls it", asyn
   await page.getByRole('radio', { name: 'Spam' }).click();
   await page.getByRole('button', { name: 'Send report' }).click();
   await expect(page.getByText('A moderator will look at it.')).toBeVisible();
+  await expect(page.getByText('Ad hidden')).toBeVisible();
+  await expect.poll(() => adsInHome(ben)).toEqual([]);
 
   // The promotion has six days left, but it ends with its auction.
   const home = await openAs(cy, '/market', { viewport: { width: 320, height: 640 } });

@@ -33,7 +33,7 @@ import { plural } from '@/lib/plural';
 import { AuctionEndWarning } from './AuctionEndWarning';
 import { TIER_LABELS } from './promotionWords';
 
-const USUAL_DURATIONS = [3, 7, 14, MAX_PROMOTION_DAYS].map((days) => ({
+const USUAL_DURATIONS = [3, 7, MAX_PROMOTION_DAYS].map((days) => ({
   value: String(days),
   label: plural(days, 'day'),
 }));

@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { useSendReportMutation } from '@/api/reports';
 import { FormNotice } from '@/components/forms/FormNotice';
 import { FormText } from '@/components/forms/FormText';
+import { useHideAd } from '@/components/sponsored/useHideAd';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { OptionCard } from '@/components/ui/OptionCard';
@@ -30,12 +31,14 @@ interface Props {
 export function ReportSheet({ target, open, onClose, onSent }: Props): ReactElement {
   const toast = useToast();
   const [send] = useSendReportMutation();
+  const setAdHidden = useHideAd();
   const form = useSchemaForm({
     schema: newReportSchema,
     initialValues: { reason: '', note: '' },
     toInput: (values) => ({ ...target, ...values }),
     onSubmit: async (body, { clientId }) => {
       await send({ body: { ...body, clientId } }).unwrap();
+      if (target.targetType === 'promotion') setAdHidden(target.targetId, true);
       onSent();
       toast('Thanks. A moderator will look at it.');
     },

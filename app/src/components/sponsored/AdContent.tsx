@@ -33,7 +33,7 @@ export function AdContent({ preview, size }: { preview: Preview; size: AdSize })
         <>
           {preview.caption ? <Text numberOfLines={lines}>{preview.caption}</Text> : null}
           <Picture uri={preview.thumbUrl} fallbackIcon="movie" className="aspect-square w-full rounded-lg">
-            <View className="absolute h-16 w-16 items-center justify-center rounded-full bg-black/75">
+            <View className="absolute h-16 w-16 items-center justify-center rounded-full bg-black">
               <Icon name="play-arrow" size={40} color="white" />
             </View>
             <Tag
