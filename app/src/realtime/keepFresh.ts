@@ -38,6 +38,8 @@ export function keepFresh(dispatch: AppDispatch): () => void {
     socket.onFrame('notification.new', () => refetch(['notifications'])),
     // An open thread fetches only the messages that it missed.
     socket.onReady(() => refetch(topicSchema.exclude(['messages']).options)),
+    // Here the link stayed up, so the missed ones may lie before a message that did arrive.
+    socket.onFrame('resync', () => refetch(['messages'])),
     connectionChanged.listen(({ hasNetwork, server }) => {
       if (!hasNetwork || isOnline()) socket.wake();
       // A slow answer still arrives, and asking again would only slow the server further.
