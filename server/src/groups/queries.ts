@@ -1,22 +1,14 @@
 import type { MemberSummary } from '@social-commerce/domain/accounts/schemas';
 import type { Page, PageQuery } from '@social-commerce/domain/api/page';
-import type {
-  Group,
-  GroupMember,
-  GroupTopic,
-  Invitee,
-  Membership,
-  MembershipState,
-} from '@social-commerce/domain/groups/schemas';
-import { isGroupAdmin, seesInside } from '@social-commerce/domain/groups/standing';
+import type { Group, GroupTopic, Membership, MembershipState } from '@social-commerce/domain/groups/schemas';
+import { isGroupAdmin } from '@social-commerce/domain/groups/standing';
 import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 
-import { adminOfGroup, groupVisible, membershipVisible } from '../access/groups';
+import { adminOfGroup, groupVisible } from '../access/groups';
 import { isActive, memberVisible } from '../access/members';
 import type { Viewer } from '../access/viewer';
 import { memberSummary } from '../accounts/queries';
 import { containsWords, wordsOf } from '../people/name-match';
-import { searchPeople } from '../people/search';
 import type { Db, Tables } from '../platform/database/tables';
 import { forbidden, notFound } from '../platform/http/failure';
 import { pageByTime } from '../platform/paging';
@@ -115,7 +107,7 @@ export function searchGroups(
   return pageByTime(matches, { time: 'groups.created_at', id: 'groups.id' }, page, presentGroup);
 }
 
-type ByState = PageQuery & { state: MembershipState };
+export type ByState = PageQuery & { state: MembershipState };
 
 export function listOwnGroups(db: Db, viewer: Viewer, { state, ...page }: ByState): Promise<Page<Group>> {
   const own = visibleGroups(db, viewer)
@@ -124,43 +116,4 @@ export function listOwnGroups(db: Db, viewer: Viewer, { state, ...page }: ByStat
     .where('memberships.state', '=', state)
     .where('memberships.withheld', '=', false);
   return pageByTime(own, { time: 'memberships.created_at', id: 'groups.id' }, page, presentGroup);
-}
-
-/** Withheld invitations are listed like any other, so an admin can't tell who is a teen. */
-export async function listMembers(
-  db: Db,
-  viewer: Viewer,
-  groupId: string,
-  { state, ...page }: ByState,
-): Promise<Page<GroupMember>> {
-  const group = await loadGroup(db, viewer, groupId);
-  if (state !== 'active') requireAdmin(group);
-  if (!seesInside(group)) throw forbidden('members_only', 'Only members can see who is in this group.');
-  const members = db
-    .selectFrom('memberships')
-    .selectAll('memberships')
-    .select(memberSummary('memberships.user_id').as('member'))
-    .where('memberships.group_id', '=', groupId)
-    .where('memberships.state', '=', state)
-    .where(membershipVisible(viewer));
-  const order = { time: 'memberships.created_at', id: 'memberships.user_id', direction: 'asc' } as const;
-  return pageByTime(members, order, page, (row) => ({ ...presentMembership(row), member: row.member }));
-}
-
-export async function searchInvitees(
-  db: Db,
-  viewer: Viewer,
-  groupId: string,
-  search: PageQuery & { q?: string },
-): Promise<Page<Invitee>> {
-  requireAdmin(await loadGroup(db, viewer, groupId));
-  const { items, nextCursor } = await searchPeople(db, viewer, search);
-  const places = await db
-    .selectFrom('memberships')
-    .select(['user_id', 'state'])
-    .where('group_id', '=', groupId)
-    .where(sql<boolean>`user_id = any (${items.map((person) => person.id)})`)
-    .execute();
-  const states = new Map(places.map((place) => [place.user_id, place.state]));
-  return { items: items.map((person) => ({ ...person, state: states.get(person.id) ?? null })), nextCursor };
 }

@@ -5,8 +5,10 @@ import type { Feature } from '../platform/feature';
 import { route } from '../platform/http/route';
 import { transact } from '../platform/transaction';
 import { approveRequest, closeGroup, inviteMember, promoteMember, removeMember } from './admin-tools';
-import { createGroup, joinGroup, leaveGroup } from './joining';
-import { listMembers, listOwnGroups, loadGroup, searchGroups, searchInvitees } from './queries';
+import { createGroup } from './create';
+import { joinGroup, leaveGroup } from './joining';
+import { listMembers, searchInvitees } from './member-lists';
+import { listOwnGroups, loadGroup, searchGroups } from './queries';
 
 export function groupsFeature(context: Context): Feature {
   const { db } = context;

@@ -7,9 +7,9 @@ import type { Feature } from '../platform/feature';
 import { route } from '../platform/http/route';
 import { transact } from '../platform/transaction';
 import { downloadRoute } from './download';
+import { finishUpload } from './finish';
 import { checkSize } from './receive';
 import { mediaSweepJob } from './sweep';
-import { finishUpload } from './uploads';
 
 const UPLOADS_A_MINUTE = 120;
 
