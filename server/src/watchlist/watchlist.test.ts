@@ -169,7 +169,7 @@ describe('ending in 15 minutes', () => {
     const [watcher, buyer] = await Promise.all([server.member(), server.member()]);
     const { id } = await listAuction(seller, { buyNowPrice: '300' });
     await watch(watcher, id);
-    const socket = await watcher.connect();
+    const socket = await watcher.socket();
     await buyer.call(orderEndpoints.place, { body: { listingId: id, delivery: 'pickup' } });
     expect((await socket.next('changed')).topics).toContain('auctions');
     expect(await reminders(watcher)).toEqual([]);

@@ -52,7 +52,7 @@ export function AuctionView({ listing, ...query }: Refetchable & { listing: Auct
       <ListingDetails listing={auction}>
         <AuctionStrip auction={auction} />
         <Notice tone={tone} message={message} />
-        <SentBidNotice listingId={id} />
+        <SentBidNotice listingId={id} version={auction.version} />
         {mayBid && auction.viewer.leading && <WithdrawalNotice auction={auction} />}
         {mayBid && !timeIsUp && <OrderAction listing={auction} />}
         {hadWinner && (isSeller || auction.viewerHasBid) && <SecondChancePanel listingId={id} />}
