@@ -52,6 +52,7 @@ export async function seedSocial(people: People, market: Market) {
     ...threads,
     publicGroup,
     privateGroup,
+    loneGroup: await groupOf(owner, 'public'),
     post,
     partnersPost,
     // Nobody follows its author, so it can reach a Home only as an ad.

@@ -37,6 +37,7 @@ export const PEOPLE_ROWS = [
   row('POST /groups/:id/leave', 'a group with one admin', members(OK, { owner: 409 }), (w) =>
     at(w.privateGroup),
   ),
+  row('DELETE /groups/:id', 'a group of one', ADMIN, (w) => at(w.loneGroup)),
   row('DELETE /groups/:id', 'a group with other members', members(403, { owner: 409 }), (w) =>
     at(w.privateGroup),
   ),
