@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { InfoLinks } from '@/components/info/InfoLinks';
 import { AppearanceChoice } from '@/components/settings/AppearanceChoice';
-import { DownloadDataRow } from '@/components/settings/DownloadDataRow';
+import { OwnDataRows } from '@/components/settings/OwnDataRows';
 import { FollowerApproval } from '@/components/settings/FollowerApproval';
 import { SignOutButton } from '@/components/settings/SignOutButton';
 import { Header } from '@/components/ui/Header';
@@ -66,13 +66,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       </Section>
       <InfoLinks title="Help and rules" />
       <Section flush title="Your data">
-        <DownloadDataRow />
-        <Row
-          destructive
-          icon="delete-outline"
-          title="Delete account"
-          onPress={() => navigation.navigate('DeleteAccount')}
-        />
+        <OwnDataRows />
       </Section>
       <SignOutButton />
     </Screen>

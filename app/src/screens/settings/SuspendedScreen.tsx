@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useMeQuery } from '@/api/me';
 import { useOwnSuspensionQuery } from '@/api/moderation';
 import { Loaded } from '@/components/lists/Loaded';
-import { DownloadDataRow } from '@/components/settings/DownloadDataRow';
+import { OwnDataRows } from '@/components/settings/OwnDataRows';
 import { SignOutButton } from '@/components/settings/SignOutButton';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
@@ -40,13 +40,7 @@ export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>): React
           subtitle="If you think this is a mistake"
           onPress={() => navigation.navigate('Info', { page: 'safety' })}
         />
-        <DownloadDataRow />
-        <Row
-          destructive
-          icon="delete-outline"
-          title="Delete account"
-          onPress={() => navigation.navigate('DeleteAccount')}
-        />
+        <OwnDataRows />
       </Section>
       <Button label="Check again" variant="secondary" loading={checking} onPress={() => void checkAgain()} />
       <SignOutButton />
