@@ -3,12 +3,19 @@ import { join } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-/** Fails on any breach of WCAG 2.1 AA that axe finds on the screen as it stands. */
-export async function expectAccessible(page: Page): Promise<void> {
+/** Each breach of WCAG 2.1 AA that axe finds on the screen as it stands. */
+export async function accessProblems(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
+    // The app has no frames, and the other mode opens a second page for each run.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
     .analyze();
-  expect(violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`))).toEqual([]);
+  return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
+}
+
+export async function expectAccessible(page: Page): Promise<void> {
+  expect(await accessProblems(page)).toEqual([]);
 }
 
 /** Saves NAME-dark.png and NAME-light.png in SCREENSHOT_DIR. Without that setting it does nothing. */

@@ -15,6 +15,8 @@ export const MAX_REASON_LENGTH = 300;
 export const orderSchema = z.object({
   id: idSchema,
   listingId: idSchema.nullable(),
+  /** The listing was taken down, so it no longer opens. */
+  listingRemoved: z.boolean(),
   buyerId: idSchema.nullable(),
   sellerId: idSchema.nullable(),
   buyer: memberSummarySchema.nullable(),

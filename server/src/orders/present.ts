@@ -71,6 +71,7 @@ export function presentOrder(row: OrderRow, viewer: Viewer, now: Date): Order {
   return {
     id: row.id,
     listingId: row.listing_id,
+    listingRemoved: row.listing?.removed ?? true,
     buyerId: row.buyer_id,
     sellerId: row.seller_id,
     buyer: row.buyer,

@@ -21,6 +21,7 @@ export interface OrderRow extends StoredOrder {
     offered: Delivery[];
     stock: number;
     adultsOnly: boolean;
+    removed: boolean;
     exactPin: Pin | null;
     publicPin: Pin | null;
   } | null;
@@ -58,6 +59,7 @@ const DETAILS = [
   sql
     .raw<OrderRow['listing']>(
       `(select json_build_object('offered', delivery_options, 'stock', quantity, 'adultsOnly', adults_only,
+        'removed', status = 'removed',
         'exactPin', ${pin('exact')}, 'publicPin', ${pin('public')})
       from listings where listings.id = orders.listing_id)`,
     )

@@ -96,12 +96,16 @@ test('accepting takes stock and shows the pin; cancelling, with a reason, undoes
   expect(await pins()).toEqual([undefined, 13.098]);
 });
 
-test('stock changes never bring a removed listing back', async () => {
+test('an order knows that its listing was removed, and stock changes never bring that back', async () => {
   const { id } = await listGoods(seller);
   const order = await orderAt('placed', buyer, seller, id);
+  expect(order.listingRemoved).toBe(false);
   await server.db.updateTable('listings').set({ status: 'removed' }).where('id', '=', id).execute();
   for (const status of ['accepted', 'cancelled']) {
-    expect((await tryMove(seller, order.id, status, 'Gone')).status).toBe(200);
+    expect((await tryMove(seller, order.id, status, 'Gone')).body).toMatchObject({
+      status,
+      listingRemoved: true,
+    });
     expect((await buyer.attempt(listingEndpoints.get, { params: { id } })).status).toBe(404);
   }
 });

@@ -35,7 +35,10 @@ export function OrderView({ order, role }: { order: Order; role: Party }): React
   const reviews = useOrderReviewsQuery({ params: { id: order.id } }).currentData;
   const [changingDelivery, setChangingDelivery] = useState(false);
   const { listingId, status } = order;
-  const openListing = listingId ? (): void => navigation.navigate('Listing', { id: listingId }) : undefined;
+  const openListing =
+    listingId && !order.listingRemoved
+      ? (): void => navigation.navigate('Listing', { id: listingId })
+      : undefined;
 
   const decides = role === 'seller' && status === 'placed';
   const meetingIsNext = status === 'accepted' || status === 'ready';
@@ -66,7 +69,7 @@ export function OrderView({ order, role }: { order: Order; role: Party }): React
       <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-4">
         <Row
           title={titleOf(order)}
-          subtitle={DELIVERY_LABELS[order.delivery]}
+          subtitle={DELIVERY_LABELS[order.delivery] + (openListing ? '' : ' · No longer listed')}
           leading={
             <Picture uri={order.photoUrl && thumbnailUrl(order.photoUrl)} className="h-20 w-20 rounded-xl" />
           }

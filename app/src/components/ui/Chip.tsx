@@ -29,7 +29,7 @@ export function Chip({
       disabled={disabled}
       onPress={() => onPress()}
       className={classes(
-        'min-h-11 min-w-11 max-w-full justify-center active:opacity-70',
+        'min-h-11 min-w-11 max-w-full justify-center py-1 active:opacity-70',
         disabled && 'opacity-50',
       )}
     >

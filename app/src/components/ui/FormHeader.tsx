@@ -15,7 +15,7 @@ export function FormHeader({ title, action, onCancel }: Props): ReactElement {
   const goBack = useGoBack();
   return (
     <View className="min-h-14 flex-row items-center gap-1 border-b border-divider py-1 pr-3">
-      <View className="min-w-24 items-start">
+      <View className="min-w-20 items-start">
         <Button label="Cancel" variant="ghost" size="sm" onPress={onCancel ?? goBack} />
       </View>
       <Text
@@ -23,11 +23,11 @@ export function FormHeader({ title, action, onCancel }: Props): ReactElement {
         variant="subheading"
         numberOfLines={2}
         maxFontSizeMultiplier={1.2}
-        className="flex-1 text-center"
+        className="min-w-0 flex-1 text-center"
       >
         {title}
       </Text>
-      <View className="min-w-[84px] items-end">{action && <Button size="sm" {...action} />}</View>
+      <View className="min-w-[68px] items-end">{action && <Button size="sm" {...action} />}</View>
     </View>
   );
 }

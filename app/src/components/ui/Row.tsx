@@ -19,7 +19,8 @@ interface Props {
   className?: string;
 }
 
-const BODY = 'min-h-14 flex-1 flex-row items-center gap-3 py-3';
+// Where the trailing part would leave the words less than this basis, it drops below them.
+const BODY = 'min-h-14 shrink grow basis-40 flex-row items-center gap-3 py-3';
 
 export function Row({
   title,
@@ -51,7 +52,7 @@ export function Row({
     </>
   );
   return (
-    <View className={classes('flex-row items-center gap-2 px-4', className)}>
+    <View className={classes('flex-row flex-wrap items-center gap-x-2 px-4', className)}>
       {onPress ? (
         <Pressable role="button" onPress={() => onPress()} className={classes(BODY, 'active:opacity-60')}>
           {body}
@@ -59,7 +60,7 @@ export function Row({
       ) : (
         <View className={BODY}>{body}</View>
       )}
-      {trailing ? <View className="flex-row items-center gap-2">{trailing}</View> : null}
+      {trailing ? <View className="ml-auto flex-row items-center gap-2 py-1">{trailing}</View> : null}
     </View>
   );
 }

@@ -27,7 +27,7 @@ export function Tag({ label, tone = 'neutral', icon, className }: Props): ReactE
   return (
     <View
       className={classes(
-        'max-w-full flex-row items-center gap-1 self-start rounded-full px-2 py-1',
+        'max-w-full flex-row items-center gap-1 self-start rounded-xl px-2 py-1',
         ground,
         className,
       )}

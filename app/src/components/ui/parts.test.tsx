@@ -1,5 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import { configureStore } from '@reduxjs/toolkit';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { useConfirm } from '@/hooks/useConfirm';
 import { appearanceReducer } from '@/redux/appearanceSlice';
@@ -49,18 +50,33 @@ test('a stepper stops at its limit', async () => {
   expect(onChange.mock.calls).toEqual([[2]]);
 });
 
+let answer;
+function Asker() {
+  const confirm = useConfirm();
+  return (
+    <Button label="Ask" onPress={() => (answer = confirm({ title: 'Sure?', confirmLabel: 'Remove' }))} />
+  );
+}
+
+test('a question is answered with no when another screen opens', async () => {
+  const listeners = new Map();
+  const addListener = (event, listener) => void listeners.set(event, listener);
+  await show(
+    <NavigationContext value={{ addListener } as never}>
+      <Asker />
+    </NavigationContext>,
+  );
+  press('Ask');
+  act(() => listeners.get('blur')());
+  await expect(answer).resolves.toBe(false);
+  expect(screen.queryByText('Sure?')).toBeNull();
+});
+
 test.each([
   ['Remove', true],
   ['Cancel', false],
   ['Close', false],
 ])('pressing %s answers a question with %s', async (button, expected) => {
-  let answer;
-  function Asker() {
-    const confirm = useConfirm();
-    return (
-      <Button label="Ask" onPress={() => (answer = confirm({ title: 'Sure?', confirmLabel: 'Remove' }))} />
-    );
-  }
   await show(<Asker />);
   press('Ask');
   press(button);

@@ -1,0 +1,54 @@
+import type { Page, Request } from '@playwright/test';
+
+import { expect } from '../support/test';
+
+/** Follows an address as the browser's own buttons do, so the app keeps running. */
+export async function moveTo(page: Page, path: string): Promise<void> {
+  await page.evaluate(`history.pushState(null, '', '${path}'); dispatchEvent(new PopStateEvent('popstate'))`);
+}
+
+export async function painted(page: Page): Promise<void> {
+  await page.evaluate('new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done)))');
+}
+
+/** Gives a function that waits until the page has its answers and has drawn them. */
+export function watchLoading(page: Page): () => Promise<void> {
+  const waiting = new Set<Request>();
+  page.on('request', (request) => request.resourceType() !== 'media' && waiting.add(request));
+  page.on('requestfinished', (request) => waiting.delete(request));
+  page.on('requestfailed', (request) => waiting.delete(request));
+  const skeletons = page.getByRole('progressbar', { name: 'Loading' });
+  return async () => {
+    await painted(page);
+    await expect.poll(async () => (await skeletons.count()) + waiting.size, { intervals: [30] }).toBe(0);
+    await painted(page);
+  };
+}
+
+const FIND_OVERFLOW = `[...document.querySelectorAll('[dir=auto], [role=button], input, textarea')]
+  .filter((node) => {
+    if (!node.checkVisibility() || node.closest('[aria-hidden=true]')) return false;
+    for (let above = node.parentElement; above; above = above.parentElement)
+      if (['auto', 'scroll'].includes(getComputedStyle(above).overflowX)) return false;
+    const { left, right } = node.getBoundingClientRect();
+    const spills = node.matches('div') && node.scrollWidth > node.clientWidth + 2;
+    return left < -1 || right > innerWidth + 1 || (spills && getComputedStyle(node).textOverflow !== 'ellipsis');
+  })
+  .map((node) => 'overflows: ' + (node.ariaLabel ?? node.textContent).slice(0, 60))`;
+
+/** Texts and controls that leave the window or their own box sideways, outside a row that scrolls. */
+export function overflowOn(page: Page): Promise<string[]> {
+  return page.evaluate<string[]>(FIND_OVERFLOW);
+}
+
+const TYPE = { xs: [12, 16], sm: [14, 20], base: [16, 24], lg: [18, 28], xl: [20, 28], '2xl': [24, 32] };
+
+/** Doubles text as a phone does: spacing stays, and headers and tabs stop at the limits that the app sets. */
+export async function doubleText(page: Page): Promise<void> {
+  const sizes = Object.entries(TYPE).map(
+    ([name, [size, line]]) =>
+      `.text-${name} { font-size: calc(${size}px * var(--zoom)) !important; line-height: calc(${line}px * var(--zoom)) !important }`,
+  );
+  const limits = ':root { --zoom: 2 } h1, [role=tab] { --zoom: 1.3 } [style*=font-size] { --zoom: 1 }';
+  await page.addStyleTag({ content: [limits, ...sizes].join('\n') });
+}
