@@ -41,7 +41,15 @@ export function overflowOn(page: Page): Promise<string[]> {
   return page.evaluate<string[]>(FIND_OVERFLOW);
 }
 
-const TYPE = { xs: [12, 16], sm: [14, 20], base: [16, 24], lg: [18, 28], xl: [20, 28], '2xl': [24, 32] };
+const TYPE = {
+  '\\[15px\\]': [15, 20],
+  xs: [12, 16],
+  sm: [14, 20],
+  base: [16, 24],
+  lg: [18, 28],
+  xl: [20, 28],
+  '2xl': [24, 32],
+};
 
 /** Doubles text as a phone does: spacing stays, and headers and tabs stop at the limits that the app sets. */
 export async function doubleText(page: Page): Promise<void> {

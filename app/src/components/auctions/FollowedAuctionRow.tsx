@@ -42,7 +42,7 @@ export function FollowedAuctionRow({ listing, order, list, trailing }: Props): R
       }
     >
       <View className="flex-row flex-wrap items-baseline gap-x-2">
-        <Text tabular className="font-bold">
+        <Text tabular className="shrink font-bold">
           {formatMoney(price, currency)}
         </Text>
         {open && maximum !== null && (

@@ -24,7 +24,7 @@ export function ProfileIntro({ profile }: { profile: Profile }): ReactElement {
       <View className="flex-row items-center gap-4">
         <Avatar name={profile.displayName} uri={profile.avatarUrl} size={80} />
         <View className="flex-1 gap-0.5">
-          <Text role="heading" aria-level={2} variant="heading">
+          <Text role="heading" aria-level={2} variant="heading" maxFontSizeMultiplier={1.4}>
             {profile.displayName}
           </Text>
           <Text tone="secondary">@{profile.handle}</Text>

@@ -48,7 +48,7 @@ export function PostHeading({ post, showGroup = true, onRemoved }: Props): React
           role="button"
           aria-label={`Group: ${group.name}`}
           onPress={() => navigation.navigate('Group', { id: group.id })}
-          className="-mb-2 min-h-11 max-w-full justify-center self-start pr-3 active:opacity-70"
+          className="-mb-2 min-h-11 max-w-full justify-center py-2 self-start pr-3 active:opacity-70"
         >
           <Tag
             tone="accent"

@@ -13,10 +13,10 @@ interface Props {
 
 export function StoreHeading({ store, subtitle, children }: Props): ReactElement {
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row flex-wrap items-center gap-3">
       <Avatar name={store.name} uri={store.logoUrl} size={64} />
-      <View className="flex-1">
-        <Text role="heading" aria-level={2} variant="heading">
+      <View className="shrink grow basis-32">
+        <Text role="heading" aria-level={2} variant="heading" maxFontSizeMultiplier={1.4}>
           {store.name}
         </Text>
         <Text variant="small" tone="secondary">

@@ -69,7 +69,7 @@ export function LotsField({ form, currency }: { form: YardSaleFormState; currenc
           />
           <AddPhotoTile
             icon="photo-camera"
-            label="Take a photo"
+            label="Take photo"
             disabled={full}
             onPress={() => pick('camera', 1)}
           />
