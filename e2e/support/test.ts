@@ -13,6 +13,7 @@ import type { SignedIn } from '@social-commerce/domain/accounts/schemas';
 import { pathOf } from '@social-commerce/domain/api/endpoint';
 
 import { startTestServer } from '../../server/testing/harness';
+import { signedInRows } from './signed-in';
 
 export { expect };
 export { expectAccessible, screenshot } from './checks';
@@ -30,7 +31,7 @@ interface Fixtures {
   openAs: (member: Account | null, path?: string, options?: BrowserContextOptions) => Promise<Page>;
 }
 
-/** What the app leaves in a browser at sign-in. It is a sign-in of its own, so its tokens rotate on their own. */
+/** A sign-in of its own, so that its tokens rotate on their own. */
 async function signedInStorage(
   origin: string,
   { email, password }: Account,
@@ -41,12 +42,7 @@ async function signedInStorage(
     body: JSON.stringify({ email, password }),
   });
   if (!answer.ok) throw new Error(`Signing in as ${email} failed: ${await answer.text()}`);
-  const { user, ...tokens } = (await answer.json()) as SignedIn;
-  const localStorage = [
-    { name: 'member', value: user.id },
-    { name: `credentials:${user.id}`, value: JSON.stringify({ memberId: user.id, ...tokens }) },
-    { name: `${user.id}:state`, value: JSON.stringify({ session: JSON.stringify({ me: user }) }) },
-  ];
+  const localStorage = signedInRows((await answer.json()) as SignedIn);
   return { cookies: [], origins: [{ origin, localStorage }] };
 }
 
