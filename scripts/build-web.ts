@@ -19,7 +19,7 @@ function hashOfSources(): string {
   const sources = [
     'package-lock.json',
     ...filesIn('app', false),
-    ...['app/src', 'app/assets', 'domain/src'].flatMap((folder) => filesIn(folder)),
+    ...['app/src', 'app/assets', 'app/plugins', 'domain/src'].flatMap((folder) => filesIn(folder)),
   ];
   for (const file of sources) hash.update(file).update(readFileSync(file));
   const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));

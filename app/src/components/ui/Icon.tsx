@@ -1,10 +1,9 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Glyph, type GlyphProps } from '@/platform/Glyph';
 import type { ColorName } from '@/theme/palettes';
 import { useTheme } from '@/theme/useTheme';
 
-export type IconName = keyof typeof MaterialIcons.glyphMap;
+export type IconName = GlyphProps['name'];
 export type IconColor = ColorName | 'white';
 
 interface Props {
@@ -16,9 +15,5 @@ interface Props {
 /** Screen readers skip an icon, so the control or text beside it must carry its meaning. */
 export function Icon({ name, size = 24, color = 'primary' }: Props): ReactElement {
   const { colors } = useTheme();
-  return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      <MaterialIcons name={name} size={size} color={color === 'white' ? color : colors[color]} />
-    </View>
-  );
+  return <Glyph name={name} size={size} color={color === 'white' ? color : colors[color]} />;
 }
