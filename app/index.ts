@@ -4,6 +4,7 @@ import { startCrashReports } from '@/platform/crashReports';
 import { registerFonts } from '@/theme/fonts';
 import { App } from './App';
 import './global.css';
+import './src/navigation/coveredScreens.css';
 
 startCrashReports();
 registerFonts();

@@ -89,6 +89,8 @@ test('a buyer searches, filters, saves the search and finds things on the map', 
     await screenshot(page, 'market-map-listing');
     await page.getByRole('dialog').getByText('Mahogany chair').click();
     await expect(page).toHaveURL(/\/listings\//);
+    await page.mouse.move(195, 500);
+    await page.mouse.wheel(0, 2000);
     await expect(page.getByRole('region', { name: 'Map of the pickup area' })).toBeAttached();
     expect(requests.filter((url) => url.includes('lat=13.1&'))).not.toEqual([]);
     expect(requests.filter((url) => url.includes('13.10044'))).toEqual([]);

@@ -1,4 +1,4 @@
-import { lazy, Suspense, type ReactElement } from 'react';
+import { lazy, Suspense, useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -13,7 +13,7 @@ const NOT_LOADED = (
   </Text>
 );
 
-// The library is a megabyte, so it is fetched when the first map opens.
+// The library is a megabyte, so it is fetched when the first map comes into view.
 const BrowserMap = lazy(() =>
   import('./BrowserMap').then(
     (loaded) => ({ default: loaded.BrowserMap }),
@@ -22,11 +22,19 @@ const BrowserMap = lazy(() =>
 );
 
 export function MapCanvas(props: MapProps): ReactElement {
+  const frame = useRef<View & Element>(null);
+  const [seen, setSeen] = useState(false);
+  useEffect(() => {
+    const observer = new IntersectionObserver((entries) => {
+      if (entries.some((entry) => entry.isIntersecting)) setSeen(true);
+    });
+    if (frame.current) observer.observe(frame.current);
+    return () => observer.disconnect();
+  }, []);
+
   return (
-    <View className="flex-1 overflow-hidden bg-accent-soft">
-      <Suspense>
-        <BrowserMap {...props} />
-      </Suspense>
+    <View ref={frame} className="flex-1 overflow-hidden bg-accent-soft">
+      <Suspense>{seen && <BrowserMap {...props} />}</Suspense>
     </View>
   );
 }
