@@ -1,6 +1,8 @@
+const GROUPED = new Intl.NumberFormat('en');
+
 /** "1 bid", "1,200 bids", "2 people" */
 export function plural(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
+  return `${GROUPED.format(count)} ${count === 1 ? one : many}`;
 }
 
 /** "999", "1.2K", "34K", "1.5M": for a button with little room. It never rounds up. */

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { tabRoutes } from './routes';
+import { screenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
 
@@ -11,7 +11,7 @@ export function BottomTabs(): ReactElement {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      screenLayout={screenLayout}
       tabBar={(props) => <TabBar {...props} />}
     >
       {tabRoutes.map(({ name, component }) => (

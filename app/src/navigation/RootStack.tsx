@@ -1,8 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { BottomTabs } from './BottomTabs';
 import { memberRoutes, suspendedRoutes, visitorRoutes } from './routes';
+import { screenLayout } from './screenLayout';
 import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -14,10 +14,7 @@ const ROUTES = { member: memberRoutes, suspended: suspendedRoutes, visitor: visi
 
 export function RootStack({ standing }: { standing: keyof typeof ROUTES }): ReactElement {
   return (
-    <Stack.Navigator
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
-    >
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
       <Stack.Group navigationKey={standing}>
         {standing === 'member' && <Stack.Screen name="Tabs" component={BottomTabs} />}
         {ROUTES[standing].map(({ name, component, modal }) => (

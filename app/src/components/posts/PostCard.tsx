@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Post } from '@social-commerce/domain/posts/schemas';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -11,7 +11,13 @@ import { Reactions } from './Reactions';
 
 const LINES_IN_A_LIST = 8;
 
-export function PostCard({ post, showGroup }: { post: Post; showGroup?: boolean }): ReactElement {
+export const PostCard = memo(function PostCard({
+  post,
+  showGroup,
+}: {
+  post: Post;
+  showGroup?: boolean;
+}): ReactElement {
   const navigation = useNavigation();
   const open = (): void => navigation.dispatch(StackActions.push('Post', { id: post.id }));
   return (
@@ -31,4 +37,4 @@ export function PostCard({ post, showGroup }: { post: Post; showGroup?: boolean 
       </View>
     </View>
   );
-}
+});

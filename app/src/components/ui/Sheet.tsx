@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { classes } from '@/lib/classes';
 import { ThemeScope } from '@/theme/ThemeScope';
 import { useTheme } from '@/theme/useTheme';
+import { AfterFirstFrame } from './AfterFirstFrame';
 import { IconButton } from './IconButton';
 import { InsideSheetContext } from './sheetContext';
 import { SheetGrip } from './SheetGrip';
@@ -47,38 +48,40 @@ export function Sheet({ open, onClose, title, className, children }: Props): Rea
             className="absolute inset-0 bg-black/60"
           />
           <View pointerEvents="box-none" className="w-full max-w-column flex-1 self-center">
-            <BottomSheet
-              accessible={false}
-              accessibilityRole="none"
-              accessibilityLabel={null}
-              animationConfigs={SLIDE}
-              topInset={insets.top + 24}
-              enablePanDownToClose
-              // Room for over-drag hangs below the window, and a browser scrolls into it to show a focused field.
-              enableOverDrag={false}
-              overDragResistanceFactor={0}
-              // With a mouse, dragging over the content selects text.
-              enableContentPanningGesture={Platform.OS !== 'web'}
-              keyboardBlurBehavior="restore"
-              handleComponent={SheetGrip}
-              backgroundComponent={SheetGround}
-              onClose={onClose}
-            >
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                <View className="flex-row items-center pl-4 pr-2">
-                  <Text role="heading" aria-level={2} variant="heading" className="flex-1 py-2">
-                    {title}
-                  </Text>
-                  <IconButton icon="close" label="Close" color="secondary" onPress={onClose} />
-                </View>
-                <View
-                  className={classes('gap-4 px-4 pt-1', className)}
-                  style={{ paddingBottom: insets.bottom + 16 }}
-                >
-                  <InsideSheetContext value>{children}</InsideSheetContext>
-                </View>
-              </BottomSheetScrollView>
-            </BottomSheet>
+            <AfterFirstFrame>
+              <BottomSheet
+                accessible={false}
+                accessibilityRole="none"
+                accessibilityLabel={null}
+                animationConfigs={SLIDE}
+                topInset={insets.top + 24}
+                enablePanDownToClose
+                // Room for over-drag hangs below the window, and a browser scrolls into it to show a focused field.
+                enableOverDrag={false}
+                overDragResistanceFactor={0}
+                // With a mouse, dragging over the content selects text.
+                enableContentPanningGesture={Platform.OS !== 'web'}
+                keyboardBlurBehavior="restore"
+                handleComponent={SheetGrip}
+                backgroundComponent={SheetGround}
+                onClose={onClose}
+              >
+                <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                  <View className="flex-row items-center pl-4 pr-2">
+                    <Text role="heading" aria-level={2} variant="heading" className="flex-1 py-2">
+                      {title}
+                    </Text>
+                    <IconButton icon="close" label="Close" color="secondary" onPress={onClose} />
+                  </View>
+                  <View
+                    className={classes('gap-4 px-4 pt-1', className)}
+                    style={{ paddingBottom: insets.bottom + 16 }}
+                  >
+                    <InsideSheetContext value>{children}</InsideSheetContext>
+                  </View>
+                </BottomSheetScrollView>
+              </BottomSheet>
+            </AfterFirstFrame>
           </View>
         </ThemeScope>
       </GestureHandlerRootView>
