@@ -18,5 +18,5 @@ test('a window shows what was listed meanwhile, and explains a bid below the sta
   const sheet = await openBidSheet(page);
   await sheet.getByRole('textbox', { name: 'Your bid' }).fill('49');
   await sheet.getByRole('button', { name: 'Place bid' }).click();
-  await expect(sheet.getByText('The starting bid is BBD 50.00')).toBeVisible();
+  await expect(sheet.getByText('The minimum is BBD 50.00')).toBeVisible();
 });
