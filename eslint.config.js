@@ -5,6 +5,7 @@ import typescript from 'typescript-eslint';
 const TESTS = [
   '**/*.test.{ts,tsx}',
   '**/testing/**',
+  'server/faults/**',
   'server/matrix/**',
   'e2e/**',
   'app/jest/**',

@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -6,6 +8,7 @@ export default defineConfig({
     globalSetup: 'server/testing/global-setup.ts',
     // Files share a process, so the server's libraries load once. Each file starts its own server.
     isolate: false,
+    maxWorkers: Math.min(4, availableParallelism()),
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -1,13 +1,15 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './support/chromium';
+import { launchOptions } from './support/chromium';
 
 export default defineConfig({
   testMatch: '**/*.test.ts',
   globalSetup: '../server/testing/global-setup.ts',
   outputDir: '../test-results',
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: Math.min(4, availableParallelism()),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
@@ -18,6 +20,6 @@ export default defineConfig({
     timezoneId: 'America/Barbados',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: launchOptions(),
   },
 });

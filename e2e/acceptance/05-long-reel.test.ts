@@ -4,14 +4,11 @@ import { reelEndpoints } from '@social-commerce/domain/reels/endpoints';
 import { about } from '../../server/testing/people';
 import { publishReel } from '../../server/testing/posts';
 import { makeVideo } from '../../server/testing/video';
-import { findChromium } from '../support/chromium';
+import { launchOptions } from '../support/chromium';
 import { expect, expectAccessible, screenshot, test } from '../support/test';
 
 test.use({
-  launchOptions: {
-    executablePath: findChromium(),
-    args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'],
-  },
+  launchOptions: launchOptions('--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'),
 });
 
 async function chooseVideo(page: Page, seconds: number) {

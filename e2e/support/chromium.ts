@@ -27,3 +27,11 @@ export function findChromium(): string {
   }
   return found;
 }
+
+/** A test machine has no graphics card, and drawing pages through an emulated one costs more than the page's own work. */
+export function launchOptions(...flags: string[]) {
+  return {
+    executablePath: findChromium(),
+    args: ['--disable-gpu-rasterization', '--disable-gpu-compositing', ...flags],
+  };
+}
