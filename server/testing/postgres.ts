@@ -32,7 +32,7 @@ export async function startPostgres(...settings: string[]) {
     program('pg_ctl', '-w', '-l', 'log', '-o', options.map((option) => `-c ${option}`).join(' '), 'start');
   const stop = (mode: 'fast' | 'immediate') => program('pg_ctl', '-w', '-m', mode, 'stop');
 
-  await program('initdb', '-A', 'trust', '-U', 'postgres', '-E', 'UTF8', '--locale=C', '--no-sync');
+  await program('initdb', '-A', 'trust', '-U', 'postgres', '-E', 'UTF8', '--locale=C.UTF-8', '--no-sync');
   await start();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
