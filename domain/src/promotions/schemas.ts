@@ -107,6 +107,7 @@ export const promotionSchema = identitySchema.extend({
   pricePerDay: amountSchema,
   /** What all its days cost. */
   total: amountSchema,
+  /** Leaves out the time that it was in review, hidden by reports, or its owner was suspended. */
   daysRun: z.int(),
   /** What the days run so far cost. */
   amount: amountSchema,

@@ -6,6 +6,7 @@ import { endSignIns } from '../accounts/sign-ins';
 import { notify } from '../notifications/notify';
 import { conflict } from '../platform/http/failure';
 import type { Tx } from '../platform/transaction';
+import { updateHolds } from '../promotions/holds';
 import { lockAccount } from './accounts';
 import { settleReports } from './decide';
 import { endLiveBusiness } from './live-business';
@@ -25,6 +26,7 @@ export async function suspend(tx: Tx, viewer: Viewer, id: string, reason: string
     .execute();
   await endSignIns(tx, id);
   await endLiveBusiness(tx, id);
+  await updateHolds(tx, sql`owner_id = ${id}`);
   // Reports on their content stay open, since that content would come back with a reinstatement.
   const aboutThem = sql<boolean>`subject_id = ${id} and target_type in ('user', 'store') and status = 'open'`;
   await settleReports(tx, aboutThem, 'actioned');
@@ -44,6 +46,7 @@ export async function reinstate(tx: Tx, viewer: Viewer, id: string, reason: stri
     throw conflict('under_age', 'This member is under 13. If that is wrong, correct the birth date first.');
   }
   await tx.db.updateTable('users').set({ status: 'active' }).where('id', '=', id).execute();
+  await updateHolds(tx, sql`owner_id = ${id}`);
   tx.emit({ type: 'access.changed', userId: id });
   await notify(tx, [
     {

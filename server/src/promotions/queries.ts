@@ -20,6 +20,7 @@ import type { Db, Tables } from '../platform/database/tables';
 import { notFound } from '../platform/http/failure';
 import { pageByTime } from '../platform/paging';
 import { isOpen } from './ending';
+import { timeHeld } from './holds';
 import { loadPreviews } from './previews';
 import type { StoredPromotion } from './tables';
 
@@ -58,8 +59,8 @@ export function presentRun(
   now: Date,
 ): Omit<Bill, 'email' | 'guardianMustAgree' | 'approvedAt'> {
   const { starts_at: startsAt, ends_at: endsAt } = row;
-  const daysRun =
-    startsAt && endsAt ? daysBilled(earlier(endsAt, now).getTime() - startsAt.getTime(), row.days) : 0;
+  const ranMs = startsAt && endsAt ? earlier(endsAt, now).getTime() - startsAt.getTime() : 0;
+  const daysRun = daysBilled(ranMs - timeHeld(row, now), row.days);
   return {
     id: row.id,
     advertiser: row.advertiser,

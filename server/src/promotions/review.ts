@@ -1,5 +1,6 @@
 import type { PromotionReview } from '@social-commerce/domain/promotions/schemas';
 import { endOfRun } from '@social-commerce/domain/promotions/terms';
+import { sql } from 'kysely';
 
 import type { Viewer } from '../access/viewer';
 import { logAction } from '../moderation/log';
@@ -8,6 +9,7 @@ import { conflict, forbidden, notFound } from '../platform/http/failure';
 import type { Tx } from '../platform/transaction';
 import { announce } from './announce';
 import { lockPromotion } from './ending';
+import { timeHeld, updateHolds } from './holds';
 import type { StoredPromotion } from './tables';
 
 /** A promotion that an edit paused starts later by as long as it waited, so no paid time is lost. */
@@ -37,9 +39,12 @@ async function approve(
       approved_at: promotion.approved_at ?? tx.now,
       starts_at: startsAt,
       ends_at: endOfRun(startsAt, promotion.days),
+      held_ms: timeHeld(promotion, tx.now),
+      held_since: null,
     })
     .where('id', '=', promotion.id)
     .execute();
+  await updateHolds(tx, sql`id = ${promotion.id}`);
   const body = promotion.approved_at
     ? 'It is running again, for the time that it had left.'
     : 'It is running now.';

@@ -29,6 +29,9 @@ export interface PromotionTables {
     starts_at: Date | null;
     /** When an active promotion will end, or when any other last stopped running. */
     ends_at: Date | null;
+    /** Since when reports or a suspension have kept it from being shown, and for how long before that. */
+    held_since: Date | null;
+    held_ms: Generated<number>;
     queued_at: Date;
     created_at: Date;
   };

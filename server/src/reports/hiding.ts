@@ -8,6 +8,8 @@ import { loadBids } from '../auctions/queries';
 import { threadNoticeKey } from '../chat/unread';
 import { withdrawNotice } from '../notifications/notify';
 import type { Tx } from '../platform/transaction';
+import { hiddenWith } from '../promotions/ending';
+import { updateHolds } from '../promotions/holds';
 import { TARGETS } from './targets';
 
 export type HideableType = Exclude<ReportTargetType, 'user' | 'store'>;
@@ -50,6 +52,7 @@ export async function setHidden(tx: Tx, type: HideableType, id: string, hidden: 
   );
   if (rows.length === 0) return;
   if (type === 'message' && hidden) await tellRecipient(tx, id);
+  await updateHolds(tx, hiddenWith(id));
 
   const reports = await tx.db
     .selectFrom('reports')

@@ -35,7 +35,7 @@ export function standingOf({
             tone: 'warning',
             title: 'Under review',
             message:
-              "It was reported, and isn't being shown until a moderator has looked. Its days still count, so you may want to stop it.",
+              "It was reported, and isn't being shown until a moderator has looked. That time isn't billed, though its end date stays.",
           }
         : { tone: 'success', title: 'Running', message: `It runs until${end}.` };
     case 'rejected':

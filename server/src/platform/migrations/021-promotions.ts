@@ -20,6 +20,8 @@ create table promotions (
   approved_at timestamptz,
   starts_at timestamptz,
   ends_at timestamptz,
+  held_since timestamptz,
+  held_ms bigint not null default 0,
   queued_at timestamptz not null,
   created_at timestamptz not null,
   check (status <> 'active' or (starts_at is not null and ends_at is not null))
