@@ -60,11 +60,15 @@ const identitySchema = targetSchema.extend({
   id: idSchema,
   ownerId: idSchema,
   advertiser: memberSummarySchema,
+  tier: tierSchema,
+  days: z.int(),
+  status: promotionStatusSchema,
 });
 
 /** A promotion as one reader was served it, in one slot. */
 const servedPromotionSchema = identitySchema.extend({
   preview: previewSchema,
+  startsAt: timestampSchema,
   /** A cached card is not shown from this time on. */
   endsAt: timestampSchema,
   /** Unique to this slot, and good for one view and one tap by this reader. */
@@ -88,9 +92,6 @@ export const promotionSchema = identitySchema.extend({
   title: z.string(),
   /** Null once the target is removed. */
   preview: previewSchema.nullable(),
-  tier: tierSchema,
-  days: z.int(),
-  status: promotionStatusSchema,
   /** Set on a pending promotion too, when an edit sent it back for review. */
   startsAt: timestampSchema.nullable(),
   /** When an active one will end, or when one that ran and is over stopped. */
@@ -101,7 +102,7 @@ export const promotionSchema = identitySchema.extend({
   teenSafe: z.boolean(),
   /** Reports have hidden the ad or its target, so it is not being shown. */
   underReview: z.boolean(),
-  /** Rises with each edit of the target. */
+  /** Rises with each edit of what the card shows. */
   revision: z.int(),
   currency: z.string(),
   pricePerDay: amountSchema,

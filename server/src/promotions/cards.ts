@@ -35,6 +35,10 @@ const readCards = readTemplate(
         'promotions.owner_id',
         'promotions.target_type',
         'promotions.target_id',
+        'promotions.tier',
+        'promotions.days',
+        'promotions.status',
+        'promotions.starts_at',
         'promotions.ends_at',
         memberSummary('promotions.owner_id').as('advertiser'),
         PLAIN_PREVIEW.as('plain_preview'),
@@ -52,14 +56,18 @@ export async function loadCards(context: Context, viewer: Viewer, ids: string[])
   const rows = await readCards(context.db, viewer, { ids, now, today: context.localTime(now).date });
   for (const row of rows) {
     const preview = presentPreview(row, viewer);
-    if (!preview || !row.ends_at) continue;
+    if (!preview || !row.starts_at || !row.ends_at) continue;
     const promotion = {
       id: row.promotion_id,
       ownerId: row.owner_id,
       advertiser: row.advertiser,
       targetType: row.target_type,
       targetId: row.target_id,
+      tier: row.tier,
+      days: row.days,
+      status: row.status,
       preview,
+      startsAt: row.starts_at.toISOString(),
       endsAt: row.ends_at.toISOString(),
     };
     cards.set(promotion.id, { promotion, givesWay: row.gives_way });

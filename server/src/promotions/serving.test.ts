@@ -49,6 +49,7 @@ test('the card follows the 8th item, even the last, and even in the Home of its 
     kind: 'sponsored',
     promotion: { id: ad.id, advertiser: { id: member.id }, preview: { text: 'Ad' }, endsAt: ad.endsAt },
   });
+  expect(adsIn(items)).toMatchObject([{ tier: 'small', days: 7, status: 'active', startsAt: ad.startsAt }]);
 });
 
 test.each([3, 8, 20])(
