@@ -1,3 +1,4 @@
+import { accountEndpoints } from '@social-commerce/domain/accounts/endpoints';
 import { listingEndpoints } from '@social-commerce/domain/listings/endpoints';
 import { notificationEndpoints } from '@social-commerce/domain/notifications/endpoints';
 import { postEndpoints } from '@social-commerce/domain/posts/endpoints';
@@ -196,6 +197,30 @@ test("a store's new words and an auction's note go back for review too", async (
   await owner.call(storeEndpoints.save, { body: { name: 'Another name' } });
   await owner.call(listingEndpoints.addNote, { ...about(lot), body: { text: 'One leg is short.' } });
   for (const ad of ads) expect((await reload(owner, ad)).status).toBe('pending');
+});
+
+test("the advertiser's name, handle and picture, and a listing's store name, are reviewed with the card", async () => {
+  const owner = await server.member();
+  const ads = [
+    await runAd(owner, moderator, 'listing', (await listItem(owner)).id),
+    await runAd(owner, moderator, 'post', (await publish(owner, 'Ad')).id),
+  ];
+  const statuses = () => Promise.all(ads.map(async (ad) => (await reload(owner, ad)).status));
+  const { url } = await owner.upload();
+  await owner.call(accountEndpoints.editMe, {
+    body: { bio: 'On no card', displayName: owner.user.displayName },
+  });
+  await owner.call(storeEndpoints.save, { body: { name: 'Bay Finds', logoUrl: url } });
+  expect(await statuses()).toEqual(['active', 'active']);
+
+  await owner.call(storeEndpoints.save, { body: { name: 'Cheap rum here' } });
+  expect(await statuses()).toEqual(['pending', 'active']);
+  await approve(moderator, ads[0]!);
+  for (const body of [{ displayName: 'Cheap rum' }, { handle: 'cheap_rum' }, { avatarUrl: url }]) {
+    await owner.call(accountEndpoints.editMe, { body });
+    expect(await statuses()).toEqual(['pending', 'pending']);
+    for (const ad of ads) await approve(moderator, ad);
+  }
 });
 
 test('a promotion and its bill end with the target', async () => {

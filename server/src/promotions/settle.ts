@@ -50,7 +50,8 @@ async function settleOne(tx: Tx, due: Due): Promise<void> {
     .where('id', '=', due.id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  const body = 'You edited it, so it is paused until a moderator has looked. The wait is not billed.';
+  const body =
+    'You changed what its card shows, so it is paused until a moderator has looked. The wait is not billed.';
   await announce(tx, promotion, pauses ? { title: 'Your promotion is back in review', body } : undefined);
 }
 

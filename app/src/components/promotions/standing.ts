@@ -26,7 +26,7 @@ export function standingOf({
         tone: 'warning',
         title: startsAt ? 'Back in review' : 'Waiting for review',
         message: startsAt
-          ? "You edited it, so a moderator is checking it again. The wait isn't billed and costs you no days."
+          ? "You changed what its card shows, so a moderator is checking it again. The wait isn't billed and costs you no days."
           : "It starts once a moderator approves it, and we'll tell you when. Nothing is billed until then.",
       };
     case 'active':

@@ -129,4 +129,18 @@ create trigger promotion_account after update of status on users for each row
   when (new.status = 'deleting') execute function advertiser_changed('account');
 create trigger promotion_age after update of birth_date on users for each row
   when (new.birth_date > old.birth_date) execute function advertiser_changed('younger');
+
+-- Every card names its advertiser, and a listing's card names the store too.
+create trigger promotion_edited after update of display_name, handle, avatar_url on users for each row
+  when ((old.display_name, old.handle, old.avatar_url) is distinct from (new.display_name, new.handle, new.avatar_url))
+  execute function advertiser_changed('edited');
+
+create function promoted_store_renamed() returns trigger language plpgsql as $$
+begin
+  perform note_target_change(target_id, 'edited') from promotions
+  where owner_id = new.owner_id and target_type = 'listing' and status in ('pending', 'active');
+  return null;
+end $$;
+create trigger promotion_renamed after update of name on stores for each row
+  when (old.name <> new.name) execute function promoted_store_renamed();
 `;
