@@ -11,9 +11,9 @@ export const {
   useChooseNotificationMutation,
 } = addEndpoints({
   endpoints: (build) => ({
-    // A block takes the other member's notifications away.
-    inboxNotifications: paged(build, notificationEndpoints.list, ['notifications', 'people']),
-    unreadNotifications: query(build, notificationEndpoints.unread, ['notifications', 'people']),
+    // A block takes the other member's notifications away, and a bid may do so with an "outbid".
+    inboxNotifications: paged(build, notificationEndpoints.list, ['notifications', 'people', 'auctions']),
+    unreadNotifications: query(build, notificationEndpoints.unread, ['notifications', 'people', 'auctions']),
     readNotification: mutation(build, notificationEndpoints.read, ['notifications']),
     readAllNotifications: mutation(build, notificationEndpoints.readAll, ['notifications']),
     notificationChoices: query(build, notificationEndpoints.choices, ['notifications']),

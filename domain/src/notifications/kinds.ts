@@ -4,6 +4,7 @@ import { idSchema } from '../api/fields';
 
 export const notificationKindSchema = z.enum([
   'outbid',
+  'auction_lead',
   'auction_ending',
   'auction_won',
   'auction_lost',

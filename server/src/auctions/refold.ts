@@ -20,7 +20,7 @@ export async function refold(tx: Tx, auction: Auction): Promise<Auction> {
   });
   if (lead && lead.leaderId !== auction.high_bidder_id) {
     const body = `A higher bid on ${auction.title} was removed. You lead at ${priceOf(auction, lead.price)}`;
-    await notify(tx, [lotNotice(auction, lead.leaderId, 'outbid', 'You now lead', body)]);
+    await notify(tx, [lotNotice(auction, lead.leaderId, 'auction_lead', 'You now lead', body)]);
   }
   refreshBidders(
     tx,

@@ -3,8 +3,10 @@ import { notificationEndpoints as endpoints } from '@social-commerce/domain/noti
 import { peopleEndpoints } from '@social-commerce/domain/people/endpoints';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
+import { withdraw } from '../../testing/bidding';
 import { openThread, orderFrom, say, textsIn } from '../../testing/chat';
 import { startTestServer, type TestServer } from '../../testing/harness';
+import { bid, listAuction } from '../../testing/market';
 import type { Member } from '../../testing/member';
 import { DAY, HOUR, MINUTE } from '../platform/clock';
 import { personalFrames } from '../platform/socket/personal-frames';
@@ -35,6 +37,34 @@ test('a notification arrives live, is listed, and is read by its owner alone', a
   await orderFrom(buyer, seller);
   await seller.call(endpoints.readAll, { body: { upTo: seen!.createdAt } });
   expect((await listOf(seller)).map(({ read }) => read)).toEqual([false, true, true]);
+});
+
+test('a notice of who leads stands only while it is true, even if its successor is turned off', async () => {
+  const [seller, ann, ben] = await Promise.all([server.member(), server.member(), server.member()]);
+  const annHas = async () => [await unreadOf(ann), ...(await listOf(ann)).map(({ kind }) => kind)];
+  const mute = (kind: string) => ann.attempt(endpoints.choose, { params: { kind }, body: { wanted: false } });
+  const { id } = await listAuction(seller);
+  await bid(ann, id, '50');
+  await bid(ben, id, '60');
+  expect(await annHas()).toEqual([1, 'outbid']);
+  await bid(ann, id, '70');
+  expect(await annHas()).toEqual([0]);
+  await bid(ben, id, '7000');
+  expect(await annHas()).toEqual([1, 'outbid']);
+  await withdraw(ben, id);
+  expect(await annHas()).toEqual([1, 'auction_lead']);
+  await mute('outbid');
+  await bid(ben, id, '80');
+  expect(await annHas()).toEqual([0]);
+
+  await Promise.all([mute('auction_won'), mute('order')]);
+  await ann.attempt(endpoints.choose, { params: { kind: 'outbid' }, body: { wanted: true } });
+  await bid(ann, id, '90');
+  await bid(ben, id, '100');
+  await bid(ann, id, '110');
+  server.clock.advance(DAY + HOUR);
+  await server.runJobs();
+  expect(await annHas()).toEqual([0]);
 });
 
 test('a kind that is turned off stops, while the message itself still arrives', async () => {

@@ -15,13 +15,20 @@ interface NotificationRow extends Selectable<Tables['notifications']> {
 
 type Query = SelectQueryBuilder<Tables, 'notifications', NotificationRow>;
 
+/** Who leads is asked here, so that a bid needn't take back a notice that it has made untrue. */
+const STILL_TRUE = sql<boolean>`case when notifications.kind in ('outbid', 'auction_lead') then (
+  select (high_bidder_id is not distinct from notifications.user_id) = (notifications.kind = 'auction_lead')
+  from listings where listings.id = notifications.listing_id
+) else true end`;
+
 function selectOwn(db: Db, viewer: Viewer): Query {
   return db
     .selectFrom('notifications')
     .selectAll('notifications')
     .select(memberSummary<MemberSummary | null>('notifications.actor_id').as('actor'))
     .where('notifications.user_id', '=', viewer.id)
-    .where(notificationReaches(viewer.adultsBornBy));
+    .where(notificationReaches(viewer.adultsBornBy))
+    .where(STILL_TRUE);
 }
 
 /** A message's notification is for the device alone: in the app, its thread shows it. */

@@ -12,6 +12,7 @@ interface KindLook {
 
 export const KIND_LOOKS: Record<NotificationKind, KindLook> = {
   outbid: { section: 'Auctions', label: "You're outbid", icon: 'trending-up' },
+  auction_lead: { section: 'Auctions', label: 'The lead returns to you', icon: 'replay' },
   auction_ending: { section: 'Auctions', label: 'An auction is about to end', icon: 'timer' },
   auction_won: { section: 'Auctions', label: 'You win', icon: 'emoji-events' },
   auction_lost: { section: 'Auctions', label: 'Someone else wins', icon: 'gavel' },
