@@ -27,6 +27,7 @@ export async function handOverGroups(tx: Tx, userId: string): Promise<void> {
       .select(['user_id', 'role'])
       .where('group_id', '=', id)
       .where('state', '=', 'active')
+      .where('user_id', '<>', userId)
       .where('users.status', '<>', 'deleting')
       .orderBy(sql`users.status = 'active' desc, role = 'admin' desc, memberships.created_at, user_id`)
       .executeTakeFirst();

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Viewer } from '../access/viewer';
+import { endSignIns } from '../accounts/sign-ins';
 import { removeDiscardedMedia } from '../media/sweep';
 import { logAction, refreshDesks } from '../moderation/log';
 import type { Context } from '../platform/context';
@@ -28,6 +29,8 @@ async function eraseFromOrders(tx: Tx, userId: string): Promise<void> {
 }
 
 async function purge(tx: Tx, userId: string): Promise<void> {
+  // An account that is under age is only suspended until now, and so may be signed in.
+  await endSignIns(tx, userId);
   await windUp(tx, userId);
   await eraseFromOrders(tx, userId);
   await eraseFromGroups(tx, userId);

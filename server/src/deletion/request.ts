@@ -11,6 +11,7 @@ import { conflict } from '../platform/http/failure';
 import type { Tx } from '../platform/transaction';
 import { handOverGroups } from './groups';
 import { findObstacles } from './obstacles';
+import { schedulePurge } from './schedule';
 
 export async function windUp(tx: Tx, userId: string): Promise<void> {
   await endLiveBusiness(tx, userId, 'The seller has left.');
@@ -25,11 +26,7 @@ async function beginDeletion(tx: Tx, userId: string): Promise<void> {
     .set({ status: 'deleting', push_token: null, is_moderator: false })
     .where('id', '=', userId)
     .execute();
-  await tx.db
-    .insertInto('deletions')
-    .values({ user_id: userId, requested_at: tx.now })
-    .onConflict((clash) => clash.doNothing())
-    .execute();
+  await schedulePurge(tx, userId);
   await tx.db.deleteFrom('reset_codes').where('user_id', '=', userId).execute();
   await tx.db
     .deleteFrom('notifications')

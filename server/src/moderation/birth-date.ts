@@ -1,9 +1,11 @@
 import type { CalendarDate } from '@social-commerce/domain/age/calendar';
 import { isTeen, mayJoin, UNDER_AGE_MESSAGE } from '@social-commerce/domain/age/policy';
+import { PURGE_AFTER_DAYS } from '@social-commerce/domain/deletion/terms';
 import { topicSchema } from '@social-commerce/domain/socket/topics';
 import { sql } from 'kysely';
 
 import type { Viewer } from '../access/viewer';
+import { callOffPurge, schedulePurge } from '../deletion/schedule';
 import { notify } from '../notifications/notify';
 import { invalid } from '../platform/http/failure';
 import type { Tx } from '../platform/transaction';
@@ -16,6 +18,8 @@ import { applyTeenRules } from './teen-rules';
 const NOW_A_TEEN =
   'The rules for under-18s now apply. Auctions, deliveries and adult goods were stopped. ' +
   'Your listings need a public meeting place, and your followers may need your approval.';
+
+const TOO_YOUNG = `${UNDER_AGE_MESSAGE} This account and its data are erased after ${PURGE_AFTER_DAYS} days.`;
 
 export async function correctBirthDate(
   tx: Tx,
@@ -45,7 +49,8 @@ export async function correctBirthDate(
   ]);
   tx.emit({ type: 'access.changed', userId: id });
   tx.emit({ type: 'data.changed', userId: id, topics: topicSchema.options });
-  // Suspended rather than deleted, so that a mistyped year can be put right.
-  if (!mayJoin(birthDate, tx.today) && before.status === 'active')
-    await suspend(tx, viewer, id, UNDER_AGE_MESSAGE);
+  if (mayJoin(birthDate, tx.today)) return callOffPurge(tx, before);
+  // It waits for the purge as a suspended account, so that a mistyped year can be put right.
+  if (before.status === 'active') await suspend(tx, viewer, id, TOO_YOUNG);
+  await schedulePurge(tx, id);
 }

@@ -1,5 +1,6 @@
 import { accountEndpoints } from '@social-commerce/domain/accounts/endpoints';
 import { latestBirthDate } from '@social-commerce/domain/age/calendar';
+import { deletionEndpoints } from '@social-commerce/domain/deletion/endpoints';
 import { groupEndpoints } from '@social-commerce/domain/groups/endpoints';
 import { listingEndpoints } from '@social-commerce/domain/listings/endpoints';
 import { moderationEndpoints as desk } from '@social-commerce/domain/moderation/endpoints';
@@ -14,10 +15,11 @@ import { startTestServer } from '../../testing/harness';
 import { bid, listAuction } from '../../testing/market';
 import type { Member } from '../../testing/member';
 import { lastActions, report, target } from '../../testing/moderation';
-import { listGoods, orderAt, reload, stockOf, tryMove, tryOrder } from '../../testing/orders';
+import { listGoods, noticesAbout, orderAt, reload, stockOf, tryMove, tryOrder } from '../../testing/orders';
 import { about, follow, idsOf, noticeTitles, startGroup } from '../../testing/people';
 import { publish } from '../../testing/posts';
 import { runAd } from '../../testing/promotions';
+import { DAY } from '../platform/clock';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -72,14 +74,14 @@ test('a suspension ends sign-ins, sockets, auctions, bids and orders, and a rein
 
 test("a corrected birth date applies at once to the member's auctions, bids, listings and orders", async () => {
   const [kid, rival, seller] = await three();
-  const own = await listAuction(kid);
+  const [own, ownBlade] = [await listAuction(kid), await listAuction(kid, { category: 'blades' })];
   const chair = await listAuction(seller);
   const beyond = [
     await listAuction(seller, { category: 'blades' }),
     await listAuction(seller, { title: 'Aged rum' }),
     await listAuction(seller, { deliveryOptions: ['shipping'] }),
   ];
-  for (const { id } of [own, chair, ...beyond]) await bid(rival, id, '50');
+  for (const { id } of [own, ownBlade, chair, ...beyond]) await bid(rival, id, '50');
   for (const { id } of [chair, ...beyond]) await bid(kid, id, '80');
   const lamp = await listGoods(kid, { deliveryOptions: ['pickup', 'shipping'], quantity: 5 });
   const knife = await listGoods(kid, { category: 'blades' });
@@ -97,6 +99,7 @@ test("a corrected birth date applies at once to the member's auctions, bids, lis
   expect((await setAge(kid, 15)).body).toMatchObject({ isTeen: true, status: 'active' });
   expect((await kid.call(accountEndpoints.me)).abilities.createAuctions).toBe(false);
   expect((await look(rival, own)).body).toMatchObject({ status: 'ended', highBid: null });
+  expect(await noticesAbout(server, rival, ownBlade)).toEqual(['Auction cancelled']);
   expect((await look(kid, chair)).body).toMatchObject({ highBid: '80.00', viewer: { leading: true } });
   for (const auction of beyond) {
     expect((await look(rival, auction)).body).toMatchObject({ highBid: '50.00', viewer: { leading: true } });
@@ -194,4 +197,30 @@ test('decisions on orders are logged with who and why', async () => {
     { action: 'clear_no_show', targetId: missed.id, reason: 'Checked', moderator: { id: moderator.id } },
     { action: 'complete_order', targetId: stuck.id, reason: 'Both confirm the handover' },
   ]);
+});
+
+test('an account under 13 is purged after 14 days, unless it is old enough by then', async () => {
+  const [child, banned, mistyped] = await three();
+  const [nearly, leaver] = [await server.member(), await server.member()];
+  const everyone = [child, banned, mistyped, nearly, leaver];
+  await moderator.call(desk.suspend, because(banned));
+  await leaver.call(deletionEndpoints.request, { body: { password: leaver.password } });
+  for (const member of [child, banned, mistyped, leaver]) await setAge(member, 11);
+  const tomorrow = server.context.localTime(new Date(server.clock.now().getTime() + DAY)).date;
+  await moderator.attempt(
+    desk.correctBirthDate,
+    because(nearly, { birthDate: latestBirthDate(13, tomorrow) }),
+  );
+  const pending = idsOf(await moderator.call(deletionEndpoints.pending, { query: {} }));
+  expect(pending.sort()).toEqual(everyone.map(({ id }) => id).sort());
+  const signedIn = await child.signInAgain();
+  expect((await signedIn.call(desk.ownSuspension)).reason).toContain('erased after 14 days');
+
+  server.clock.advance(13 * DAY);
+  for (const member of [mistyped, leaver]) await setAge(member, 21);
+  await moderator.call(desk.reinstate, because(nearly));
+  server.clock.advance(2 * DAY);
+  await server.runJobs();
+  const files = await Promise.all(everyone.map((member) => moderator.attempt(desk.account, about(member))));
+  expect(files.map(({ status }) => status)).toEqual([404, 404, 200, 200, 404]);
 });

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 
 import type { Viewer } from '../access/viewer';
 import { endSignIns } from '../accounts/sign-ins';
+import { callOffPurge } from '../deletion/schedule';
 import { notify } from '../notifications/notify';
 import { conflict } from '../platform/http/failure';
 import type { Tx } from '../platform/transaction';
@@ -45,6 +46,7 @@ export async function reinstate(tx: Tx, viewer: Viewer, id: string, reason: stri
   if (!mayJoin(account.birth_date, tx.today)) {
     throw conflict('under_age', 'This member is under 13. If that is wrong, correct the birth date first.');
   }
+  await callOffPurge(tx, account);
   await tx.db.updateTable('users').set({ status: 'active' }).where('id', '=', id).execute();
   await updateHolds(tx, sql`owner_id = ${id}`);
   tx.emit({ type: 'access.changed', userId: id });

@@ -33,7 +33,7 @@ export function BirthDateCorrection({ id }: { id: string }): ReactElement {
         <Notice
           tone="warning"
           title="Check the year"
-          message="Under 18, their auctions, deliveries and deals in adult goods are cancelled for good. Under 13, they are also suspended."
+          message="Under 18, their auctions, deliveries and deals in adult goods are cancelled for good. Under 13, they are also suspended, and erased after 14 days."
         />
         <FormDate form={form} name="birthDate" label="Date of birth" />
         <FormText
