@@ -47,8 +47,9 @@ export function listFlags(db: Db, viewer: Viewer, query: PageQuery): Promise<Pag
 async function removeBannedGoods(tx: Tx, id: string): Promise<void> {
   await cancelAuction(tx, id, AUCTION_STOPPED);
   await endSecondChances(tx, sql`listings.id = ${id}`);
-  await cancelOpenOrders(tx, sql`orders.listing_id = ${id}`);
+  // Removed first, or the stock that its orders return would be announced.
   await tx.db.updateTable('listings').set({ status: 'removed' }).where('id', '=', id).execute();
+  await cancelOpenOrders(tx, sql`orders.listing_id = ${id}`);
   await announceAuction(tx, id);
 }
 

@@ -15,7 +15,6 @@ const BEYOND_A_TEEN = sql<boolean>`(listings.adults_only or not 'pickup' = any(l
 const IN_ADULT_CATEGORY = sql<boolean>`category = any(${ADULT_CATEGORIES}::text[])`;
 
 async function limitDeals(tx: Tx, id: string): Promise<void> {
-  await cancelAuctionsOf(tx, id);
   await removeBidsOf(tx, id, BEYOND_A_TEEN);
   await endSecondChances(
     tx,
@@ -103,8 +102,10 @@ async function limitContact(tx: Tx, id: string): Promise<void> {
  * promotions. This undoes what the member could not have set up as a teen.
  */
 export async function applyTeenRules(tx: Tx, account: Account): Promise<void> {
-  await limitDeals(tx, account.id);
+  await cancelAuctionsOf(tx, account.id);
+  // Listings before orders, so that returned stock never announces one that is about to go.
   await limitListings(tx, account.id);
+  await limitDeals(tx, account.id);
   await limitAudience(tx, account);
   await limitContact(tx, account.id);
 }

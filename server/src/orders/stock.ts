@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import { conflict } from '../platform/http/failure';
 import type { Tx } from '../platform/transaction';
+import { listingChanged } from '../search/listing-changed';
 import type { StoredOrder } from './tables';
 
 /** Units by listing, in id order so that two changes never wait for each other. */
@@ -32,14 +33,17 @@ export async function takeStock(tx: Tx, orders: readonly StoredOrder[]): Promise
 }
 
 export async function returnStock(tx: Tx, orders: readonly StoredOrder[]): Promise<void> {
+  const buyerIds = orders.flatMap((order) => order.buyer_id ?? []);
   for (const [id, units] of unitsByListing(orders)) {
-    await tx.db
+    const { quantity, status } = await tx.db
       .updateTable('listings')
       .set({
         quantity: sql`quantity + ${units}`,
         status: sql`case when status = 'sold_out' then 'active' else status end`,
       })
       .where('id', '=', id)
-      .execute();
+      .returning(['quantity', 'status'])
+      .executeTakeFirstOrThrow();
+    if (status === 'active' && quantity === units) await listingChanged(tx, id, buyerIds);
   }
 }

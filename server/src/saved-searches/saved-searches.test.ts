@@ -1,4 +1,6 @@
 import { listingEndpoints } from '@social-commerce/domain/listings/endpoints';
+import { latestBirthDate } from '@social-commerce/domain/age/calendar';
+import { moderationEndpoints as desk } from '@social-commerce/domain/moderation/endpoints';
 import { peopleEndpoints } from '@social-commerce/domain/people/endpoints';
 import {
   MAX_SAVED_SEARCHES,
@@ -9,6 +11,9 @@ import { afterAll, expect, test } from 'vitest';
 import { lister } from '../../testing/finding';
 import { startTestServer } from '../../testing/harness';
 import type { Member } from '../../testing/member';
+import { decide, report, target } from '../../testing/moderation';
+import { orderAt, tryMove } from '../../testing/orders';
+import { about } from '../../testing/people';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -70,6 +75,49 @@ test('an edit alerts when it makes a new match, and never twice', async () => {
   await edit(cheap.id, { price: '9' });
   for (const price of ['40', '90', '30']) await edit(dear.id, { price });
   expect(await alerts(member)).toEqual(['Oak desk']);
+});
+
+test('stock from a cancelled order alerts those who have not heard of it, but not its buyer', async () => {
+  const search = [{ q: 'hammock' }];
+  const early = await waitingFor(search);
+  const { id } = await seller.list('Hammock');
+  const buyer = await waitingFor(search);
+  const order = await orderAt('accepted', buyer, seller, id);
+  const late = await waitingFor(search);
+  await tryMove(seller, order.id, 'cancelled', "Buyer didn't show");
+  expect(await alerts(buyer)).toEqual([]);
+  await tryMove(seller, (await orderAt('accepted', buyer, seller, id)).id, 'cancelled', 'Again');
+  expect([await alerts(early), await alerts(late)]).toEqual([['Hammock'], ['Hammock']]);
+});
+
+test('goods that a moderator takes away are not announced as their stock returns', async () => {
+  const [moderator, buyer, kid] = await Promise.all([
+    server.moderator(),
+    server.member(),
+    lister(server.member()),
+  ]);
+  const vape = await seller.list('Silver vape');
+  await orderAt('accepted', buyer, seller, vape.id);
+  await orderAt('accepted', buyer, kid, (await kid.list('Silver knife', { category: 'blades' })).id);
+  const member = await waitingFor([{ q: 'silver' }]);
+  await moderator.call(desk.decideFlag, { ...about(vape), body: { decision: 'remove', reason: 'Banned' } });
+  const birthDate = latestBirthDate(15, server.context.localTime(server.clock.now()).date);
+  await moderator.call(desk.correctBirthDate, { ...about(kid), body: { birthDate, reason: 'Checked' } });
+  expect(await alerts(member)).toEqual([]);
+});
+
+test('an alert that a flag or a report held back goes out when a moderator clears the listing', async () => {
+  const moderator = await server.moderator();
+  const teen = await waitingFor([{ q: 'history', maxPrice: '20' }], server.teen());
+  const book = await seller.list('The history of rum');
+  const atlas = await seller.list('History atlas', { price: '90' });
+  await report(teen, target('listing', atlas));
+  await decide(moderator, target('listing', atlas), 'hide');
+  await edit(atlas.id, { price: '15' });
+  expect(await alerts(teen)).toEqual([]);
+  await moderator.call(desk.decideFlag, { ...about(book), body: { decision: 'clear', reason: 'A book' } });
+  await decide(moderator, target('listing', atlas), 'restore');
+  expect(await alerts(teen)).toEqual(['The history of rum', 'History atlas']);
 });
 
 test('a long misspelt word is mended, and a short word is taken as meant', async () => {

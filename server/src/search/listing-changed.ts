@@ -1,7 +1,8 @@
+import { adultsBornBy } from '@social-commerce/domain/age/policy';
 import { sql } from 'kysely';
 
-import { listingVisible } from '../access/listings';
-import { isActive, type Condition } from '../access/members';
+import type { Condition } from '../access/members';
+import { visibleToMember } from '../auctions/bidder-access';
 import { notify } from '../notifications/notify';
 import { PREPARED } from '../platform/database/prepared';
 import type { Tx } from '../platform/transaction';
@@ -25,11 +26,14 @@ interface Alert {
 }
 
 /**
- * Call after writing a new, edited or restocked listing. It tells each member whose saved search the listing
- * has just begun to match, once a listing. `notify` keeps adult goods from teens.
+ * Call after a listing is made, edited, back in stock or back in sight. It tells each member whose saved search
+ * the listing has just begun to match, once a listing, leaving out those who already know.
  */
-export async function listingChanged(tx: Tx, listingId: string): Promise<void> {
-  const saver = { id: sql.ref('saved.user_id'), abilities: { seeAdultGoods: true } };
+export async function listingChanged(
+  tx: Tx,
+  listingId: string,
+  knownTo: readonly string[] = [],
+): Promise<void> {
   const { rows } = await sql<Alert>`
     with told as (
       insert into saved_search_alerts (listing_id, user_id)
@@ -40,7 +44,8 @@ export async function listingChanged(tx: Tx, listingId: string): Promise<void> {
           select * from saved_searches where clues && (select clues_given(entry.words)) offset 0
         ) as saved on entry.id > saved.after_entry and ${savedSearchMatches('entry')}
       where listings.id = ${listingId} and listings.seller_id <> saved.user_id
-        and ${listingVisible(saver)} and ${isActive(saver.id)}
+        and saved.user_id <> all(${knownTo}::uuid[])
+        and ${visibleToMember(sql.ref('saved.user_id'), adultsBornBy(tx.today))}
         and not exists (
           select from search_entries as earlier
           where earlier.listing_id = listings.id and earlier.replaced_by = entry.id and ${savedSearchMatches('earlier')}
