@@ -79,7 +79,10 @@ export async function editListing(
     .executeTakeFirstOrThrow();
   // Everyone's, since cancelling only teens' orders would mark them out.
   if (adultsOnly && !listing.adults_only)
-    await cancelPlacedFor(tx, id, 'The listing was changed, and is now for adults only.');
+    await cancelPlacedFor(tx, id, {
+      by: 'seller',
+      reason: 'The listing was changed, and is now for adults only.',
+    });
   if (edited.type === 'auction') await announceAuction(tx, id);
   if (edited.location?.lat !== before.location?.lat || edited.location?.lng !== before.location?.lng)
     await announcePinMoved(tx, id);

@@ -6,11 +6,13 @@ import type { Condition } from '../access/members';
 import type { Viewer } from '../access/viewer';
 import { cancelAuction } from '../auctions/interventions';
 import { notify } from '../notifications/notify';
+import { cancelPlacedFor } from '../orders/cancel';
 import { conflict } from '../platform/http/failure';
 import type { Tx } from '../platform/transaction';
 import { stopByModerator } from '../promotions/ending';
 import { setHidden, type HideableType } from '../reports/hiding';
 import { lockTarget } from '../reports/targets';
+import { listingChanged } from '../search/listing-changed';
 import { loadCase } from './cases';
 import { AUCTION_STOPPED, endSecondChances } from './live-business';
 import { logAction } from './log';
@@ -45,6 +47,7 @@ async function hide(tx: Tx, reported: Case, type: HideableType, reason: string):
   if (type === 'listing') {
     await cancelAuction(tx, id, AUCTION_STOPPED);
     await endSecondChances(tx, sql`listings.id = ${id}`);
+    await cancelPlacedFor(tx, id, { by: 'moderator', reason: 'The listing was taken down after a report.' });
   }
   // The reason for hiding a group is for its admins, not for those who advertise their posts in it.
   await stopByModerator(tx, id, type === 'group' ? 'Its group was hidden.' : reason);
@@ -54,6 +57,7 @@ async function hide(tx: Tx, reported: Case, type: HideableType, reason: string):
 async function restore(tx: Tx, reported: Case, type: HideableType): Promise<void> {
   await settleReports(tx, sql`target_id = ${reported.targetId}`, 'dismissed');
   await setHidden(tx, type, reported.targetId, false);
+  if (type === 'listing') await listingChanged(tx, reported.targetId);
   await tellAuthor(
     tx,
     reported,

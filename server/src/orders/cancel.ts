@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 
 import type { Condition } from '../access/members';
 import type { Tx } from '../platform/transaction';
-import { applyStep } from './apply-step';
+import { applyStep, type Change } from './apply-step';
 import { lockOrders } from './queries';
 
 /** For a block. To the other side, and on the records, it is as if the blocker had cancelled. */
@@ -18,13 +18,17 @@ export async function cancelPlacedBetween(tx: Tx, blockerId: string, blockedId: 
   }
 }
 
-/** Declines, in the seller's name, each order for a listing that is still waiting to be accepted. */
-export async function cancelPlacedFor(tx: Tx, listingId: string, reason: string): Promise<void> {
+/** Cancels each order for a listing that is still waiting to be accepted. */
+export async function cancelPlacedFor(
+  tx: Tx,
+  listingId: string,
+  why: Pick<Change, 'by' | 'reason'>,
+): Promise<void> {
   const placed = await lockOrders(tx.db)
     .where('listing_id', '=', listingId)
     .where('status', '=', 'placed')
     .execute();
-  await applyStep(tx, placed, { to: 'cancelled', by: 'seller', reason });
+  await applyStep(tx, placed, { to: 'cancelled', ...why });
 }
 
 /** On a moderator's word, so it goes on neither record. A delivered order has changed hands, and is left. */

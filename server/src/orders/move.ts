@@ -20,6 +20,7 @@ import type { StoredOrder } from './tables';
 
 interface LockedOrder extends StoredOrder {
   in_touch: boolean;
+  taken_down: boolean;
   help_asked: boolean;
   adult_goods: boolean;
 }
@@ -49,8 +50,9 @@ function checkStep(order: LockedOrder, by: Actor, { status, reason }: Move): voi
   if (lacksAddress(order.delivery, order.shipping_address)) {
     throw conflict('address_missing', `The buyer has not given an address for “${order.title}” yet.`);
   }
-  // A block or a suspension cancels placed orders, but one may have been placed in the same instant.
-  if (!order.in_touch) throw conflict('wrong_state', "This order can't be accepted any more.");
+  // A block, a suspension or an upheld report cancels placed orders, but one may have been placed in the same instant.
+  if (!order.in_touch || order.taken_down)
+    throw conflict('wrong_state', "This order can't be accepted any more.");
 }
 
 /** Moves all of the orders, or none. */
@@ -58,6 +60,9 @@ export async function moveOrders(tx: Tx, viewer: Viewer, ids: readonly string[],
   const orders = await lockOrders(tx.db)
     .select([
       IN_TOUCH.as('in_touch'),
+      sql<boolean>`exists (select from reports where target_id = orders.listing_id and status = 'actioned')`.as(
+        'taken_down',
+      ),
       sql<boolean>`exists (select from listings where id = orders.listing_id and adults_only)`.as(
         'adult_goods',
       ),

@@ -14,6 +14,7 @@ import { startTestServer } from '../../testing/harness';
 import { bid, listAuction } from '../../testing/market';
 import type { Member } from '../../testing/member';
 import { decide, lastActions, report, target } from '../../testing/moderation';
+import { noticesAbout, orderAt, reload, tryMove } from '../../testing/orders';
 import { everyItem } from '../../testing/pages';
 import { about, noticeTitles } from '../../testing/people';
 import { groupOf, publish, publishReel } from '../../testing/posts';
@@ -257,4 +258,28 @@ test('a report keeps deleted words for the moderator, until their author is purg
   expect(await caseOf(target('group', group))).toMatchObject({ subject: null, status: 'open' });
   const { items } = await moderator.call(desk.log, { query: { limit: 1 } });
   expect(items).toMatchObject([{ action: 'dismiss', subject: null, reason: null }]);
+});
+
+test("an upheld report cancels a listing's waiting orders, and tells the buyers", async () => {
+  const seller = await server.member();
+  const listing = await listItem(seller, { quantity: 5 });
+  const [waiting, agreed] = [
+    await orderAt('placed', ann, seller, listing.id),
+    await orderAt('accepted', ben, seller, listing.id),
+  ];
+  await reportByAll(target('listing', listing));
+  expect((await reload(ann, waiting)).status).toBe('placed');
+  await decide(moderator, target('listing', listing), 'hide');
+  expect(await reload(ann, waiting)).toMatchObject({
+    status: 'cancelled',
+    reason: 'The listing was taken down after a report.',
+  });
+  expect(await noticesAbout(server, ann, waiting)).toEqual(['An order was cancelled']);
+  expect((await reload(ben, agreed)).status).toBe('accepted');
+
+  // As if it had been placed in the instant of the decision.
+  await server.db.updateTable('orders').set({ status: 'placed' }).where('id', '=', waiting.id).execute();
+  expect((await tryMove(seller, waiting.id, 'accepted')).status).toBe(409);
+  await decide(moderator, target('listing', listing), 'restore');
+  expect((await tryMove(seller, waiting.id, 'accepted')).status).toBe(200);
 });
