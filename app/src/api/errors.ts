@@ -1,4 +1,4 @@
-import { errorBodySchema, type ErrorDetail } from '@social-commerce/domain/api/errors';
+import { ALREADY_REMOVED, errorBodySchema, type ErrorDetail } from '@social-commerce/domain/api/errors';
 
 /** Every failure in the app has this one shape. `message` can be shown as it is. */
 export interface ApiError {
@@ -52,6 +52,11 @@ export function toApiError(thrown: unknown): ApiError {
   if (thrown instanceof Failure) return thrown.error;
   if (typeof thrown === 'object' && thrown !== null && 'extras' in thrown) return thrown as ApiError;
   return new Failure(0, UNEXPECTED).error;
+}
+
+/** An earlier try with this `clientId` went through, and what it made is gone. */
+export function wasAlreadyRemoved(thrown: unknown): boolean {
+  return toApiError(thrown).code === ALREADY_REMOVED;
 }
 
 /** True when the same request may work later, so a queue keeps it and a screen keeps its cached data. */

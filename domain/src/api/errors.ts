@@ -8,6 +8,9 @@ export const errorDetailSchema = z.looseObject({
 });
 export type ErrorDetail = z.output<typeof errorDetailSchema>;
 
+/** The code of the 404 for a repeated `clientId` whose post, listing or yard sale has since been removed. */
+export const ALREADY_REMOVED = 'already_removed';
+
 export const errorBodySchema = z.object({ error: errorDetailSchema });
 
 /** The first problem of each field, keyed by its dotted path, for a form or a 422. */

@@ -1,6 +1,7 @@
 import { listingEndpoints as endpoints } from '@social-commerce/domain/listings/endpoints';
 import type { Listing } from '@social-commerce/domain/listings/schemas';
 import { listingVisible } from '../access/listings';
+import { answerCreated } from '../access/created';
 import type { Viewer } from '../access/viewer';
 import type { Context } from '../platform/context';
 import type { Feature } from '../platform/feature';
@@ -30,7 +31,7 @@ export function listingsFeature(context: Context): Feature {
     jobs: [checkOldText(context)],
     routes: [
       route(endpoints.create, async ({ viewer, body }) =>
-        load(viewer, await transact(context, (tx) => createListing(tx, viewer, body))),
+        answerCreated(load(viewer, await transact(context, (tx) => createListing(tx, viewer, body)))),
       ),
 
       route(endpoints.get, ({ viewer, params }) => load(viewer, params.id)),

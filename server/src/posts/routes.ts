@@ -1,5 +1,6 @@
 import { postEndpoints as endpoints } from '@social-commerce/domain/posts/endpoints';
 
+import { answerCreated } from '../access/created';
 import { loadPerson } from '../people/queries';
 import type { Context } from '../platform/context';
 import type { Feature } from '../platform/feature';
@@ -22,7 +23,7 @@ export function postsFeature(context: Context): Feature {
       route(
         endpoints.create,
         async ({ viewer, body }) =>
-          loadPost(db, viewer, await transact(context, (tx) => publishPost(tx, viewer, body))),
+          answerCreated(loadPost(db, viewer, await transact(context, (tx) => publishPost(tx, viewer, body)))),
         { perMinute: POSTS_A_MINUTE },
       ),
       route(endpoints.get, ({ viewer, params }) => loadPost(db, viewer, params.id)),

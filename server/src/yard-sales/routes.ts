@@ -1,6 +1,7 @@
 import type { AuctionListing } from '@social-commerce/domain/listings/schemas';
 import { yardSaleEndpoints as endpoints, type YardSale } from '@social-commerce/domain/yard-sales/endpoints';
 
+import { answerCreated } from '../access/created';
 import { listingVisible } from '../access/listings';
 import type { Viewer } from '../access/viewer';
 import { presentListing, selectListings } from '../listings/queries';
@@ -34,7 +35,7 @@ export function yardSalesFeature(context: Context): Feature {
         endpoints.create,
         async ({ viewer, body }) => {
           const id = await transact(context, (tx) => createYardSale(tx, viewer, body));
-          return loadYardSale(context.db, viewer, id);
+          return answerCreated(loadYardSale(context.db, viewer, id));
         },
         { perMinute: YARD_SALES_A_MINUTE },
       ),

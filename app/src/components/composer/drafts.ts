@@ -2,6 +2,7 @@ import { postEndpoints } from '@social-commerce/domain/posts/endpoints';
 
 import { api } from '@/api/cache';
 import { call } from '@/api/client';
+import { wasAlreadyRemoved } from '@/api/errors';
 import { discardPhotos, uploadPhotos } from '@/components/media/photos';
 import { draftRemoved, type PostDraft } from '@/redux/postDraftsSlice';
 import type { AppDispatch } from '@/redux/store';
@@ -20,7 +21,11 @@ export async function sendDraft(
   const { clientId, text, groupId, visibility } = draft;
   const mediaUrls = await uploadPhotos(draft.photos);
   if (!isWanted()) return;
-  await call(postEndpoints.create, { body: { clientId, text, groupId, visibility, mediaUrls } });
+  await call(postEndpoints.create, { body: { clientId, text, groupId, visibility, mediaUrls } }).catch(
+    (thrown: unknown) => {
+      if (!wasAlreadyRemoved(thrown)) throw thrown;
+    },
+  );
   discardDraft(dispatch, draft);
   dispatch(api.util.invalidateTags(['posts']));
 }

@@ -2,6 +2,7 @@ import { editedListingSchema, newListingSchema } from '@social-commerce/domain/l
 import type { Listing } from '@social-commerce/domain/listings/schemas';
 import { useEffect, useRef, useState } from 'react';
 import { newClientId } from '@/api/clientId';
+import { wasAlreadyRemoved } from '@/api/errors';
 import { discardPhotos, startUpload, uploadPhotos } from '@/components/media/photos';
 import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
 import { useMe } from '@/hooks/useSession';
@@ -62,7 +63,12 @@ export function useListingForm(options: ListingFormOptions): DraftedForm {
     }),
     async onSubmit(terms, { values }): Promise<void> {
       if (!(await thinkAgain(terms.title, terms.description))) return;
-      const id = await save({ ...terms, photoUrls: await uploadPhotos(values.photos) }, clientId);
+      const id = await save({ ...terms, photoUrls: await uploadPhotos(values.photos) }, clientId).catch(
+        (thrown: unknown) => {
+          if (wasAlreadyRemoved(thrown)) setClientId(newClientId());
+          throw thrown;
+        },
+      );
       if (id === undefined) return setClientId(newClientId());
       saved.current = true;
       dispatch(listingDraftDropped(origin));

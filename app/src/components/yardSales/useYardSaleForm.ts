@@ -4,6 +4,7 @@ import { newYardSaleSchema, type NewYardSale } from '@social-commerce/domain/yar
 import { useEffect, useState } from 'react';
 
 import { newClientId } from '@/api/clientId';
+import { wasAlreadyRemoved } from '@/api/errors';
 import { useCreateYardSaleMutation } from '@/api/yardSales';
 import { discardPhotos, uploadPhoto } from '@/components/media/photos';
 import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
@@ -29,7 +30,7 @@ export function useYardSaleForm(currency: string, onPublished: (id: string) => v
   const saved = useAppSelector((state) => state.yardSaleDraft);
   const [initialValues] = useState(() => saved ?? blankYardSale());
 
-  const form = useSchemaForm({
+  const form: YardSaleFormState = useSchemaForm({
     schema: newYardSaleSchema,
     initialValues,
     toInput: (values) => ({
@@ -42,7 +43,12 @@ export function useYardSaleForm(currency: string, onPublished: (id: string) => v
     async onSubmit(body, { values }): Promise<void> {
       const urls = await Promise.all(values.lots.map(async ({ photo }) => photo && uploadPhoto(photo)));
       const lots = body.lots.map((lot, index) => ({ ...lot, photoUrl: urls[index] }));
-      const sale = await createYardSale({ body: { ...body, lots } }).unwrap();
+      const sale = await createYardSale({ body: { ...body, lots } })
+        .unwrap()
+        .catch((thrown: unknown) => {
+          if (wasAlreadyRemoved(thrown)) form.set('clientId', newClientId());
+          throw thrown;
+        });
       // A try whose answer was lost may have gone through, and then that is the one that stands.
       const left = values.lots.filter((_, index) => !holds(sale, lots[index]));
       if (left.length > 0)
