@@ -50,10 +50,13 @@ function limitOf({ shapes }: Field, bound: 'maxLength' | 'maxItems' | 'minimum' 
   return shapes.map((shape) => shape[bound]).find((limit) => limit !== undefined);
 }
 
-/** Text that no field may take, whether it comes in a body or a query. */
-export function unstorableTexts(field: Field) {
+/** Text that the field may not take, whether it comes in a body or a query. A search takes any character. */
+export function unstorableTexts(field: Field, more: string[] = []) {
   const maxLength = limitOf(field, 'maxLength');
-  return ['a\0b', ...(maxLength === undefined ? [] : ['x'.repeat(maxLength + 1)])];
+  return [
+    ...(field.path.at(-1) === 'q' ? [] : ['a\0b', ...more]),
+    ...(maxLength === undefined ? [] : ['x'.repeat(maxLength + 1)]),
+  ];
 }
 
 /** Values that the field's declared type and limits rule out. */
@@ -63,7 +66,7 @@ export function forbiddenValues(field: Field): unknown[] {
   const [minimum, maximum] = [limitOf(field, 'minimum'), limitOf(field, 'maximum')];
   return [
     ...Object.entries(ONE_OF_EACH_TYPE).flatMap(([type, value]) => (types.has(type) ? [] : [value])),
-    ...(types.has('string') ? [...unstorableTexts(field), 'a\ud83db', '\udc00'] : []),
+    ...(types.has('string') ? unstorableTexts(field, ['a\ud83db', '\udc00']) : []),
     ...(minimum === undefined ? [] : [minimum - 1]),
     ...(maximum === undefined ? [] : [maximum + 1]),
     ...(maxItems === undefined ? [] : [Array(maxItems + 1).fill('x')]),

@@ -42,4 +42,8 @@ function withTextChecks(schema: z.ZodString, maxCharacters: number): z.ZodString
 /** Repeating a creating request with the same `clientId` gets the first result and makes nothing twice. */
 export const clientIdSchema = exactText(64).optional();
 
-export const searchTextSchema = plainText(100);
+/** No search within the limit is an error, so what can't be stored is read as a space. */
+export const searchTextSchema = withTextChecks(
+  z.string('Enter some text.').overwrite((text) => text.split(UNSTORABLE).join(' ').trim()),
+  100,
+);

@@ -5,7 +5,7 @@ import { publicAuctionSchema } from './schemas';
 
 export const auctionClientFrames = [
   z.object({ type: z.literal('auction.watch'), listingId: idSchema }),
-  z.object({ type: z.literal('auction.unwatch'), listingId: idSchema }),
+  z.object({ type: z.literal('auction.unwatch'), listingId: idSchema.optional() }),
 ] as const;
 
 export const auctionServerFrames = [

@@ -22,7 +22,7 @@ test.each([
   expect(toCents(priceSchema.parse(price))).toBe(cents);
 });
 
-test.each([105, '105.5', '105.000', '1,050', ' 105', '-1', '1e3', '', '0.00', '10000000'])(
+test.each([105, '105.5', '105.000', '0105', '1,050', ' 105', '-1', '1e3', '', '0.00', '10000000'])(
   'the price %j is refused',
   (price) => {
     expect(priceSchema.safeParse(price).success).toBe(false);

@@ -5,7 +5,7 @@ export type Cents = number;
 
 export const MAX_CENTS: Cents = 999_999_999;
 
-const WIRE_AMOUNT = /^\d{1,12}(\.\d\d)?$/;
+const WIRE_AMOUNT = /^(0|[1-9]\d{0,11})(\.\d\d)?$/;
 
 /** Reads an amount that `amountSchema` or `priceSchema` has checked. */
 export function toCents(amount: string): Cents {

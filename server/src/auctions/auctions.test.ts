@@ -181,13 +181,14 @@ describe('the end', () => {
 
 test('a watcher hears the state, each bid, a missed change and the close, until they stop watching', async () => {
   const { id: listingId, auctionEndsAt } = await listAuction(seller);
-  const [staying, leaving] = [await ben.socket(), await teen.socket()];
-  for (const socket of [staying, leaving]) {
+  const [staying, leaving, leavingAll] = [await ben.socket(), await teen.socket(), await ann.socket()];
+  for (const socket of [staying, leaving, leavingAll]) {
     socket.send({ type: 'auction.watch', listingId });
     expect(await socket.next('auction.bid')).toMatchObject({ listingId, highBid: null, version: 0 });
   }
   leaving.send({ type: 'auction.unwatch', listingId });
-  await leaving.settle();
+  leavingAll.send({ type: 'auction.unwatch' });
+  await Promise.all([leaving.settle(), leavingAll.settle()]);
 
   await bid(ann, listingId, '60');
   expect(await staying.next('auction.bid')).toMatchObject({
@@ -201,6 +202,8 @@ test('a watcher hears the state, each bid, a missed change and the close, until 
   await runJobsAt(Date.parse(auctionEndsAt) + SECOND);
   expect(await staying.next('auction.bid')).toMatchObject({ status: 'ended', version: 3 });
 
-  await leaving.settle();
-  expect(leaving.frames.filter(({ type }) => type === 'auction.bid')).toEqual([]);
+  for (const socket of [leaving, leavingAll]) {
+    await socket.settle();
+    expect(socket.frames.filter(({ type }) => type === 'auction.bid')).toEqual([]);
+  }
 });

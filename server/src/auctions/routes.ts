@@ -74,7 +74,8 @@ export function auctionsFeature(context: Context): Feature {
     routes: [...biddingRoutes(context), ...secondChanceRoutes(context)],
     frames: {
       'auction.watch': ({ listingId }, connection, viewer) => watchers.watch(listingId, connection, viewer),
-      'auction.unwatch': ({ listingId }, connection) => watchers.unwatch(listingId, connection),
+      'auction.unwatch': ({ listingId }, connection) =>
+        listingId ? watchers.unwatch(listingId, connection) : watchers.unwatchAll(connection),
     },
     jobs: [
       { name: 'close auctions', everyMs: CLOSE_EVERY_MS, run: () => closeDueAuctions(context) },

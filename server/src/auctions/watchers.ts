@@ -25,7 +25,7 @@ export class Watchers {
     bus.on('access.changed', ({ userId }) => this.review(this.watchesTouching(userId)));
     bus.on('resync', () => this.catchUp());
     connections.onClose((connection) => {
-      for (const listingId of this.byConnection.get(connection) ?? []) this.unwatch(listingId, connection);
+      this.unwatchAll(connection);
       this.byConnection.delete(connection);
     });
   }
@@ -56,6 +56,10 @@ export class Watchers {
     const sent = this.byListing.get(listingId)?.audience.sent;
     sent?.delete(connection);
     if (sent?.size === 0) this.byListing.delete(listingId);
+  }
+
+  unwatchAll(connection: Connection): void {
+    for (const listingId of this.byConnection.get(connection) ?? []) this.unwatch(listingId, connection);
   }
 
   private watchesOf(listingIds: string[]): Watch[] {

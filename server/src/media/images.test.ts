@@ -38,6 +38,14 @@ test.each([
   expect(await response.json()).toMatchObject({ error: { code: 'bad_image' } });
 });
 
+test.each(['heic\0\0\0\0mif1heic', 'mif1\0\0\0\0mif1heix'])(
+  'HEIC sent as a JPEG is refused by name: %j',
+  async (brands) => {
+    const response = await member.sendFile(Buffer.from(`\0\0\0\x18ftyp${brands}`));
+    expect(await response.json()).toMatchObject({ error: { message: expect.stringContaining('HEIC') } });
+  },
+);
+
 test('over 10 MB is refused, whether declared or streamed', async () => {
   expect((await member.attempt(mediaEndpoints.startUpload, start(11 * 2 ** 20))).status).toBe(413);
   const { uploadUrl } = await member.call(mediaEndpoints.startUpload, start(100));

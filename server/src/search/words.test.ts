@@ -58,7 +58,16 @@ test.each(['chxxr', 'maho chair', 'ps5', 'chair table', '%', '🚲'])('%s finds 
 });
 
 test('no text within the limit is an error', async () => {
-  const awkward = ["' | !a:* & (", '\\', 'a <-> b', '\uFDFA'.repeat(100), 'a '.repeat(50), '\u0301', "';--"];
+  const awkward = [
+    "' | !a:* & (",
+    '\\',
+    'a <-> b',
+    '\uFDFA'.repeat(100),
+    'a '.repeat(50),
+    '\u0301',
+    "';--",
+    'a\0b',
+  ];
   for (const q of [
     ...awkward,
     ...fc.sample(fc.string({ unit: 'grapheme', maxLength: 20 }), { seed: 1, numRuns: 60 }),
