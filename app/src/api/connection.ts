@@ -7,14 +7,16 @@ interface Connection {
   server: 'answering' | 'slow' | 'unreachable';
 }
 
+const QUIET_AFTER_MS = 2000;
 const SLOW_AFTER_MS = 4000;
 
 let connection: Connection = { hasNetwork: true, server: 'answering' };
-const overdue = new Set<number>();
-let requestsMade = 0;
-let newestPrompt = 0;
+let requestsUnderWay = 0;
+let silence: ReturnType<typeof setTimeout> | undefined;
 
 export const connectionChanged = createSignal<Connection>();
+/** There is still time to ask for a sign of life before the server counts as slow. */
+export const serverWentQuiet = createSignal();
 
 export function isOnline(): boolean {
   return connection.hasNetwork && connection.server === 'answering';
@@ -35,27 +37,41 @@ export function noteConnection(change: Partial<Connection>): void {
   connectionChanged.emit(connection);
 }
 
-/** A socket that connects shows that the server is there, but not that it is quick. */
+/** Starts the wait for a sign of life anew, if any request is under way. */
+function timeSilence(): void {
+  clearTimeout(silence);
+  if (requestsUnderWay === 0) return;
+  silence = setTimeout(() => {
+    silence = setTimeout(() => {
+      if (connection.server === 'answering') noteConnection({ server: 'slow' });
+    }, SLOW_AFTER_MS - QUIET_AFTER_MS);
+    serverWentQuiet.emit();
+  }, QUIET_AFTER_MS);
+}
+
+/** An answer, however late, or a socket that connects. */
 export function noteReached(): void {
-  if (connection.server === 'unreachable') noteConnection({ server: 'answering' });
+  timeSilence();
+  noteConnection({ server: 'answering' });
+}
+
+/** A frame shows that the server is alive, but an old link may outlast the way there for new requests. */
+export function noteFrame(): void {
+  if (connection.server !== 'unreachable') noteReached();
 }
 
 /**
- * Call as a request starts, and call the result as it ends. The server stays slow until nothing is overdue
- * and a later request has had a prompt answer, so the banner and the buttons don't flicker with each reply.
+ * Call as a request starts, and call the result as it ends. Only the silence of the whole server counts as slow,
+ * since one hung read must not stop a bid.
  */
 export function timeRequest(): (answered: boolean) => void {
-  const turn = ++requestsMade;
-  const timer = setTimeout(() => {
-    overdue.add(turn);
-    if (connection.server === 'answering') noteConnection({ server: 'slow' });
-  }, SLOW_AFTER_MS);
+  const askedAt = Date.now();
+  if (++requestsUnderWay === 1) timeSilence();
 
   return (answered) => {
-    clearTimeout(timer);
-    const late = overdue.delete(turn);
-    if (!answered) return noteConnection({ server: 'unreachable' });
-    if (!late) newestPrompt = Math.max(newestPrompt, turn);
-    noteConnection({ server: overdue.size > 0 || newestPrompt < turn ? 'slow' : 'answering' });
+    if (--requestsUnderWay === 0) clearTimeout(silence);
+    if (answered) return noteReached();
+    const hungAlone = Date.now() - askedAt > SLOW_AFTER_MS && connection.server === 'answering';
+    if (!hungAlone) noteConnection({ server: 'unreachable' });
   };
 }

@@ -1,7 +1,7 @@
 import type { Endpoint } from '@social-commerce/domain/api/endpoint';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 
-import { connectionChanged, hasNetwork, isOnline, noteConnection } from '@/api/connection';
+import { connectionChanged, hasNetwork, isOnline, noteConnection, serverWentQuiet } from '@/api/connection';
 import { send } from '@/api/http';
 
 import { backoffMs } from './backoff';
@@ -39,12 +39,14 @@ export function watchReachability(): () => void {
   }
 
   const stopListening = connectionChanged.listen(planProbe);
+  const stopAsking = serverWentQuiet.listen(() => void probeServer());
   const subscription = addNetworkStateListener(noteNetwork);
   void getNetworkStateAsync().then(noteNetwork);
   planProbe();
   return () => {
     clearTimeout(timer);
     stopListening();
+    stopAsking();
     subscription.remove();
   };
 }

@@ -5,7 +5,7 @@ import {
   type ServerFrame,
 } from '@social-commerce/domain/socket/frames';
 
-import { hasNetwork, noteReached } from '@/api/connection';
+import { hasNetwork, noteFrame, noteReached } from '@/api/connection';
 import type { Credentials } from '@/api/credentials';
 import { createSignal } from '@/api/signal';
 import { renewCredentials, signInLost } from '@/api/tokenRefresh';
@@ -49,6 +49,8 @@ function receive(frame: ServerFrame): void {
     ready = true;
     failures = 0;
     noteReached();
+  } else {
+    noteFrame();
   }
   frames.emit(frame);
   if (frame.type === 'ready' || frame.type === 'resync') caughtUp.emit();
