@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore, Tuple } from '@reduxjs/toolkit';
 import type { Me } from '@social-commerce/domain/accounts/schemas';
 import { waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { persistStore } from 'redux-persist';
 
 import { api } from '@/api/cache';
@@ -17,6 +18,7 @@ import { persistor, store } from './store';
 
 // The cache's write throttle would otherwise outlive the tests.
 jest.useFakeTimers({ advanceTimers: true });
+jest.mock('expo-image', () => ({ Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() } }));
 jest.mock('@/platform/keptFiles', () => ({ discardAllFiles: jest.fn() }));
 jest.mock('./memberSlices', () => ({
   memberSlices: {
@@ -66,10 +68,10 @@ test('after a lapsed sign-in, drafts wait for their author and nobody else sees 
   expect(draft()).toBe('Half a thought');
 });
 
-test('signing out leaves no token, cache, draft or file', async () => {
+test('signing out leaves no token, cache, draft, file or photo', async () => {
   await leaveDraftAndCache('cat');
   expect(await rowsOf('cat')).toHaveLength(2);
-  jest.mocked(discardAllFiles).mockClear();
+  jest.clearAllMocks();
 
   await signOut();
   await persistor.flush();
@@ -79,6 +81,8 @@ test('signing out leaves no token, cache, draft or file', async () => {
   expect(cachedMe()).toBeUndefined();
   expect(draft()).toBe('');
   expect(discardAllFiles).toHaveBeenCalledTimes(1);
+  expect(Image.clearMemoryCache).toHaveBeenCalledTimes(1);
+  expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);
 });
 
 test('after a restart, the member, their draft and the cache are there before any request', async () => {

@@ -1,5 +1,6 @@
 import { accountEndpoints } from '@social-commerce/domain/accounts/endpoints';
 import type { SignedIn } from '@social-commerce/domain/accounts/schemas';
+import { Image } from 'expo-image';
 import { getStoredState, REHYDRATE } from 'redux-persist';
 
 import { api } from '@/api/cache';
@@ -29,6 +30,8 @@ export function endSession(): void {
   saveCredentials(null);
   store.dispatch(signedOut());
   store.dispatch(api.util.resetApiState());
+  // Photos from chats and private groups are cached apart from the answers that name them.
+  void Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
 
 /** Signs out and leaves nothing of the member on the device. It works offline too. */
