@@ -13,6 +13,7 @@ import { SheetGrip } from './SheetGrip';
 import { SheetGround } from './SheetGround';
 import { SheetWindow } from './SheetWindow';
 import { Text } from './Text';
+import { ToastOutlet } from './ToastOutlet';
 
 interface Props {
   open: boolean;
@@ -81,6 +82,7 @@ export function Sheet({ open, onClose, title, className, children }: Props): Rea
                   </View>
                 </BottomSheetScrollView>
               </BottomSheet>
+              <ToastOutlet />
             </AfterFirstFrame>
           </View>
         </ThemeScope>

@@ -1,17 +1,16 @@
-import { useCallback, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
+import { useCallback, useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { ToastContext, type ShowToast } from '@/hooks/useToast';
-import { Notice, type NoticeTone } from './Notice';
+import { ToastOutlet, ToastOutletContext, type Toast } from './ToastOutlet';
 
 const SHOWN_MS = 3000;
 const READING_MS_PER_CHARACTER = 40;
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
-  const [toast, setToast] = useState<{ message: string; tone: NoticeTone }>();
-  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<Toast>();
+  const [outletIds, setOutletIds] = useState<string[]>([]);
   const show = useCallback<ShowToast>((message, tone = 'success') => setToast({ message, tone }), []);
+  const outlets = useMemo(() => ({ toast, topId: outletIds.at(-1), setOutletIds }), [toast, outletIds]);
 
   useEffect(() => {
     if (!toast) return;
@@ -23,20 +22,12 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  // At the top, neither the keyboard nor a sheet covers it.
-  const banner = toast && (
-    <View pointerEvents="none" className="absolute inset-x-4" style={{ top: insets.top + 64 }}>
-      <Notice {...toast} />
-    </View>
-  );
   return (
     <ToastContext value={show}>
-      {children}
-      {banner && Platform.OS === 'ios' ? (
-        <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{banner}</FullWindowOverlay>
-      ) : (
-        banner
-      )}
+      <ToastOutletContext value={outlets}>
+        {children}
+        <ToastOutlet />
+      </ToastOutletContext>
     </ToastContext>
   );
 }

@@ -1,13 +1,16 @@
 import { NavigationContext } from '@react-navigation/native';
 import { configureStore } from '@reduxjs/toolkit';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { useState } from 'react';
 import { Provider } from 'react-redux';
 import { useConfirm } from '@/hooks/useConfirm';
+import { useToast } from '@/hooks/useToast';
 import { appearanceReducer } from '@/redux/appearanceSlice';
 import { Button } from './Button';
 import { ErrorBoundary } from './ErrorBoundary';
 import { InterfaceProviders } from './InterfaceProviders';
 import { Sheet } from './Sheet';
+import { SheetWindow } from './SheetWindow';
 import { Skeleton } from './Skeleton';
 import { Stepper } from './Stepper';
 import { TextField } from './TextField';
@@ -48,6 +51,28 @@ test('a stepper stops at its limit', async () => {
   press('Increase quantity');
   press('Decrease quantity');
   expect(onChange.mock.calls).toEqual([[2]]);
+});
+
+function Copier() {
+  const toast = useToast();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button label="Share" onPress={() => setOpen(true)} />
+      <Sheet open={open} title="Link" onClose={() => setOpen(false)}>
+        <Button label="Copy" onPress={() => toast('Copied')} />
+      </Sheet>
+    </>
+  );
+}
+
+test("a toast is drawn in an open sheet's window, and outlasts the sheet", async () => {
+  await show(<Copier />);
+  press('Share');
+  press('Copy');
+  expect(within(screen.UNSAFE_getByType(SheetWindow)).getByText('Copied')).toBeOnTheScreen();
+  press('Close');
+  expect(screen.getByText('Copied')).toBeOnTheScreen();
 });
 
 let answer;
