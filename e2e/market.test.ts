@@ -1,13 +1,17 @@
+import { randomUUID } from 'node:crypto';
+
 import { listAuction } from '../server/testing/market';
 import { openBidSheet } from './support/bidding';
 import { expect, test } from './support/test';
 
-test('a window shows what was listed meanwhile, and explains a bid below the start', async ({
+test('a dead link leads to the Market, which shows what was listed meanwhile and explains a low bid', async ({
   server,
   openAs,
 }) => {
   const [seller, buyer] = await Promise.all([server.member(), server.member()]);
-  const page = await openAs(buyer, '/market');
+  const page = await openAs(buyer, `/listings/${randomUUID()}`);
+  await expect(page.getByText('Not available')).toBeVisible();
+  await page.getByRole('button', { name: 'Browse the Market' }).click();
   await expect(page.getByText('Nothing here yet')).toBeVisible();
   await page.waitForLoadState('networkidle');
 

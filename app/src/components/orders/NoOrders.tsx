@@ -3,6 +3,7 @@ import type { OrderStatus, Party } from '@social-commerce/domain/orders/steps';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useBrowseMarket } from '@/hooks/useBrowseMarket';
 
 interface Props {
   role: Party;
@@ -12,6 +13,7 @@ interface Props {
 
 export function NoOrders({ role, status, onShowAll }: Props): ReactElement {
   const navigation = useNavigation();
+  const browse = useBrowseMarket();
   if (status) {
     return (
       <EmptyState
@@ -27,10 +29,7 @@ export function NoOrders({ role, status, onShowAll }: Props): ReactElement {
       icon="shopping-bag"
       title="Nothing bought yet"
       message="What you order, request or win shows here."
-      action={{
-        label: 'Browse the Market',
-        onPress: () => navigation.navigate('Tabs', { screen: 'Market' }, { pop: true }),
-      }}
+      action={browse}
     />
   ) : (
     <EmptyState

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { SavedSearch } from '@social-commerce/domain/saved-searches/endpoints';
 import type { ReactElement } from 'react';
 
@@ -6,20 +5,21 @@ import { useRemoveSavedSearchMutation } from '@/api/search';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { useAction } from '@/hooks/useAction';
+import { useBrowseMarket } from '@/hooks/useBrowseMarket';
 import { useAppDispatch } from '@/redux/hooks';
 import { savedSearchOpened } from '@/redux/marketSlice';
 
 import { describeSearch } from './searchLabels';
 
 export function SavedSearchRow({ search }: { search: SavedSearch }): ReactElement {
-  const navigation = useNavigation();
+  const browse = useBrowseMarket();
   const dispatch = useAppDispatch();
   const [remove, removing] = useAction(useRemoveSavedSearchMutation(), { success: 'Search removed' });
   const [title = '', ...details] = describeSearch(search.filters, search.placeLabel);
 
   function open(): void {
     dispatch(savedSearchOpened(search));
-    navigation.navigate('Tabs', { screen: 'Market' }, { pop: true });
+    browse.onPress();
   }
 
   return (

@@ -1,9 +1,9 @@
 import type { Listing } from '@social-commerce/domain/listings/schemas';
 import { useState, type ReactElement } from 'react';
 import { useListingQuery } from '@/api/listings';
+import { DeadEnd } from '@/components/lists/DeadEnd';
 import { LoadFailure } from '@/components/lists/LoadFailure';
 import { showableData } from '@/components/lists/queryState';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useMe } from '@/hooks/useSession';
@@ -29,7 +29,7 @@ export function WithOwnListing({ id, header, children }: Props): ReactElement {
   return (
     <Screen header={header}>
       {listing && (
-        <EmptyState
+        <DeadEnd
           icon="lock-outline"
           title="Not your listing"
           message="Only its seller can edit or copy it."

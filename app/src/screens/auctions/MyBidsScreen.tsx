@@ -5,7 +5,7 @@ import { Watchlist } from '@/components/auctions/Watchlist';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { TopTabs } from '@/components/ui/TopTabs';
-import type { ScreenProps } from '@/navigation/types';
+import { useBrowseMarket } from '@/hooks/useBrowseMarket';
 
 // Leading and outbid share a tab, so that a lot never vanishes just when it needs a new bid.
 const TABS = [
@@ -15,12 +15,9 @@ const TABS = [
   { value: 'lost', label: 'Lost' },
 ] as const;
 
-export function MyBidsScreen({ navigation }: ScreenProps<'MyBids'>): ReactElement {
+export function MyBidsScreen(): ReactElement {
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('live');
-  const browse = {
-    label: 'Browse the Market',
-    onPress: (): void => navigation.navigate('Tabs', { screen: 'Market' }, { pop: true }),
-  };
+  const browse = useBrowseMarket();
   return (
     <Screen header={<Header title="My bids" />}>
       <TopTabs tabs={TABS} value={tab} onChange={setTab} scrollable />

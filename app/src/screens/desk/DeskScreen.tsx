@@ -7,9 +7,9 @@ import { FlagQueue } from '@/components/desk/FlagQueue';
 import { HelpQueue } from '@/components/desk/HelpQueue';
 import { ReportQueue } from '@/components/desk/ReportQueue';
 import { useWaitingWork } from '@/components/desk/useWaitingWork';
+import { DeadEnd } from '@/components/lists/DeadEnd';
 import { BillingList } from '@/components/promotions/BillingList';
 import { PromotionQueue } from '@/components/promotions/PromotionQueue';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { TopTabs } from '@/components/ui/TopTabs';
@@ -50,7 +50,7 @@ export function DeskScreen({ route, navigation }: ScreenProps<'Desk'>): ReactEle
           <Panel />
         </>
       ) : (
-        <EmptyState
+        <DeadEnd
           icon="lock-outline"
           title="For moderators only"
           message="To tell them about something, use Report where you saw it."

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { useOrderQuery } from '@/api/orders';
+import { DeadEnd } from '@/components/lists/DeadEnd';
 import { Loaded } from '@/components/lists/Loaded';
 import { OrderView } from '@/components/orders/OrderView';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useMe } from '@/hooks/useSession';
@@ -19,7 +19,7 @@ export function OrderScreen({ route }: ScreenProps<'Order'>): ReactElement {
           order.buyerId === me.id || order.sellerId === me.id ? (
             <OrderView key={order.id} order={order} role={order.buyerId === me.id ? 'buyer' : 'seller'} />
           ) : (
-            <EmptyState
+            <DeadEnd
               icon="lock-outline"
               title="Not your order"
               message="Moderators settle other people's orders from the desk."

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { INFO_PAGES } from '@/components/info/infoPages';
 import { SafetyContact } from '@/components/info/SafetyContact';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { DeadEnd } from '@/components/lists/DeadEnd';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -15,7 +15,7 @@ export function InfoScreen({ route }: ScreenProps<'Info'>): ReactElement {
   if (!page) {
     return (
       <Screen header={<Header title="Not found" />}>
-        <EmptyState icon="link-off" title="There is no such page" message="Check the link, or go back." />
+        <DeadEnd icon="link-off" title="There is no such page" message="Check the link, or go back." />
       </Screen>
     );
   }

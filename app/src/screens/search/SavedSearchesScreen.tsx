@@ -6,9 +6,10 @@ import { SavedSearchRow } from '@/components/search/SavedSearchRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import type { ScreenProps } from '@/navigation/types';
+import { useBrowseMarket } from '@/hooks/useBrowseMarket';
 
-export function SavedSearchesScreen({ navigation }: ScreenProps<'SavedSearches'>): ReactElement {
+export function SavedSearchesScreen(): ReactElement {
+  const browse = useBrowseMarket();
   return (
     <Screen header={<Header title="Saved searches" subtitle="You're told when a new listing matches" />}>
       <PagedList
@@ -19,10 +20,7 @@ export function SavedSearchesScreen({ navigation }: ScreenProps<'SavedSearches'>
             icon="bookmark-border"
             title="No saved searches"
             message="Search the market, then tap Save search."
-            action={{
-              label: 'Search the market',
-              onPress: () => navigation.navigate('Tabs', { screen: 'Market' }, { pop: true }),
-            }}
+            action={{ ...browse, label: 'Search the market' }}
           />
         }
       />
