@@ -2,6 +2,7 @@ import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import { afterPaint } from '@/lib/afterPaint';
 import type { TabParamList } from '@/navigation/types';
 import { onWindowFocus } from '@/platform/windowFocus';
 
@@ -9,13 +10,17 @@ import { onWindowFocus } from '@/platform/windowFocus';
 export function useOnReturn(refresh: () => unknown): void {
   const navigation = useNavigation<BottomTabNavigationProp<TabParamList>>();
   useEffect(() => {
+    let callOff: (() => void) | undefined;
     const refreshIfShown = (): void => {
-      if (navigation.isFocused()) refresh();
+      callOff?.();
+      // Asking draws the list again, which must not hold up the frame that brings it back.
+      if (navigation.isFocused()) callOff = afterPaint(refresh);
     };
     const stops = [
       navigation.addListener('focus', refreshIfShown),
       navigation.addListener('tabPress', refreshIfShown),
       onWindowFocus(refreshIfShown),
+      (): void => callOff?.(),
     ];
     return () => stops.forEach((stop) => stop());
   }, [navigation, refresh]);

@@ -1,16 +1,19 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { tabRoutes } from './routes';
 import { TabBarItem } from './TabBarItem';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  function open(name: string): void {
-    // Lists listen for this, and scroll to the top when their own tab is pressed again.
-    const target = state.routes.find((route) => route.name === name)?.key;
-    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-    navigation.navigate(name);
-  }
+  const open = useCallback(
+    (name: string): void => {
+      // Lists listen for this, and scroll to the top when their own tab is pressed again.
+      const target = navigation.getState().routes.find((route) => route.name === name)?.key;
+      navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+      navigation.navigate(name);
+    },
+    [navigation],
+  );
 
   return (
     <View
@@ -25,7 +28,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           name={name}
           selected={state.routes[state.index]?.name === name}
           useUnreadCount={useUnreadCount}
-          onPress={() => open(name)}
+          onOpen={open}
         />
       ))}
     </View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -16,12 +16,17 @@ const ICONS: Record<TabName, IconName> = {
 interface Props extends Pick<TabRoute, 'useUnreadCount'> {
   name: TabName;
   selected: boolean;
-  onPress: () => void;
+  onOpen: (name: TabName) => void;
 }
 
 const nothingUnread = (): number => 0;
 
-export function TabBarItem({ name, selected, onPress, useUnreadCount = nothingUnread }: Props): ReactElement {
+export const TabBarItem = memo(function TabBarItem({
+  name,
+  selected,
+  onOpen,
+  useUnreadCount = nothingUnread,
+}: Props): ReactElement {
   const unread = useUnreadCount();
   const tone = selected ? 'accent' : 'secondary';
   return (
@@ -29,7 +34,7 @@ export function TabBarItem({ name, selected, onPress, useUnreadCount = nothingUn
       role="tab"
       aria-selected={selected}
       aria-label={unread > 0 ? `${name}, ${unread} unread` : name}
-      onPress={onPress}
+      onPress={() => onOpen(name)}
       className="min-h-14 flex-1 items-center justify-center gap-0.5 py-1 active:opacity-60"
     >
       <View className="w-14 items-center">
@@ -47,4 +52,4 @@ export function TabBarItem({ name, selected, onPress, useUnreadCount = nothingUn
       </Text>
     </Pressable>
   );
-}
+});

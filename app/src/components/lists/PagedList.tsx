@@ -1,5 +1,13 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { RefreshControl, View } from 'react-native';
 
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -65,6 +73,11 @@ export function PagedList<Item>({
     if (wantsMore && !isFetching && !isError) fetchNextPage();
   }, [wantsMore, nextCursor, isFetching, isError, fetchNextPage]);
 
+  const renderRow = useCallback<ListRenderItem<Item>>(
+    ({ item, index }) => renderItem(item, index),
+    [renderItem],
+  );
+
   async function refresh(): Promise<void> {
     setRefreshing(true);
     await query.refetch({ refetchCachedPages: false });
@@ -82,7 +95,7 @@ export function PagedList<Item>({
       <FlashList
         data={items}
         keyExtractor={keyOf}
-        renderItem={({ item, index }) => renderItem(item, index)}
+        renderItem={renderRow}
         numColumns={columns}
         ListHeaderComponent={<>{header}</>}
         ListEmptyComponent={<>{placeholder()}</>}

@@ -19,6 +19,7 @@ type MarketItem = AnswerOf<typeof searchEndpoints.browse>['items'][number];
 type ListingItem = Extract<MarketItem, { kind: 'listing' }>;
 
 const keyOf = ({ listing }: ListingItem): string => listing.id;
+const renderItem = ({ listing }: ListingItem): ReactElement => <ListingCard listing={listing} />;
 
 export function MarketGrid({ search, onSell }: { search: MarketSearch; onSell: () => void }): ReactElement {
   const { filters, sort = 'newest' } = search;
@@ -27,12 +28,7 @@ export function MarketGrid({ search, onSell }: { search: MarketSearch; onSell: (
   useOnReturn(query.refetch);
   // The last results stay until the next arrive, so that the grid doesn't flash at each letter.
   const data = query.isFetching ? query.data : query.currentData;
-  const { listProps, adMenu } = useSponsoredList<ListingItem>({
-    data,
-    keyOf,
-    renderItem: ({ listing }) => <ListingCard listing={listing} />,
-    inGrid: true,
-  });
+  const { listProps, adMenu } = useSponsoredList<ListingItem>({ data, keyOf, renderItem, inGrid: true });
 
   const list = useRef<FlashListRef<MarketItem>>(null);
   const question = JSON.stringify(asked);

@@ -5,7 +5,7 @@ import { VIEW_RULE } from '@social-commerce/domain/promotions/terms';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 
 import { itemsOf, type KeyOf } from '@/components/lists/pages';
-import { useIsSeen } from '@/hooks/useIsSeen';
+import { useSight } from '@/hooks/useIsSeen';
 import { useAppSelector } from '@/redux/hooks';
 
 import { recordAdEvent } from './adEvents';
@@ -21,6 +21,7 @@ interface Options<Organic> {
   data: { pages: Page<Organic | SponsoredItem>[] } | undefined;
   /** Must be the same function at each render. */
   keyOf: KeyOf<Organic>;
+  /** Likewise, or every row is drawn again. */
   renderItem: (item: Organic) => ReactElement;
   /** Cards take a whole, low row of a two-column grid. */
   inGrid?: boolean;
@@ -48,13 +49,13 @@ function adsIn(items: ({ kind: string } | undefined)[]): ServedPromotion[] {
 export function useSponsoredList<Organic extends { kind: string }>({
   data,
   keyOf: organicKey,
-  renderItem,
+  renderItem: renderOrganic,
   inGrid = false,
 }: Options<Organic>): SponsoredList<Organic | SponsoredItem> {
   type Item = Organic | SponsoredItem;
   const [menu, setMenu] = useState<{ ad: ServedPromotion; sheet: AdSheet }>();
   const hiddenIds = useAppSelector((state) => state.hiddenAds);
-  const watching = useIsSeen() && !menu;
+  const sight = useSight();
 
   const keyOf = useCallback(
     (item: Item) => (isSponsored(item) ? item.promotion.viewToken : organicKey(item)),
@@ -70,12 +71,29 @@ export function useSponsoredList<Organic extends { kind: string }>({
   const [count] = useState(() => createViewCounter((viewToken) => recordAdEvent(viewToken, 'view')));
   const positionsInView = useRef<number[]>([]);
   const recount = useCallback(() => {
-    const shown = watching ? items.filter(filter) : [];
+    const shown = sight.isSeen() && !menu ? items.filter(filter) : [];
     const inView = adsIn(positionsInView.current.map((position) => shown[position]));
     count(inView.filter((ad) => !hiddenIds.includes(ad.id)));
-  }, [count, filter, hiddenIds, items, watching]);
-  useEffect(recount, [recount]);
+  }, [count, filter, hiddenIds, items, menu, sight]);
+  useEffect(() => {
+    recount();
+    return sight.listen(recount);
+  }, [recount, sight]);
   useEffect(() => () => count([]), [count]);
+
+  const renderItem = useCallback(
+    (item: Item) =>
+      isSponsored(item) ? (
+        <SponsoredSlot
+          ad={item.promotion}
+          inGrid={inGrid}
+          onSheet={(sheet) => setMenu({ ad: item.promotion, sheet })}
+        />
+      ) : (
+        renderOrganic(item)
+      ),
+    [inGrid, renderOrganic],
+  );
 
   return {
     listProps: {
@@ -90,16 +108,7 @@ export function useSponsoredList<Organic extends { kind: string }>({
         positionsInView.current = viewableItems.flatMap(({ index }) => index ?? []);
         recount();
       },
-      renderItem: (item) =>
-        isSponsored(item) ? (
-          <SponsoredSlot
-            ad={item.promotion}
-            inGrid={inGrid}
-            onSheet={(sheet) => setMenu({ ad: item.promotion, sheet })}
-          />
-        ) : (
-          renderItem(item)
-        ),
+      renderItem,
     },
     adMenu: menu && <AdMenu {...menu} onSheet={(sheet) => setMenu(sheet && { ad: menu.ad, sheet })} />,
   };
