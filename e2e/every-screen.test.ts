@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { accessProblems } from './support/checks';
 import { expect, test } from './support/test';
-import { doubleText, moveTo, overflowOn, painted, watchLoading } from './sweep/page';
+import { doubleText, moveTo, overflowOn, painted, splitAmountsOn, watchLoading } from './sweep/page';
 import { declaredNames, rowsFor, type Viewer } from './sweep/rows';
 import { emptyWorld, longWorld } from './sweep/world';
 
@@ -38,7 +38,11 @@ async function inspect(page: Page, view: string, themes: (typeof THEMES)[number]
       await painted(page);
       const name = `${view}-${width}-${colorScheme}`;
       // The layout is one column at any width, so axe has nothing more to find in the wider ones.
-      const found = [...(await overflowOn(page)), ...(width === 320 ? await accessProblems(page) : [])];
+      const found = [
+        ...(await overflowOn(page)),
+        ...(await splitAmountsOn(page)),
+        ...(width === 320 ? await accessProblems(page) : []),
+      ];
       problems.push(...found.map((problem) => `${name} ${problem}`));
     }
     const folder = process.env.SCREENSHOT_DIR;

@@ -41,6 +41,25 @@ export function overflowOn(page: Page): Promise<string[]> {
   return page.evaluate<string[]>(FIND_OVERFLOW);
 }
 
+/** Amounts of money that break between two digits, where they read as a smaller amount. */
+export function splitAmountsOn(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    const split: string[] = [];
+    const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    for (let text = texts.nextNode(); text; text = texts.nextNode()) {
+      if (!text.parentElement?.checkVisibility()) continue;
+      for (const { 0: amount, index } of text.nodeValue?.matchAll(/\d[\d,]*\.\d\d/g) ?? []) {
+        const range = new Range();
+        range.setStart(text, index);
+        range.setEnd(text, index + amount.length);
+        const lines = new Set([...range.getClientRects()].map(({ top }) => top));
+        if (lines.size > 1) split.push(`splits an amount: ${text.nodeValue}`);
+      }
+    }
+    return split;
+  });
+}
+
 const TYPE = {
   '\\[15px\\]': [15, 20],
   xs: [12, 16],
@@ -58,5 +77,15 @@ export async function doubleText(page: Page): Promise<void> {
       `.text-${name} { font-size: calc(${size}px * var(--zoom)) !important; line-height: calc(${line}px * var(--zoom)) !important }`,
   );
   const limits = ':root { --zoom: 2 } h1, [role=tab] { --zoom: 1.3 } [style*=font-size] { --zoom: 1 }';
-  await page.addStyleTag({ content: [limits, ...sizes].join('\n') });
+  // The app reads the size of text once, so the rules must be there before it starts.
+  await page.addInitScript(
+    (rules) => {
+      const sheet = new CSSStyleSheet();
+      sheet.replaceSync(rules);
+      document.adoptedStyleSheets = [sheet];
+    },
+    [limits, ...sizes].join('\n'),
+  );
+  await page.reload();
+  await expect(page.getByRole('heading').first()).toBeVisible();
 }

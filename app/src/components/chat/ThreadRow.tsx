@@ -9,6 +9,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useMe } from '@/hooks/useSession';
 import { formatAgo } from '@/lib/dates';
 import { useAppSelector } from '@/redux/hooks';
@@ -17,6 +18,7 @@ import { threadPreview } from './threadPreview';
 
 export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
   const navigation = useNavigation();
+  const cramped = useIsCramped();
   const { peer, order } = thread;
   const unread = thread.unread[useMe().id] ?? 0;
   const preview = useAppSelector((state) => threadPreview(thread, state.chat));
@@ -33,8 +35,8 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
     >
       <Avatar name={peer.displayName} uri={peer.avatarUrl} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text variant="strong" numberOfLines={1} className="flex-1">
+        <View className={cramped ? undefined : 'flex-row items-center gap-2'}>
+          <Text variant="strong" numberOfLines={1} className="shrink grow">
             {peer.displayName}
           </Text>
           <Text variant="caption" tone={unread > 0 ? 'accent' : 'secondary'}>

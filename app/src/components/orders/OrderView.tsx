@@ -76,7 +76,7 @@ export function OrderView({ order, role }: { order: Order; role: Party }): React
           onPress={openListing}
           className="-my-3 px-0"
         >
-          <Text variant="subheading" tabular className="font-bold">
+          <Text variant="strong" tabular className="font-bold">
             {totalOf([order])}
           </Text>
         </Row>

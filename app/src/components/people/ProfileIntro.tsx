@@ -7,7 +7,9 @@ import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useMe } from '@/hooks/useSession';
+import { classes } from '@/lib/classes';
 
 import { FollowCount } from './FollowCount';
 import { OwnProfileActions } from './OwnProfileActions';
@@ -15,15 +17,16 @@ import { VisitorActions } from './VisitorActions';
 
 export function ProfileIntro({ profile }: { profile: Profile }): ReactElement {
   const navigation = useNavigation();
+  const cramped = useIsCramped();
   const isOwn = profile.id === useMe().id;
   const openList = (list: 'followers' | 'following'): void =>
     navigation.dispatch(StackActions.push('FollowList', { id: profile.id, list }));
 
   return (
     <View className="gap-2 p-4">
-      <View className="flex-row items-center gap-4">
+      <View className={classes('gap-4', !cramped && 'flex-row items-center')}>
         <Avatar name={profile.displayName} uri={profile.avatarUrl} size={80} />
-        <View className="flex-1 gap-0.5">
+        <View className={classes('gap-0.5', !cramped && 'flex-1')}>
           <Text role="heading" aria-level={2} variant="heading" maxFontSizeMultiplier={1.4}>
             {profile.displayName}
           </Text>

@@ -10,6 +10,7 @@ import { PagedList } from '@/components/lists/PagedList';
 import { ListingCard } from '@/components/market/ListingCard';
 import { useSponsoredList } from '@/components/sponsored/useSponsoredList';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useListingColumns } from '@/hooks/useIsCramped';
 import { useOnReturn } from '@/hooks/useOnReturn';
 
 import { SearchActions } from './SearchActions';
@@ -50,12 +51,13 @@ export function MarketGrid({ search, onSell }: { search: MarketSearch; onSell: (
         action={{ label: 'List an item', onPress: onSell }}
       />
     );
+  const columns = useListingColumns();
   return (
     <>
       <PagedList
         ref={list}
         query={{ ...query, currentData: data }}
-        columns={2}
+        columns={columns}
         floatingButton
         contentContainerStyle={{ paddingHorizontal: 8 }}
         // A browser would take the focus from the search field at any scroll, even the one back to the top.

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { classes } from '@/lib/classes';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -33,9 +34,11 @@ export function Row({
   destructive,
   className,
 }: Props): ReactElement {
+  const cramped = useIsCramped();
+  const bodyClasses = classes(BODY, cramped && 'basis-56');
   const body = (
     <>
-      {icon && <Icon name={icon} color={destructive ? 'danger' : 'secondary'} />}
+      {icon && !cramped && <Icon name={icon} color={destructive ? 'danger' : 'secondary'} />}
       {leading}
       <View className="flex-1 gap-0.5">
         <Text variant="strong" tone={destructive ? 'danger' : 'primary'} numberOfLines={2}>
@@ -48,17 +51,23 @@ export function Row({
         ) : null}
         {children}
       </View>
-      {onPress && trailing === undefined && <Icon name="chevron-right" color="secondary" />}
+      {onPress && trailing === undefined && !(cramped && leading) && (
+        <Icon name="chevron-right" color="secondary" />
+      )}
     </>
   );
   return (
     <View className={classes('flex-row flex-wrap items-center gap-x-2 px-4', className)}>
       {onPress ? (
-        <Pressable role="button" onPress={() => onPress()} className={classes(BODY, 'active:opacity-60')}>
+        <Pressable
+          role="button"
+          onPress={() => onPress()}
+          className={classes(bodyClasses, 'active:opacity-60')}
+        >
           {body}
         </Pressable>
       ) : (
-        <View className={BODY}>{body}</View>
+        <View className={bodyClasses}>{body}</View>
       )}
       {trailing ? <View className="ml-auto flex-row items-center gap-2 py-1">{trailing}</View> : null}
     </View>

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Pressable, ScrollView, View, type LayoutRectangle } from 'react-native';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { classes } from '@/lib/classes';
 import { Text } from './Text';
 
@@ -15,8 +16,9 @@ export function TopTabs<Value extends string>({
   tabs,
   value,
   onChange,
-  scrollable,
+  scrollable: alwaysScrollable,
 }: Props<Value>): ReactElement {
+  const scrollable = useIsCramped() || alwaysScrollable;
   const scroller = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
   const [centres, setCentres] = useState<Partial<Record<Value, number>>>({});

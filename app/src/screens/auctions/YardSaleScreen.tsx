@@ -11,6 +11,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { LotTile } from '@/components/yardSales/LotTile';
 import { YardSaleSummary } from '@/components/yardSales/YardSaleSummary';
 import { useTask } from '@/hooks/useAction';
+import { useListingColumns } from '@/hooks/useIsCramped';
 import { useToast } from '@/hooks/useToast';
 import type { ScreenProps } from '@/navigation/types';
 import { shareText } from '@/platform/sharing';
@@ -18,6 +19,7 @@ import { shareText } from '@/platform/sharing';
 export function YardSaleScreen({ route }: ScreenProps<'YardSale'>): ReactElement {
   const { id } = route.params;
   const query = useYardSaleQuery({ params: { id } });
+  const columns = useListingColumns();
   const toast = useToast();
   const [share] = useTask(async () => {
     if ((await shareText(publicLink(`/yard-sales/${id}`))) === 'copied') toast('Link copied');
@@ -31,7 +33,7 @@ export function YardSaleScreen({ route }: ScreenProps<'YardSale'>): ReactElement
         {(sale) => (
           <FlashList
             data={sale.lots}
-            numColumns={2}
+            numColumns={columns}
             tabIndex={0}
             keyExtractor={(lot) => lot.id}
             contentContainerStyle={{ paddingHorizontal: 8 }}
