@@ -11,7 +11,7 @@ const run = promisify(execFile);
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
 /** Debian keeps PostgreSQL's programs off the path. */
-function programFile(name: string) {
+export function programFile(name: string) {
   const newest = existsSync(DEBIAN_VERSIONS) && Math.max(...readdirSync(DEBIAN_VERSIONS).map(Number));
   return newest ? path.join(DEBIAN_VERSIONS, String(newest), 'bin', name) : name;
 }

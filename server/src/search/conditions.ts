@@ -38,6 +38,17 @@ export function hasWords({ all, selective }: Terms, { category, type }: Filters)
   return sql`words @@ ${[selective, ...tags].join(' & ')}::tsquery and ts_match_vq(words, ${all}::tsquery)`;
 }
 
+const SIGNS: Record<string, string> = { '&': 'and', '|': 'or', '(': '(', ')': ')' };
+
+/** True of all that `hasWords` is true of, and of few others. A sketch can't rule out a prefix. */
+export function mayHaveWords({ selective }: Terms): Condition {
+  const tests = [...selective.matchAll(/'([^']+)'(:\*)?|[&|()]/g)].map(([token, word, prefix]) => {
+    if (word === undefined) return sql.raw(SIGNS[token] ?? '');
+    return prefix ? sql`true` : sql`may_hold(sketch, ${word})`;
+  });
+  return sql`${sql.join(tests, sql` `)}`;
+}
+
 /** The entries that were current once entry `asOf` had been written, or those that are current now. */
 export function currentAt(asOf: number | undefined): Condition {
   if (asOf === undefined) return sql`replaced_by is null`;

@@ -5,13 +5,15 @@ import { sql, type RawBuilder } from 'kysely';
 import { listingOnOffer } from '../access/listings';
 import type { Viewer } from '../access/viewer';
 import type { Db } from '../platform/database/tables';
-import { allOf, currentAt, hasWords, kindAndPrice, withinRadius } from './conditions';
+import { allOf, currentAt, hasWords, kindAndPrice, mayHaveWords, withinRadius } from './conditions';
 import { isByPrice, orderingOf } from './orderings';
 import type { Terms } from './terms';
 
 /** Entries to try in order for each one wanted, before deciding that matches are rare. */
 const WALK_PER_RESULT = 120;
-const SHORTEST_WALK = 3000;
+const SHORTEST_WALK = 10_000;
+/** The walk reads an index alone. This many of its entries may be looked up in the table for their words. */
+const MOST_LOOKUPS = 1500;
 
 export interface Found {
   listing_id: string;
@@ -52,8 +54,7 @@ export async function findListings(db: Db, viewer: Viewer, search: Search): Prom
   const byPrice = isByPrice(sort);
 
   const alongIndex = allOf([
-    // A cursor implies a key, and saying so twice misleads the planner. Only the index of places needs telling.
-    (!after || sort === 'nearest') && applies,
+    applies,
     currentAt(after?.as_of),
     after && sql`(${key}, listing_id) ${sql.raw(descending ? '<' : '>')} (${after.key}, ${after.listing_id})`,
     byPrice && kindAndPrice(filters, true),
@@ -61,9 +62,9 @@ export async function findListings(db: Db, viewer: Viewer, search: Search): Prom
   const others = allOf([
     !byPrice && kindAndPrice({ ...filters, type }, false),
     pinnedOnly && sql`lat is not null`,
-    terms && hasWords(terms, { ...filters, type }),
     withinRadius(filters),
   ]);
+  const worded = allOf([terms && hasWords(terms, { ...filters, type })]);
 
   async function firstOnOffer(matches: RawBuilder<unknown>, gathered: boolean): Promise<Found[]> {
     const { rows } = await sql<Found>`
@@ -75,14 +76,19 @@ export async function findListings(db: Db, viewer: Viewer, search: Search): Prom
     return rows;
   }
 
-  const walk = sql`
-    select listing_id, key from (
+  const passing = sql`
+    select id, listing_id, key from (
       select *, ${key} as key from search_entries where ${alongIndex}
       order by ${order} limit ${Math.max(SHORTEST_WALK, count * WALK_PER_RESULT)}
-    ) as walked where ${others}`;
+    ) as walked where ${allOf([others, terms && mayHaveWords(terms)])}`;
+  const walk = terms
+    ? sql`
+        select * from (${passing} limit ${MOST_LOOKUPS}) as likely
+        where (select ${worded} from search_entries where id = likely.id)`
+    : passing;
   const gather = sql`
     select * from (
-      select listing_id, ${key} as key from search_entries where ${alongIndex} and ${others} offset 0
+      select listing_id, ${key} as key from search_entries where ${alongIndex} and ${others} and ${worded} offset 0
     ) as found order by ${order}`;
   const walked = after?.gathered ? [] : await firstOnOffer(walk, false);
   return walked.length === count ? walked : firstOnOffer(gather, true);

@@ -49,7 +49,9 @@ async function knownAmong(db: Db, words: string[], prefix?: string): Promise<str
       order by word limit ${MAX_COMPLETIONS + 1}
     )`;
   const { rows } = await sql<{ word: string }>`
-    select word from search_words where word = any(${words}::text[]) ${prefix ? begun : sql``}`.execute(db);
+    select word from search_words where word = any((select ${words}::text[])::text[]) ${prefix ? begun : sql``}`.execute(
+    db,
+  );
   return rows.map((row) => row.word);
 }
 

@@ -57,6 +57,18 @@ test.each(['chxxr', 'maho chair', 'ps5', 'chair table', '%', '🚲'])('%s finds 
   expect(await found(q)).toEqual([]);
 });
 
+// A full page comes from the walk through the sketches, where a short one would be gathered by the words themselves.
+test.each([
+  ['scarves', ['Scarves', 'Silk scarves', 'Wool scarf']],
+  ['x-ray', ['X-ray viewer', 'Xray glasses', 'Ray gun, model X']],
+  ['umbre', ['Umbre', 'Umbrellas', 'Umbrella stand']],
+  ['green ketle', ['Green kettle', 'Kettle, green', 'Green kettles']],
+])('a full page for %s leaves out no form of it', async (q, titles) => {
+  for (const title of titles) await seller.list(title);
+  const { items } = await buyer.call(searchEndpoints.browse, { query: { q, limit: 1 } });
+  expect(items).toMatchObject([{ listing: { title: titles.at(-1) } }]);
+});
+
 test('no text within the limit is an error', async () => {
   const awkward = [
     "' | !a:* & (",

@@ -1,4 +1,4 @@
-import { execFile } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
 import { lstat, readdir, readFile, rename, rm, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -9,6 +9,7 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { liveFullLife, tableNames } from '../../../testing/full-life';
 import { startTestServer, type TestServer } from '../../../testing/harness';
 import { bid, listAuction } from '../../../testing/market';
+import { programFile } from '../../../testing/postgres';
 import { CLI } from '../../../testing/process';
 import { createStorage, POSTGRES_URL } from '../../../testing/storage';
 import type { Environment } from '../../platform/settings';
@@ -89,10 +90,10 @@ test('a backup restores to the same rows and media, and overwrites nothing', asy
 }, 120_000);
 
 test.runIf(POSTGRES_URL)(
-  'the embedded database moves into an empty PostgreSQL database, whole',
+  "the embedded database moves into an empty PostgreSQL database, and survives that one's dump and restore",
   async () => {
-    const target = await createStorage();
-    onTestFinished(() => target.remove());
+    const [target, restored] = [await createStorage(), await createStorage()];
+    onTestFinished(async () => void (await Promise.all([target.remove(), restored.remove()])));
     const DATABASE_URL = String(target.settings.DATABASE_URL);
     expect(await admin(original.settings, 'move-to-postgres', DATABASE_URL)).toMatch(/^Copied \d+ rows/);
     await expect(startTestServer({ settings: original.settings })).rejects.toThrow('was moved to PostgreSQL');
@@ -100,7 +101,10 @@ test.runIf(POSTGRES_URL)(
     expect(await admin(original.settings, 'move-to-postgres', DATABASE_URL)).toMatch(
       /^refused: .*has members/,
     );
-    await expectWhole({ ...original.settings, DATABASE_URL });
+    const restoredUrl = String(restored.settings.DATABASE_URL);
+    execFileSync(programFile('pg_dump'), ['--format=custom', '--file', inData('dump'), DATABASE_URL]);
+    execFileSync(programFile('pg_restore'), ['--exit-on-error', '--dbname', restoredUrl, inData('dump')]);
+    await expectWhole({ ...original.settings, DATABASE_URL: restoredUrl });
   },
   120_000,
 );

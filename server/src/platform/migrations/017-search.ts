@@ -26,6 +26,29 @@ create function words_of(text) returns tsvector language sql immutable parallel 
   ))
 $$;
 
+-- A Bloom filter of a listing's words: three bits of 512 for each. Unlike the words, it fits in the sorts' indexes.
+create function sketch_bit(word text, turn integer) returns integer language sql immutable parallel safe as $$
+  select (hashtext(word) >> 9 * turn) & 511
+$$;
+
+-- Restoring a dump calls this with an empty search path.
+create function sketch_of(words tsvector) returns bytea language plpgsql immutable parallel safe
+set search_path from current as $$
+declare
+  sketch bytea := decode(repeat('00', 64), 'hex');
+  word text;
+begin
+  foreach word in array tsvector_to_array(words) loop
+    sketch := set_bit(set_bit(set_bit(sketch, sketch_bit(word, 0), 1), sketch_bit(word, 1), 1), sketch_bit(word, 2), 1);
+  end loop;
+  return sketch;
+end $$;
+
+create function may_hold(sketch bytea, word text) returns boolean language sql immutable parallel safe as $$
+  select get_bit(sketch, sketch_bit(word, 0)) = 1 and get_bit(sketch, sketch_bit(word, 1)) = 1
+    and get_bit(sketch, sketch_bit(word, 2)) = 1
+$$;
+
 create function km_between(lat1 float8, lng1 float8, lat2 float8, lng2 float8) returns float8
 language sql immutable strict parallel safe as $$
   select 2 * 111.195 * degrees(asin(float8smaller(1, sqrt(
@@ -54,7 +77,11 @@ create table search_entries (
   currency text collate "C" not null,
   category text collate "C" not null,
   type text collate "C" not null,
-  words tsvector not null
+  words tsvector not null,
+  sketch bytea not null generated always as (sketch_of(words)) stored
+) with (
+  -- An index can answer alone only for pages that have been vacuumed since they last changed.
+  autovacuum_vacuum_scale_factor = 0.002, autovacuum_vacuum_insert_scale_factor = 0.002
 );
 alter table search_entries alter words set statistics 300;
 
@@ -141,12 +168,15 @@ where word not like '#%';
 create index on search_entries (listing_id);
 create index on search_entries (expires_at) where replaced_by is not null;
 create index on search_entries (created_at, listing_id);
-create index on search_entries (ends_at, listing_id);
-create index on search_entries (currency, price, listing_id);
-create index on search_entries (category, currency, price, listing_id, type, lat, lng);
-create index on search_entries (type, currency, price, listing_id);
+-- These orders jump about the table, so each index carries what the filters ask about.
+create index on search_entries (ends_at, listing_id)
+  include (id, replaced_by, category, type, currency, price, lat, lng, sketch) where ends_at is not null;
+create index on search_entries (currency, price, listing_id) include (id, replaced_by, lat, lng, sketch);
+create index on search_entries (category, currency, price, listing_id, type, lat, lng) include (id, replaced_by, sketch);
+create index on search_entries (type, currency, price, listing_id) include (id, replaced_by, lat, lng, sketch);
+create index on search_entries using gist (spot)
+  include (listing_id, id, replaced_by, category, type, currency, price, lat, lng, sketch) where spot is not null;
 create index on search_entries (lat, lng);
-create index on search_entries using gist (spot) where spot is not null;
 create index on search_entries using gin (words) with (fastupdate = off);
 
 create trigger enter_new_listings after insert on listings referencing new table as added
