@@ -5,6 +5,7 @@ import { toAmount, toOptionalAmount } from '@social-commerce/domain/money/amount
 import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 
 import { seesExactPin } from '../access/listings';
+import type { Condition } from '../access/members';
 import type { Viewer } from '../access/viewer';
 import { memberSummary } from '../accounts/queries';
 import { presentAuctionFields, type AuctionRow } from '../auctions/present';
@@ -73,13 +74,13 @@ function columns(names: readonly string[]): RawBuilder<unknown> {
   return sql.raw(names.map((name) => `listings.${name}`).join(', '));
 }
 
+const hasBid = (viewer: Viewer): Condition =>
+  sql`exists (select from bids where bidder_id = ${viewer.id} and listing_id = listings.id and removed is null)`;
+
 const auctionFacts = (viewer: Viewer): RawBuilder<AuctionFacts | null> => sql`
   case when listings.type = 'auction' then (
     select to_json(auction) from (
-      select ${columns(AUCTION_COLUMNS)}, listings.auction_ends_at,
-        exists (
-          select from bids where bidder_id = ${viewer.id} and listing_id = listings.id and removed is null
-        ) as viewer_has_bid
+      select ${columns(AUCTION_COLUMNS)}, listings.auction_ends_at, ${hasBid(viewer)} as viewer_has_bid
     ) as auction
   ) end`;
 
@@ -98,6 +99,17 @@ export function selectListings(db: Db, viewer: Viewer): SelectQueryBuilder<Table
     ) as facts
   )`;
   return db.selectFrom('listings').select(facts.as('listing'));
+}
+
+/**
+ * Equal stamps mean that `presentListing` gives the same: the stamp has the version of each row that is shown.
+ * It is null for the seller, a bidder and an accepted buyer, who each see more than a stranger does.
+ */
+export function strangerStamp(viewer: Viewer): RawBuilder<string | null> {
+  return sql`case when not (${seesExactPin(viewer)} or (listings.type = 'auction' and ${hasBid(viewer)})) then concat_ws(
+    ' ', listings.xmin, (select xmin from stores where id = listings.store_id),
+    (select xmin from users where id = listings.seller_id)
+  ) end`;
 }
 
 function pinOf(row: Facts): Pin | null {

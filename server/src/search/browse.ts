@@ -7,10 +7,10 @@ import { z } from 'zod';
 
 import { listingOnOffer } from '../access/listings';
 import type { Viewer } from '../access/viewer';
-import { NEWEST_FIRST, presentListing, selectListings } from '../listings/queries';
+import { loadOnOffer } from '../listings/on-offer';
+import { NEWEST_FIRST, strangerStamp } from '../listings/queries';
 import type { Context } from '../platform/context';
 import { decodeCursor, encodeCursor, pageTemplate } from '../platform/paging';
-import { amongIds, readTemplate } from '../platform/read-template';
 import { auctionMoves } from './auction-moves';
 import { closedTo, findListings, type Found } from './find';
 import { isByPrice, orderingOf } from './orderings';
@@ -22,12 +22,15 @@ const NOTHING: Page<Listing> = { items: [], nextCursor: null };
 const newestPage = pageTemplate(
   NEWEST_FIRST,
   (db, viewer, { category, type }: Pick<MarketQuery, 'category' | 'type'>) => {
-    let listings = selectListings(db, viewer).where(listingOnOffer(viewer));
+    let listings = db
+      .selectFrom('listings')
+      .select(['listings.id', strangerStamp(viewer).as('stamp')])
+      .where(listingOnOffer(viewer));
     if (category) listings = listings.where('listings.category', '=', category);
     if (type) listings = listings.where('listings.type', '=', type);
     return listings;
   },
-  presentListing,
+  ({ id, stamp }) => ({ id, stamp }),
 );
 
 function positionOf({ cursor, sort, ...filters }: MarketQuery): { after?: Found; typos?: number[] } {
@@ -45,10 +48,6 @@ function positionOf({ cursor, sort, ...filters }: MarketQuery): { after?: Found;
   return { after: { key, listing_id, as_of, gathered }, typos };
 }
 
-const readByIds = readTemplate((db, viewer, { ids }: { ids: string[] }) =>
-  selectListings(db, viewer).where(amongIds('listings.id', ids)).where(listingOnOffer(viewer)),
-);
-
 async function searchedPage(context: Context, viewer: Viewer, query: MarketQuery): Promise<Page<Listing>> {
   const { db } = context;
   const { q, sort, limit } = query;
@@ -60,10 +59,9 @@ async function searchedPage(context: Context, viewer: Viewer, query: MarketQuery
 
   const found = await findListings(db, viewer, { filters: query, sort, terms, after, count: limit + 1 });
   const last = found.length > limit ? found[limit - 1] : undefined;
-  const ids = found.slice(0, limit).map((match) => match.listing_id);
-  const listings = (await readByIds(db, viewer, { ids })).map((row) => presentListing(row, viewer));
+  const wanted = found.slice(0, limit).map((match) => ({ id: match.listing_id }));
   return {
-    items: listings.sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id)),
+    items: await loadOnOffer(context, viewer, wanted),
     nextCursor: last
       ? encodeCursor([sort, Number(last.key), last.listing_id, last.as_of, last.gathered, terms?.typos ?? []])
       : null,
@@ -78,5 +76,7 @@ export async function browseMarket(
   if (closedTo(viewer, query)) return NOTHING;
   const plain = query.sort === 'newest' && !query.q && !query.radiusKm && !limitsPrice(query);
   if (!plain) return searchedPage(context, viewer, query);
-  return newestPage(context.db, viewer, { category: query.category, type: query.type }, query);
+  const { category, type } = query;
+  const { items, nextCursor } = await newestPage(context.db, viewer, { category, type }, query);
+  return { items: await loadOnOffer(context, viewer, items), nextCursor };
 }
