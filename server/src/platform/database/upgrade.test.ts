@@ -28,7 +28,7 @@ const [SAM, ANN, BEN] = [randomUUID(), randomUUID(), randomUUID()];
 const [JUG, CHAIR, CLOCK] = [randomUUID(), randomUUID(), randomUUID()];
 const [STORE, ORDER, THREAD] = [randomUUID(), randomUUID(), randomUUID()];
 
-/** Rows as version 1.0.0 wrote them: goods for sale, an auction with two bids, and one that Ann won. */
+/** Rows as version 1.0.0 wrote them: goods for sale, an auction with two bids, and one that Ann won a month ago. */
 const rowsOfFirstRelease = (passwordHash: string) => `
   insert into users (id, email, handle, password_hash, display_name, birth_date, created_at)
   select id::uuid, handle || '@example.com', handle, '${passwordHash}', initcap(handle), '1990-05-17', now()
@@ -52,17 +52,17 @@ const rowsOfFirstRelease = (passwordHash: string) => `
     ('${CHAIR}', '${STORE}', '${SAM}', 'Mahogany chair', 'furniture', 'auction', 'BBD', 1, '{pickup}', 'active',
       5000, 1, now() + interval '1 day', 10000, '${BEN}', 10000, 2, 2, now()),
     ('${CLOCK}', '${STORE}', '${SAM}', 'Wall clock', 'home', 'auction', 'BBD', 1, '{pickup}', 'ended',
-      2000, 1, now() - interval '1 hour', 2000, '${ANN}', 2000, 1, 2, now() - interval '25 hours');
+      2000, 1, now() - interval '30 days', 2000, '${ANN}', 2000, 1, 2, now() - interval '31 days');
 
   insert into bids (id, listing_id, bidder_id, position, amount, created_at) values
     (gen_random_uuid(), '${CHAIR}', '${ANN}', 1, 5000, now()),
     (gen_random_uuid(), '${CHAIR}', '${BEN}', 2, 10000, now()),
-    (gen_random_uuid(), '${CLOCK}', '${ANN}', 1, 2000, now() - interval '2 hours');
+    (gen_random_uuid(), '${CLOCK}', '${ANN}', 1, 2000, now() - interval '31 days');
 
   insert into orders (id, listing_id, buyer_id, seller_id, thread_id, origin, title, qty, unit_price, currency,
     delivery, status, created_at, updated_at)
   values ('${ORDER}', '${CLOCK}', '${ANN}', '${SAM}', '${THREAD}', 'win', 'Wall clock', 1, 2000, 'BBD',
-    'pickup', 'placed', now(), now());
+    'pickup', 'placed', now() - interval '30 days', now() - interval '30 days');
   insert into threads (id, order_id, created_at) values ('${THREAD}', '${ORDER}', now());`;
 
 async function storageOfFirstRelease() {

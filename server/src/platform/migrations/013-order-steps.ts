@@ -15,6 +15,12 @@ alter table orders
 update orders set yard_sale_id = listings.yard_sale_id, is_trade = listings.type = 'trade'
 from listings where listings.id = orders.listing_id and (listings.yard_sale_id is not null or listings.type = 'trade');
 
+-- Nobody could move an order until now, so one that is past its warning gets its days afresh rather than lapsing
+-- on the seller's record. The time of the migration before this one comes from the server's clock.
+update orders set updated_at = upgrade.at
+from (select max(timestamp)::timestamptz as at from kysely_migration) as upgrade
+where updated_at < upgrade.at - interval '12 days';
+
 create index orders_open on orders (status, updated_at) where status not in ('completed', 'cancelled');
 create index orders_bundled on orders (yard_sale_id, buyer_id) where yard_sale_id is not null;
 create index orders_moderated on orders (moderator_id) where moderator_id is not null;
