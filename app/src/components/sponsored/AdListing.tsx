@@ -5,12 +5,14 @@ import { View } from 'react-native';
 import { priceLabel } from '@/components/market/priceLabel';
 import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
+import { useIsCramped } from '@/hooks/useIsCramped';
 
 import { LivePrice } from './LivePrice';
 
 export function AdListing({ listing, low }: { listing: Listing; low: boolean }): ReactElement {
   const [cover] = listing.photoUrls;
-  const sideBySide = low || !cover;
+  const cramped = useIsCramped();
+  const sideBySide = !cramped && (low || !cover);
   return (
     <View className={sideBySide ? 'flex-row items-center gap-3' : 'gap-3'}>
       <Picture

@@ -27,7 +27,7 @@ export function SalesChart({ overview: { weeks, takings } }: { overview: StoreOv
       {takings.length > 0 && (
         <View>
           {takings.map(({ currency, amount }) => (
-            <Text key={currency} variant="title" tabular>
+            <Text key={currency} variant="heading" tabular>
               {formatMoney(amount, currency)}
             </Text>
           ))}
