@@ -1,16 +1,14 @@
-import { useCallback, useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { ToastContext, type ShowToast } from '@/hooks/useToast';
-import { ToastOutlet, ToastOutletContext, type Toast } from './ToastOutlet';
+import { ShownToastContext, ToastOutlet, type Toast } from './ToastOutlet';
 
 const SHOWN_MS = 3000;
 const READING_MS_PER_CHARACTER = 40;
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<Toast>();
-  const [outletIds, setOutletIds] = useState<string[]>([]);
   const show = useCallback<ShowToast>((message, tone = 'success') => setToast({ message, tone }), []);
-  const outlets = useMemo(() => ({ toast, topId: outletIds.at(-1), setOutletIds }), [toast, outletIds]);
 
   useEffect(() => {
     if (!toast) return;
@@ -24,10 +22,10 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 
   return (
     <ToastContext value={show}>
-      <ToastOutletContext value={outlets}>
+      <ShownToastContext value={toast}>
         {children}
         <ToastOutlet />
-      </ToastOutletContext>
+      </ShownToastContext>
     </ToastContext>
   );
 }
