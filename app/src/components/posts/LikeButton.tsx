@@ -1,9 +1,10 @@
 import type { Post, Subject } from '@social-commerce/domain/posts/schemas';
 import type { Reel } from '@social-commerce/domain/reels/schemas';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { setLike } from '@/api/likes';
 import { useTask } from '@/hooks/useAction';
+import { afterPaint } from '@/lib/afterPaint';
 import { plural, shortCount } from '@/lib/plural';
 import { useAppDispatch } from '@/redux/hooks';
 
@@ -12,9 +13,15 @@ import { CountButton } from './CountButton';
 export function LikeButton({ item, subject }: { item: Post | Reel; subject: Subject }): ReactElement {
   const dispatch = useAppDispatch();
   const isReel = 'videoUrl' in item;
-  const likes = isReel ? item.likeCount : item.reactionCount;
-  const { liked } = item.viewer;
-  const [like, liking] = useTask((next: boolean) => dispatch(setLike(subject, next)));
+  // The heart turns at once. Marking the cached copies draws their lists again, so it waits for that frame.
+  const [wish, setWish] = useState<boolean>();
+  const [like] = useTask(async (next: boolean) => {
+    setWish(next);
+    await new Promise<void>(afterPaint);
+    await dispatch(setLike(subject, next)).finally(() => setWish(undefined));
+  });
+  const liked = wish ?? item.viewer.liked;
+  const likes = (isReel ? item.likeCount : item.reactionCount) + Number(liked) - Number(item.viewer.liked);
   return (
     <CountButton
       icon={liked ? 'favorite' : 'favorite-border'}
@@ -23,7 +30,7 @@ export function LikeButton({ item, subject }: { item: Post | Reel; subject: Subj
       caption={likes > 0 ? shortCount(likes) : undefined}
       overVideo={isReel}
       // One request at a time, so that two can't arrive out of order.
-      onPress={() => liking || void like(!liked)}
+      onPress={() => wish === undefined && void like(!liked)}
     />
   );
 }
