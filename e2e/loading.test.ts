@@ -9,12 +9,18 @@ test('opening a listing fetches no more pages of the Market, no map and no unuse
   const [seller, buyer] = await Promise.all([server.member(), server.member()]);
   const location = { lat: 13.1, lng: -59.6, label: 'Bridgetown' };
   for (let count = 0; count < 30; count++) await listAuction(seller, { location });
-  const page = await openAs(buyer, '/market');
+  const page = await openAs(buyer);
   const fetched = (part: string) =>
     page.evaluate(
       (part) => performance.getEntriesByType('resource').filter(({ name }) => name.includes(part)).length,
       part,
     );
+
+  const findPeople = page.locator('[aria-label="Find people"]');
+  await expect(findPeople).toBeVisible();
+  await page.getByRole('tab', { name: 'Market' }).click();
+  // A tab that is only behind another would still take the keyboard's focus.
+  await expect(findPeople).toBeHidden();
 
   await page.getByText('Mahogany chair').first().click();
   const sheet = await openBidSheet(page);

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { tabRoutes } from './routes';
 import { screenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
+import { tabLayout } from './tabLayout';
 import type { TabParamList } from './types';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -11,6 +12,7 @@ export function BottomTabs(): ReactElement {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
+      layout={tabLayout}
       screenLayout={screenLayout}
       tabBar={(props) => <TabBar {...props} />}
     >
