@@ -1,3 +1,4 @@
+import { PURGE_AFTER_DAYS } from '@social-commerce/domain/deletion/terms';
 import { moderationEndpoints } from '@social-commerce/domain/moderation/endpoints';
 import { MAX_DECISION_REASON_LENGTH } from '@social-commerce/domain/moderation/schemas';
 import { useState, type ReactElement } from 'react';
@@ -33,7 +34,7 @@ export function BirthDateCorrection({ id }: { id: string }): ReactElement {
         <Notice
           tone="warning"
           title="Check the year"
-          message="Under 18, their auctions, deliveries and deals in adult goods are cancelled for good. Under 13, they are also suspended, and erased after 14 days."
+          message={`Under 18, their auctions, deliveries and deals in adult goods are cancelled for good. Under 13, they are also suspended, and erased after ${PURGE_AFTER_DAYS} days.`}
         />
         <FormDate form={form} name="birthDate" label="Date of birth" />
         <FormText
