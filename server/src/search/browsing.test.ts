@@ -10,7 +10,7 @@ import { afterAll, expect, test } from 'vitest';
 import { lister, scroll, titlesFound } from '../../testing/finding';
 import { startTestServer } from '../../testing/harness';
 import { bid } from '../../testing/market';
-import { DAY } from '../platform/clock';
+import { DAY, SECOND } from '../platform/clock';
 import { encodeCursor } from '../platform/paging';
 
 const server = await startTestServer();
@@ -134,9 +134,13 @@ test('matches behind thousands of newer listings are found, page after page', as
       created_at + n * interval '1 millisecond'
     from listings, generate_series(1, 100) as n where id = ${id}`.execute(server.db);
   }
-  expect(await titlesFound(buyer, { q: 'gramophone', limit: 1 })).toEqual(
-    [3, 2, 1].map((n) => `Gramophone ${n}`),
-  );
+  const titles = (...numbers: number[]) => numbers.map((n) => `Gramophone ${n}`);
+  expect(await titlesFound(buyer, { q: 'gramophone', limit: 1 })).toEqual(titles(3, 2, 1));
+
+  // The walk now fills half a page, goes on, and finds no more.
+  server.clock.advance(SECOND);
+  for (const title of titles(4, 5)) await seller.list(title);
+  expect(await titlesFound(buyer, { q: 'gramophone', limit: 3 })).toEqual(titles(5, 4, 3, 2, 1));
 });
 
 test('radius, order and map reveal only the public pin', async () => {

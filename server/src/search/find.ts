@@ -91,5 +91,13 @@ export async function findListings(db: Db, viewer: Viewer, search: Search): Prom
       select listing_id, ${key} as key from search_entries where ${alongIndex} and ${others} and ${worded} offset 0
     ) as found order by ${order}`;
   const walked = after?.gathered ? [] : await firstOnOffer(walk, false);
-  return walked.length === count ? walked : firstOnOffer(gather, true);
+  const missing = count - walked.length;
+  if (missing === 0) return walked;
+  // The index of places can't resume: it would start again from the centre.
+  if (missing > walked.length || sort === 'nearest') return firstOnOffer(gather, true);
+  // Half a page has shown that the rest is near.
+  return [
+    ...walked,
+    ...(await findListings(db, viewer, { ...search, after: walked.at(-1), count: missing })),
+  ];
 }
