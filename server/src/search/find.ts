@@ -12,6 +12,8 @@ import type { Terms } from './terms';
 /** Entries to try in order for each one wanted, before deciding that matches are rare. */
 const WALK_PER_RESULT = 120;
 const SHORTEST_WALK = 10_000;
+/** A step through the index of places costs several through another, and each page starts again from the centre. */
+const SHORTEST_WALK_OUTWARDS = 6000;
 /** The walk reads an index alone. This many of its entries may be looked up in the table for their words. */
 const MOST_LOOKUPS = 1500;
 
@@ -52,6 +54,8 @@ export async function findListings(db: Db, viewer: Viewer, search: Search): Prom
   const direction = sql.raw(descending ? 'desc' : 'asc');
   const order = unique ? sql`key` : sql`key ${direction}, listing_id ${direction}`;
   const byPrice = isByPrice(sort);
+  const outwards = sort === 'nearest';
+  const reach = Math.max(outwards ? SHORTEST_WALK_OUTWARDS : SHORTEST_WALK, count * WALK_PER_RESULT);
 
   const alongIndex = allOf([
     applies,
@@ -79,7 +83,7 @@ export async function findListings(db: Db, viewer: Viewer, search: Search): Prom
   const passing = sql`
     select id, listing_id, key from (
       select *, ${key} as key from search_entries where ${alongIndex}
-      order by ${order} limit ${Math.max(SHORTEST_WALK, count * WALK_PER_RESULT)}
+      order by ${order} limit ${reach}
     ) as walked where ${allOf([others, terms && mayHaveWords(terms)])}`;
   const walk = terms
     ? sql`
@@ -93,8 +97,7 @@ export async function findListings(db: Db, viewer: Viewer, search: Search): Prom
   const walked = after?.gathered ? [] : await firstOnOffer(walk, false);
   const missing = count - walked.length;
   if (missing === 0) return walked;
-  // The index of places can't resume: it would start again from the centre.
-  if (missing > walked.length || sort === 'nearest') return firstOnOffer(gather, true);
+  if (missing > walked.length || outwards) return firstOnOffer(gather, true);
   // Half a page has shown that the rest is near.
   return [
     ...walked,
