@@ -61,6 +61,15 @@ test('each filter under each sort gives every match once, in order, across ties'
       { q: 'red ket', category: 'home', radiusKm: 5 },
       (listing) => listing.title === 'Red kettle' && listing.category === 'home' && kmTo(listing) <= 5,
     ],
+    [
+      { q: 'red ket', category: 'home', minPrice: '20', maxPrice: '40', radiusKm: 5 },
+      (listing) =>
+        listing.title === 'Red kettle' &&
+        listing.category === 'home' &&
+        listing.currency === 'BBD' &&
+        between(listing) &&
+        kmTo(listing) <= 5,
+    ],
   ];
   for (const [filters, matches] of cases) {
     for (const sort of sortSchema.options) {

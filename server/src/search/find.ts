@@ -1,5 +1,5 @@
 import { ADULT_CATEGORIES } from '@social-commerce/domain/listings/kinds';
-import type { Filters, Sort } from '@social-commerce/domain/search/filters';
+import { limitsPrice, type Filters, type Sort } from '@social-commerce/domain/search/filters';
 import { sql, type RawBuilder } from 'kysely';
 
 import { listingOnOffer } from '../access/listings';
@@ -90,9 +90,17 @@ export async function findListings(db: Db, viewer: Viewer, search: Search): Prom
         select * from (${passing} limit ${MOST_LOOKUPS}) as likely
         where (select ${worded} from search_entries where id = likely.id)`
     : passing;
+  // A category's range of prices is quicker to sift by sketch than a common word's entries are to fetch.
+  const siftable = terms && filters.category && limitsPrice(filters) && !terms.selective.includes(':*');
+  const matching = siftable
+    ? sql`ts_match_vq(words, ${terms.all}::tsquery) and id = any(array(
+        select id from search_entries
+        where ${allOf([kindAndPrice({ ...filters, type }, false), others, mayHaveWords(terms)])}
+      ))`
+    : sql`${others} and ${worded}`;
   const gather = sql`
     select * from (
-      select listing_id, ${key} as key from search_entries where ${alongIndex} and ${others} and ${worded} offset 0
+      select listing_id, ${key} as key from search_entries where ${alongIndex} and ${matching} offset 0
     ) as found order by ${order}`;
   const walked = after?.gathered ? [] : await firstOnOffer(walk, false);
   const missing = count - walked.length;
