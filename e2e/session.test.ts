@@ -41,3 +41,30 @@ test('a member who is already signed in opens straight into the app', async ({ s
   expect(await reloadedAs(page)).toBe(ben.id);
   await expect(page.getByRole('button', { name: 'Sign in' })).toHaveCount(0);
 });
+
+test("the browser's cache never holds a member's answers, and loses their photos at sign-out", async ({
+  server,
+  openAs,
+}) => {
+  const ann = await server.member();
+  const photo = (await ann.upload()).url;
+  const page = await openAs(ann, '/settings');
+  const isCached = (url: string) =>
+    page.evaluate(
+      (url) =>
+        fetch(url, { cache: 'only-if-cached', mode: 'same-origin' }).then(
+          ({ ok }) => ok,
+          () => false,
+        ),
+      url,
+    );
+
+  await reloadedAs(page);
+  await page.evaluate(async (url) => void (await (await fetch(url)).blob()), photo);
+  expect(await isCached(photo)).toBe(true);
+  expect.soft(await isCached('/api/v1/me')).toBe(false);
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect.poll(() => isCached(photo)).toBe(false);
+});

@@ -27,7 +27,11 @@ export function accountsFeature(context: Context): Feature {
       openRoute(endpoints.refresh, ({ body }) => refreshSignIn(context, body.refreshToken), {
         perMinute: 6000,
       }),
-      openRoute(endpoints.signOut, ({ body }) => signOut(context, body.refreshToken)),
+      openRoute(endpoints.signOut, ({ body, reply }) => {
+        // A page can't empty its browser's cache, which holds photos from chats and private groups.
+        reply.header('clear-site-data', '"cache"');
+        return signOut(context, body.refreshToken);
+      }),
       route(endpoints.me, ({ viewer }) => loadMe(db, viewer.id, context.localTime(clock()).date), {
         audience: 'signedIn',
       }),

@@ -8,14 +8,10 @@ import { exportData } from './export';
 export function privacyFeature(context: Context): Feature {
   return {
     routes: [
-      route(
-        endpoints.export,
-        ({ viewer, reply }) => {
-          reply.header('cache-control', 'no-store');
-          return exportData(context, viewer);
-        },
-        { audience: 'signedIn', perMinute: 5 },
-      ),
+      route(endpoints.export, ({ viewer }) => exportData(context, viewer), {
+        audience: 'signedIn',
+        perMinute: 5,
+      }),
       openRoute(endpoints.safetyContact, () =>
         Promise.resolve({ email: context.settings.SAFETY_CONTACT ?? null }),
       ),

@@ -23,6 +23,10 @@ const PAGE_POLICY = [
   "frame-ancestors 'none'",
 ].join('; ');
 
+const PAGE_HEADERS = { 'content-security-policy': PAGE_POLICY };
+// A device's HTTP cache would keep a member's messages and orders on disk, beyond the reach of signing out.
+const API_HEADERS = { 'content-security-policy': "default-src 'none'", 'cache-control': 'no-store' };
+
 function isLoopback(host: string): boolean {
   const loopback = new BlockList();
   loopback.addSubnet('127.0.0.0', 8);
@@ -62,8 +66,7 @@ export function secureTransport(app: FastifyInstance, settings: Settings): void 
     ...(isEncrypted(settings) && { 'strict-transport-security': 'max-age=31536000' }),
   };
   app.addHook('onRequest', (request, reply, done) => {
-    const policy = request.url.startsWith(API_PREFIX) ? "default-src 'none'" : PAGE_POLICY;
-    reply.headers(headers).header('content-security-policy', policy);
+    reply.headers(headers).headers(request.url.startsWith(API_PREFIX) ? API_HEADERS : PAGE_HEADERS);
     // A load balancer checks health without going through itself.
     const isPlain =
       settings.TRUSTED_PROXY && request.protocol !== 'https' && !request.url.startsWith(HEALTH_PATH);
