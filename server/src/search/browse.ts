@@ -7,13 +7,14 @@ import { z } from 'zod';
 
 import { listingOnOffer } from '../access/listings';
 import type { Viewer } from '../access/viewer';
-import { loadOnOffer } from '../listings/on-offer';
+import { loadKept, loadOnOffer } from '../listings/on-offer';
 import { NEWEST_FIRST, strangerStamp } from '../listings/queries';
 import type { Context } from '../platform/context';
 import { decodeCursor, encodeCursor, pageTemplate } from '../platform/paging';
 import { auctionMoves } from './auction-moves';
-import { closedTo, findListings, type Found } from './find';
+import { closedTo, findListings } from './find';
 import { isByPrice, orderingOf } from './orderings';
+import type { Found } from './plans';
 import { readTerms } from './terms';
 
 const NOTHING: Page<Listing> = { items: [], nextCursor: null };
@@ -59,9 +60,9 @@ async function searchedPage(context: Context, viewer: Viewer, query: MarketQuery
 
   const found = await findListings(db, viewer, { filters: query, sort, terms, after, count: limit + 1 });
   const last = found.length > limit ? found[limit - 1] : undefined;
-  const wanted = found.slice(0, limit).map((match) => ({ id: match.listing_id }));
+  const ids = found.slice(0, limit).map((match) => match.listing_id);
   return {
-    items: await loadOnOffer(context, viewer, wanted),
+    items: await loadOnOffer(db, viewer, ids),
     nextCursor: last
       ? encodeCursor([sort, Number(last.key), last.listing_id, last.as_of, last.gathered, terms?.typos ?? []])
       : null,
@@ -78,5 +79,5 @@ export async function browseMarket(
   if (!plain) return searchedPage(context, viewer, query);
   const { category, type } = query;
   const { items, nextCursor } = await newestPage(context.db, viewer, { category, type }, query);
-  return { items: await loadOnOffer(context, viewer, items), nextCursor };
+  return { items: await loadKept(context, viewer, items), nextCursor };
 }
