@@ -14,9 +14,12 @@ import type { Viewer } from '../access/viewer';
 import { logAction } from '../moderation/log';
 import { conflict, forbidden, invalid, notFound } from '../platform/http/failure';
 import type { Tx } from '../platform/transaction';
+import { upheldAgainst } from '../reports/verdict';
 import { applyStep } from './apply-step';
 import { IN_TOUCH, lockOrders } from './queries';
 import type { StoredOrder } from './tables';
+
+const TAKEN_DOWN = sql<boolean>`exists (select from reports where ${upheldAgainst(sql.ref('orders.listing_id'))})`;
 
 interface LockedOrder extends StoredOrder {
   in_touch: boolean;
@@ -60,9 +63,7 @@ export async function moveOrders(tx: Tx, viewer: Viewer, ids: readonly string[],
   const orders = await lockOrders(tx.db)
     .select([
       IN_TOUCH.as('in_touch'),
-      sql<boolean>`exists (select from reports where target_id = orders.listing_id and status = 'actioned')`.as(
-        'taken_down',
-      ),
+      TAKEN_DOWN.as('taken_down'),
       sql<boolean>`exists (select from listings where id = orders.listing_id and adults_only)`.as(
         'adult_goods',
       ),

@@ -1,5 +1,6 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
+import type { Condition } from '../access/members';
 import { verdictVisible } from '../access/reports';
 import type { Viewer } from '../access/viewer';
 import type { Db } from '../platform/database/tables';
@@ -10,6 +11,10 @@ const REASON = sql<string | null>`(
   order by created_at desc limit 1
 )`;
 
+export function upheldAgainst(targetId: string | RawBuilder<unknown>): Condition {
+  return sql`reports.target_id = ${targetId} and reports.status = 'actioned'`;
+}
+
 /** Kept apart from the content itself, so that no list pays for what so few of its rows need. */
 export async function loadVerdict(
   db: Db,
@@ -19,8 +24,7 @@ export async function loadVerdict(
   const upheld = await db
     .selectFrom('reports')
     .select(REASON.as('reason'))
-    .where('target_id', '=', targetId)
-    .where('status', '=', 'actioned')
+    .where(upheldAgainst(targetId))
     .where(verdictVisible(viewer))
     .limit(1)
     .executeTakeFirst();
