@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { listingEndpoints } from '@social-commerce/domain/listings/endpoints';
 
 import { choosePhotos, expect, expectAccessible, screenshot, test } from './support/test';
@@ -99,12 +100,7 @@ test('a teen without a store names one first, and is told why auctions are missi
   await expect(page).toHaveURL(/\/listings\//);
 });
 
-test('a seller whose answer was lost can update the earlier try, even after a restart', async ({
-  server,
-  openAs,
-}) => {
-  const seller = await server.member();
-  const page = await openAs(seller, '/sell');
+async function publishWithoutAnswer(page: Page) {
   await page.getByRole('textbox', { name: 'Store name' }).fill('Book nook');
   await page.getByRole('button', { name: 'Open store' }).click();
   await page.getByRole('radio', { name: 'Free' }).click();
@@ -123,6 +119,16 @@ test('a seller whose answer was lost can update the earlier try, even after a re
     page.waitForEvent('requestfailed', (request) => request.method() === 'POST'),
     publish.click(),
   ]);
+  return publish;
+}
+
+test('a seller whose answer was lost can update the earlier try, even after a restart', async ({
+  server,
+  openAs,
+}) => {
+  const seller = await server.member();
+  const page = await openAs(seller, '/sell');
+  const publish = await publishWithoutAnswer(page);
 
   await page.reload();
   await page.getByRole('textbox', { name: 'Title' }).fill('School atlas');
@@ -133,4 +139,18 @@ test('a seller whose answer was lost can update the earlier try, even after a re
   expect((await seller.call(listingEndpoints.mine, { query: {} })).items).toMatchObject([
     { title: 'School atlas' },
   ]);
+});
+
+test('a draft whose earlier try has been removed can be published afresh', async ({ server, openAs }) => {
+  const seller = await server.member();
+  const mine = async () => (await seller.call(listingEndpoints.mine, { query: {} })).items;
+  const page = await openAs(seller, '/sell');
+  const publish = await publishWithoutAnswer(page);
+  for (const { id } of await mine()) await seller.call(listingEndpoints.remove, { params: { id } });
+
+  await publish.click();
+  await expect(page.getByText('has since been removed').first()).toBeVisible();
+  await publish.click();
+  await expect(page).toHaveURL(/\/listings\//);
+  expect(await mine()).toMatchObject([{ title: 'Atlas', status: 'active' }]);
 });
