@@ -65,7 +65,6 @@ export default defineConfig(
     ['**/server/**', '**/app/**', '@/*', '@social-commerce/*', 'node:*', 'react*', 'kysely', 'fastify'],
     'The domain does no I/O, and knows neither the server nor the app.',
   ),
-  { files: ['app/jest/*.js'], languageOptions: { globals: { jest: 'readonly' } } },
   forbidImports(
     ['server/**'],
     ['**/app/**', '@/*', '@social-commerce/app'],

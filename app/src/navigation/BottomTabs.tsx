@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { tabLayout } from './layouts';
 import { tabRoutes } from './routes';
 import { screenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
-import { tabLayout } from './tabLayout';
 import type { TabParamList } from './types';
 
 const Tabs = createBottomTabNavigator<TabParamList>();

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { BottomTabs } from './BottomTabs';
+import { stackLayout } from './layouts';
 import { memberRoutes, suspendedRoutes, visitorRoutes } from './routes';
 import { screenLayout } from './screenLayout';
 import type { RootStackParamList } from './types';
@@ -14,7 +15,7 @@ const ROUTES = { member: memberRoutes, suspended: suspendedRoutes, visitor: visi
 
 export function RootStack({ standing }: { standing: keyof typeof ROUTES }): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
+    <Stack.Navigator screenOptions={{ headerShown: false }} layout={stackLayout} screenLayout={screenLayout}>
       <Stack.Group navigationKey={standing}>
         {standing === 'member' && <Stack.Screen name="Tabs" component={BottomTabs} />}
         {ROUTES[standing].map(({ name, component, modal }) => (

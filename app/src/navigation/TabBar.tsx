@@ -1,10 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { tabRoutes } from './routes';
 import { TabBarItem } from './TabBarItem';
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({ state, navigation }: Pick<BottomTabBarProps, 'state' | 'navigation'>): ReactElement {
+  const insets = useSafeAreaInsets();
   const open = useCallback(
     (name: string): void => {
       // Lists listen for this, and scroll to the top when their own tab is pressed again.

@@ -1,8 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { Tappable } from '@/platform/Tappable';
 import type { TabName, TabRoute } from './types';
 
 const ICONS: Record<TabName, IconName> = {
@@ -30,7 +31,7 @@ export const TabBarItem = memo(function TabBarItem({
   const unread = useUnreadCount();
   const tone = selected ? 'accent' : 'secondary';
   return (
-    <Pressable
+    <Tappable
       role="tab"
       aria-selected={selected}
       aria-label={unread > 0 ? `${name}, ${unread} unread` : name}
@@ -50,6 +51,6 @@ export const TabBarItem = memo(function TabBarItem({
       >
         {name}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 });

@@ -1,15 +1,14 @@
 /*
- * In a browser, a covered screen or tab is hidden with `display: none`. A list there measures its rows as 0 high,
- * so it mounts them all and fetches every page. This hides the screen and keeps its layout.
- * It changes no inherited property, or each tap that covers or uncovers a screen would restyle all of it.
+ * Under `display: none` a list measures its rows as 0 high, so it mounts them all and fetches every page. This hides a
+ * screen and keeps its layout. It changes no inherited property, which would restyle all of the screen at each tap.
  */
-[aria-hidden='true'][style*='display: none'] {
-  display: flex !important;
+.covered-screen {
   content-visibility: hidden;
+  z-index: -1;
 }
 
 @supports not (content-visibility: hidden) {
-  [aria-hidden='true'][style*='display: none'] {
+  .covered-screen {
     visibility: hidden;
   }
 }

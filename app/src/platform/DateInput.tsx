@@ -2,12 +2,13 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, Platform, Pressable } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { classes } from '@/lib/classes';
 import { useTheme } from '@/theme/useTheme';
+import { Tappable } from './Tappable';
 
 export interface DateInputProps {
   label: string;
@@ -41,7 +42,7 @@ export function DateInput({ label, value, onChange, invalid }: DateInputProps): 
 
   return (
     <>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={label}
         aria-valuetext={text}
@@ -53,7 +54,7 @@ export function DateInput({ label, value, onChange, invalid }: DateInputProps): 
       >
         <Text tone={value ? 'primary' : 'secondary'}>{text}</Text>
         <Icon name="calendar-today" size={20} color="secondary" />
-      </Pressable>
+      </Tappable>
       {wheelOpen && <DateTimePicker {...picker} themeVariant={scheme} />}
     </>
   );

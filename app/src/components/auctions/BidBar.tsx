@@ -1,24 +1,18 @@
 import type { AuctionListing } from '@social-commerce/domain/listings/schemas';
 import { formatMoney } from '@social-commerce/domain/money/amount';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useOnline } from '@/hooks/useOnline';
-import { useAppSelector } from '@/redux/hooks';
 
 import { standingMaximum } from './bidAmounts';
-import { BidForm } from './BidForm';
+import { BidButton } from './BidButton';
 import { Figure } from './Figure';
 import { WatchButton } from './WatchButton';
 
 export function BidBar({ auction, timeIsUp }: { auction: AuctionListing; timeIsUp: boolean }): ReactElement {
   const online = useOnline();
-  const [open, setOpen] = useState(false);
-  // Until it is known whether the last bid leads, another could raise the bidder's own price.
-  const unsure = useAppSelector((state) => state.sentBids[auction.id]?.fate === 'unknown');
   const maximum = standingMaximum(auction);
   const label = maximum === null ? 'Minimum bid' : 'Your maximum';
   return (
@@ -30,18 +24,8 @@ export function BidBar({ auction, timeIsUp }: { auction: AuctionListing; timeIsU
       </Figure>
       <View className="grow flex-row items-center justify-end gap-2">
         <WatchButton listingId={auction.id} />
-        <Button
-          label={maximum === null ? 'Bid' : 'Change'}
-          accessibilityLabel={maximum === null ? undefined : 'Change your maximum'}
-          icon="gavel"
-          className="max-w-44 grow"
-          disabled={!online || unsure || timeIsUp}
-          onPress={() => setOpen(true)}
-        />
+        <BidButton auction={auction} timeIsUp={timeIsUp} />
       </View>
-      <Sheet open={open} onClose={() => setOpen(false)} title="Place a bid">
-        <BidForm auction={auction} timeIsUp={timeIsUp} onDone={() => setOpen(false)} />
-      </Sheet>
     </View>
   );
 }

@@ -2,12 +2,13 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Message, SharedCard } from '@social-commerce/domain/chat/schemas';
 import { thumbnailUrl } from '@social-commerce/domain/media/schemas';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { offerLabel } from '@/components/market/priceLabel';
 import { Icon } from '@/components/ui/Icon';
 import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
+import { Tappable } from '@/platform/Tappable';
 
 const LOOKS = {
   post: { screen: 'Post', icon: 'article' },
@@ -38,7 +39,7 @@ export function SharedItemCard({
   }
   const { screen, icon } = LOOKS[type];
   return (
-    <Pressable
+    <Tappable
       role="link"
       onPress={() => navigation.dispatch(StackActions.push(screen, { id: card.id }))}
       className={`${FRAME} active:opacity-70`}
@@ -61,6 +62,6 @@ export function SharedItemCard({
           </Text>
         )}
       </View>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Thread } from '@social-commerce/domain/chat/schemas';
 import { thumbnailUrl } from '@social-commerce/domain/media/schemas';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { serverNow } from '@/api/serverClock';
 import { Avatar } from '@/components/ui/Avatar';
@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { useMe } from '@/hooks/useSession';
 import { formatAgo } from '@/lib/dates';
+import { Tappable } from '@/platform/Tappable';
 import { useAppSelector } from '@/redux/hooks';
 
 import { threadPreview } from './threadPreview';
@@ -25,7 +26,7 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
   const when = formatAgo(thread.lastMessageAt, serverNow());
   const about = order && `${order.role === 'buyer' ? 'Buying' : 'Selling'} · ${order.title}`;
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={[peer.displayName, about, unread > 0 && `${unread} unread`, preview, when]
         .filter(Boolean)
@@ -66,6 +67,6 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
           </View>
         )}
       </View>
-    </Pressable>
+    </Tappable>
   );
 }

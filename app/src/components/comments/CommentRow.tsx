@@ -1,6 +1,6 @@
 import type { Comment } from '@social-commerce/domain/comments/schemas';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useRemoveCommentMutation } from '@/api/comments';
 import { Byline } from '@/components/posts/Byline';
@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useMe } from '@/hooks/useSession';
 import { classes } from '@/lib/classes';
+import { Tappable } from '@/platform/Tappable';
 
 export function CommentRow({ comment, onReply }: { comment: Comment; onReply?: () => void }): ReactElement {
   const [remove] = useAction(useRemoveCommentMutation(), { success: 'Comment deleted' });
@@ -34,7 +35,7 @@ export function CommentRow({ comment, onReply }: { comment: Comment; onReply?: (
         {comment.hidden && <HiddenTag id={comment.id} />}
         <Text selectable>{comment.text}</Text>
         {onReply && (
-          <Pressable
+          <Tappable
             role="button"
             aria-label={`Reply to ${author.displayName}`}
             onPress={() => onReply()}
@@ -43,7 +44,7 @@ export function CommentRow({ comment, onReply }: { comment: Comment; onReply?: (
             <Text variant="small" tone="secondary" className="font-semibold">
               Reply
             </Text>
-          </Pressable>
+          </Tappable>
         )}
       </View>
     </View>

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { offerLabel } from '@/components/market/priceLabel';
 import { Text } from '@/components/ui/Text';
 import { classes } from '@/lib/classes';
+import { Tappable } from '@/platform/Tappable';
 
 import type { Cluster } from './clusters';
 
@@ -13,7 +14,7 @@ export function ClusterMarker({ cluster, onPress }: { cluster: Cluster; onPress:
   const only = listings.length === 1 ? listings[0] : undefined;
   const price = only && (only.type === 'trade' ? 'Trade' : offerLabel(only).replace(/\.00$/, ''));
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={only ? `${only.title}, ${price}` : `${listings.length} listings`}
       onPress={onPress}
@@ -36,6 +37,6 @@ export function ClusterMarker({ cluster, onPress }: { cluster: Cluster; onPress:
           {price ?? listings.length}
         </Text>
       </View>
-    </Pressable>
+    </Tappable>
   );
 }

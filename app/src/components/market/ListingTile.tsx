@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { thumbnailUrl } from '@social-commerce/domain/media/schemas';
 import type { Listing } from '@social-commerce/domain/listings/schemas';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
 import { formatDistance } from '@/lib/places';
+import { Tappable } from '@/platform/Tappable';
 import { useAppSelector } from '@/redux/hooks';
 import { selectMarketPlace } from '@/redux/marketSlice';
 
@@ -18,7 +19,7 @@ export function ListingTile({ listing, children }: { listing: Listing; children:
   const place = useAppSelector(selectMarketPlace);
   const { location } = listing;
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={() => navigation.navigate('Listing', { id: listing.id })}
       className="gap-0.5 p-2 active:opacity-70"
@@ -39,6 +40,6 @@ export function ListingTile({ listing, children }: { listing: Listing; children:
         {place && location && `${formatDistance(place, location)} · `}
         {location?.label || listing.storeName}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }

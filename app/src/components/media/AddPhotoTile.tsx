@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { classes } from '@/lib/classes';
+import { Tappable } from '@/platform/Tappable';
 
 interface Props {
   icon: IconName;
@@ -14,7 +14,7 @@ interface Props {
 
 export function AddPhotoTile({ icon, label, disabled, onPress }: Props): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       disabled={disabled}
@@ -28,6 +28,6 @@ export function AddPhotoTile({ icon, label, disabled, onPress }: Props): ReactEl
       <Text variant="caption" className="text-center">
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { IconButton } from '@/components/ui/IconButton';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
+import { Tappable } from '@/platform/Tappable';
 
 import { AddPhotoTile } from './AddPhotoTile';
 import { PhotoPreview } from './PhotoPreview';
@@ -52,14 +53,14 @@ export function PhotosField({ label, max, value, onChange, fixed = [], hint, err
             <PhotoPreview key={photoKey(photo)} photo={photo} className="h-24 w-24 rounded-xl" />
           ) : (
             <View key={photoKey(photo)}>
-              <Pressable
+              <Tappable
                 role="button"
                 aria-label={`Photo ${index + 1} options`}
                 onPress={() => setMenu({ open: true, index })}
                 className="active:opacity-60"
               >
                 <PhotoPreview photo={photo} className="h-24 w-24 rounded-xl" />
-              </Pressable>
+              </Tappable>
               <View className="absolute right-0 top-0">
                 <View className="absolute inset-2 rounded-full bg-black/60" />
                 <IconButton

@@ -1,6 +1,6 @@
 import type { MemberNotification } from '@social-commerce/domain/notifications/schemas';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { serverNow } from '@/api/serverClock';
 import { Avatar } from '@/components/ui/Avatar';
@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { classes } from '@/lib/classes';
 import { formatAgo } from '@/lib/dates';
+import { Tappable } from '@/platform/Tappable';
 
 import { KIND_LOOKS } from './notificationKinds';
 
@@ -21,7 +22,7 @@ export function NotificationRow({ notification, onPress }: Props): ReactElement 
   const { icon, section } = KIND_LOOKS[kind];
   const when = formatAgo(createdAt, serverNow());
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={[!read && 'Unread', title, body, when].filter(Boolean).join(', ')}
       onPress={onPress}
@@ -45,6 +46,6 @@ export function NotificationRow({ notification, onPress }: Props): ReactElement 
         </Text>
       </View>
       {!read && <View className="mt-2 h-2.5 w-2.5 rounded-full bg-accent" />}
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { Tappable } from '@/platform/Tappable';
 
 interface Props {
   count: number;
@@ -11,13 +11,13 @@ interface Props {
 
 export function FollowCount({ count, noun, onPress }: Props): ReactElement {
   return (
-    <Pressable role="button" onPress={() => onPress()} className="min-h-11 justify-center active:opacity-60">
+    <Tappable role="button" onPress={() => onPress()} className="min-h-11 justify-center active:opacity-60">
       <Text variant="small" tone="secondary">
         <Text variant="small" tabular className="font-bold">
           {count.toLocaleString()}
         </Text>{' '}
         {noun}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }

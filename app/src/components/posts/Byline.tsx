@@ -1,12 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { MemberSummary } from '@social-commerce/domain/accounts/schemas';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { serverNow } from '@/api/serverClock';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
 import { formatAgo } from '@/lib/dates';
+import { Tappable } from '@/platform/Tappable';
 
 interface Props {
   author: MemberSummary;
@@ -22,7 +23,7 @@ interface Props {
 export function Byline({ author, createdAt, note, avatarSize = 40, overVideo = false }: Props): ReactElement {
   const navigation = useNavigation();
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={() => navigation.dispatch(StackActions.push('Profile', { id: author.id }))}
       className="min-h-11 flex-1 flex-row items-center gap-3 active:opacity-70"
@@ -36,6 +37,6 @@ export function Byline({ author, createdAt, note, avatarSize = 40, overVideo = f
           {[`@${author.handle}`, formatAgo(createdAt, serverNow()), note].filter(Boolean).join(' · ')}
         </Text>
       </View>
-    </Pressable>
+    </Tappable>
   );
 }

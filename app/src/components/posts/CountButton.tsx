@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 
 import { Icon, type IconColor, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { classes } from '@/lib/classes';
+import { Tappable } from '@/platform/Tappable';
 
 interface Props {
   icon: IconName;
@@ -18,7 +18,7 @@ interface Props {
 export function CountButton({ icon, label, caption, color, overVideo, onPress }: Props): ReactElement {
   const ink = overVideo ? 'white' : 'secondary';
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       onPress={() => onPress()}
@@ -33,6 +33,6 @@ export function CountButton({ icon, label, caption, color, overVideo, onPress }:
           {caption}
         </Text>
       ) : null}
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,9 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Post } from '@social-commerce/domain/posts/schemas';
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { Tappable } from '@/platform/Tappable';
 
 import { PhotoMosaic } from './PhotoMosaic';
 import { PostHeading } from './PostHeading';
@@ -23,7 +24,7 @@ export const PostCard = memo(function PostCard({
   return (
     <View role="article" className="mx-4 mt-3 overflow-hidden rounded-xl border border-divider bg-card">
       <PostHeading post={post} showGroup={showGroup} />
-      <Pressable
+      <Tappable
         role="button"
         accessibilityHint="Opens the post"
         onPress={open}
@@ -31,7 +32,7 @@ export const PostCard = memo(function PostCard({
       >
         {post.text ? <Text numberOfLines={LINES_IN_A_LIST}>{post.text}</Text> : null}
         {post.mediaUrls.length > 0 && <PhotoMosaic urls={post.mediaUrls} />}
-      </Pressable>
+      </Tappable>
       <View className="flex-row border-t border-divider">
         <Reactions item={post} onComment={open} />
       </View>

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Post } from '@social-commerce/domain/posts/schemas';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useRemovePostMutation } from '@/api/posts';
 import { HiddenNotice } from '@/components/reports/HiddenNotice';
 import { Tag } from '@/components/ui/Tag';
 import { useAction } from '@/hooks/useAction';
+import { Tappable } from '@/platform/Tappable';
 
 import { Byline } from './Byline';
 import { ContentMenu } from './ContentMenu';
@@ -44,7 +45,7 @@ export function PostHeading({ post, showGroup = true, onRemoved }: Props): React
         />
       </View>
       {group && showGroup && (
-        <Pressable
+        <Tappable
           role="button"
           aria-label={`Group: ${group.name}`}
           onPress={() => navigation.navigate('Group', { id: group.id })}
@@ -55,7 +56,7 @@ export function PostHeading({ post, showGroup = true, onRemoved }: Props): React
             icon={group.privacy === 'private' ? 'lock-outline' : 'groups'}
             label={group.name}
           />
-        </Pressable>
+        </Tappable>
       )}
       {post.hidden && (
         <View className="pr-3 pt-2">

@@ -1,6 +1,6 @@
 import type { Figures } from '@social-commerce/domain/promotions/schemas';
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { usePromotionResultsQuery } from '@/api/promotions';
 import { Loaded } from '@/components/lists/Loaded';
@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { classes } from '@/lib/classes';
 import { formatDay } from '@/lib/dates';
 import { shortCount } from '@/lib/plural';
+import { Tappable } from '@/platform/Tappable';
 
 const FIGURES: Record<keyof Figures, { label: string; meaning: string }> = {
   views: { label: 'Views', meaning: 'Times that half the card was on a screen for a second.' },
@@ -32,7 +33,7 @@ export function PromotionResults({ id }: { id: string }): ReactElement {
           <>
             <View role="radiogroup" aria-label="Figure to chart" className="flex-row flex-wrap gap-2">
               {NAMES.map((name) => (
-                <Pressable
+                <Tappable
                   key={name}
                   role="radio"
                   aria-checked={name === charted}
@@ -49,7 +50,7 @@ export function PromotionResults({ id }: { id: string }): ReactElement {
                   <Text variant="caption" tone="secondary">
                     {FIGURES[name].label}
                   </Text>
-                </Pressable>
+                </Tappable>
               ))}
             </View>
             <View className="gap-0.5">

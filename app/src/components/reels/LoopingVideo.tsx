@@ -1,11 +1,12 @@
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { startPlaying } from '@/platform/playback';
+import { Tappable } from '@/platform/Tappable';
 
 const FILL = { position: 'absolute', width: '100%', height: '100%' } as const;
 
@@ -36,7 +37,7 @@ export function LoopingVideo({ uri, fit = 'contain', muted = false, onRetry }: P
 
   if (status === 'error')
     return (
-      <Pressable
+      <Tappable
         role="button"
         disabled={!onRetry}
         onPress={() => onRetry?.()}
@@ -46,7 +47,7 @@ export function LoopingVideo({ uri, fit = 'contain', muted = false, onRetry }: P
         <Text variant="small" tone="white" className="text-center">
           {onRetry ? "This video didn't load. Tap to try again." : "This video can't be shown here."}
         </Text>
-      </Pressable>
+      </Tappable>
     );
   return (
     <>
@@ -60,7 +61,7 @@ export function LoopingVideo({ uri, fit = 'contain', muted = false, onRetry }: P
         surfaceType="textureView"
         style={FILL}
       />
-      <Pressable
+      <Tappable
         role="button"
         aria-label={isPlaying ? 'Pause' : 'Play'}
         onPress={() => (isPlaying ? player.pause() : startPlaying(player, view.current))}
@@ -72,7 +73,7 @@ export function LoopingVideo({ uri, fit = 'contain', muted = false, onRetry }: P
             <Icon name="play-arrow" size={40} color="white" />
           </View>
         )}
-      </Pressable>
+      </Tappable>
     </>
   );
 }

@@ -1,10 +1,11 @@
 import type { Reel } from '@social-commerce/domain/reels/schemas';
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Byline } from '@/components/posts/Byline';
 import { HiddenNotice } from '@/components/reports/HiddenNotice';
 import { Text } from '@/components/ui/Text';
+import { Tappable } from '@/platform/Tappable';
 
 export function ReelCaption({ reel }: { reel: Reel }): ReactElement {
   const [whole, setWhole] = useState(false);
@@ -15,7 +16,7 @@ export function ReelCaption({ reel }: { reel: Reel }): ReactElement {
       </View>
       {reel.hidden && <HiddenNotice id={reel.id} />}
       {reel.caption ? (
-        <Pressable
+        <Tappable
           role="button"
           aria-expanded={whole}
           hitSlop={12}
@@ -25,7 +26,7 @@ export function ReelCaption({ reel }: { reel: Reel }): ReactElement {
           <Text variant="small" tone="white" numberOfLines={whole ? 14 : 2}>
             {reel.caption}
           </Text>
-        </Pressable>
+        </Tappable>
       ) : null}
     </View>
   );

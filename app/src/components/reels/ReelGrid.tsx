@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable } from 'react-native';
 
 import { useMemberReelsInfiniteQuery } from '@/api/reels';
 import { formatCountdown } from '@/components/auctions/countdown';
@@ -9,6 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Picture } from '@/components/ui/Picture';
 import { Tag } from '@/components/ui/Tag';
 import { useMe } from '@/hooks/useSession';
+import { Tappable } from '@/platform/Tappable';
 
 /** One member's reels, as covers. */
 export function ReelGrid({ userId, header }: { userId: string; header?: ReactNode }): ReactElement {
@@ -20,7 +20,7 @@ export function ReelGrid({ userId, header }: { userId: string; header?: ReactNod
       header={header}
       columns={3}
       renderItem={(reel) => (
-        <Pressable
+        <Tappable
           role="button"
           aria-label={`Reel: ${reel.caption || 'no caption'}${reel.hidden ? ', hidden' : ''}`}
           onPress={() => navigation.dispatch(StackActions.push('Reel', { id: reel.id }))}
@@ -34,7 +34,7 @@ export function ReelGrid({ userId, header }: { userId: string; header?: ReactNod
               className="absolute bottom-1 left-1"
             />
           </Picture>
-        </Pressable>
+        </Tappable>
       )}
       empty={
         <EmptyState

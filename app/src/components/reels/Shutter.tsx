@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { classes } from '@/lib/classes';
+import { Tappable } from '@/platform/Tappable';
 
 interface Props {
   recording: boolean;
@@ -11,7 +12,7 @@ interface Props {
 
 export function Shutter({ recording, disabled, onPress }: Props): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={recording ? 'Stop recording' : 'Start recording'}
       disabled={disabled}
@@ -22,6 +23,6 @@ export function Shutter({ recording, disabled, onPress }: Props): ReactElement {
       )}
     >
       <View className={classes('bg-danger', recording ? 'h-8 w-8 rounded-lg' : 'h-16 w-16 rounded-full')} />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { classes } from '@/lib/classes';
+import { Tappable } from '@/platform/Tappable';
 
 interface Props {
   onPress: (() => void) | undefined;
@@ -13,8 +14,8 @@ interface Props {
 export function AdArea({ onPress, className, children }: Props): ReactElement {
   if (!onPress) return <View className={classes('min-h-11', className)}>{children}</View>;
   return (
-    <Pressable role="button" onPress={onPress} className={classes('min-h-11 active:opacity-70', className)}>
+    <Tappable role="button" onPress={onPress} className={classes('min-h-11 active:opacity-70', className)}>
       {children}
-    </Pressable>
+    </Tappable>
   );
 }

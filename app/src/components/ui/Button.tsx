@@ -1,7 +1,8 @@
 import { cva } from 'class-variance-authority';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { classes } from '@/lib/classes';
+import { Tappable } from '@/platform/Tappable';
 import { useTheme } from '@/theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -57,7 +58,7 @@ export function Button({
   const { colors } = useTheme();
   const tone = LABEL_TONES[variant];
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={accessibilityLabel}
       aria-busy={loading}
@@ -74,6 +75,6 @@ export function Button({
       >
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { classes } from '@/lib/classes';
+import { Tappable } from '@/platform/Tappable';
 
 interface Props {
   /** Makes the whole card one button, so it must then hold no other. */
@@ -14,12 +15,12 @@ const CARD = 'gap-2 overflow-hidden rounded-xl border border-divider bg-card p-4
 export function Card({ onPress, className, children }: Props): ReactElement {
   if (!onPress) return <View className={classes(CARD, className)}>{children}</View>;
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={() => onPress()}
       className={classes(CARD, 'active:opacity-70', className)}
     >
       {children}
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { classes } from '@/lib/classes';
+import { Tappable } from '@/platform/Tappable';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -23,7 +24,7 @@ export function Chip({
 }: Props): ReactElement {
   const tone = selected ? 'white' : 'primary';
   return (
-    <Pressable
+    <Tappable
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       disabled={disabled}
@@ -44,6 +45,6 @@ export function Chip({
           {label}
         </Text>
       </View>
-    </Pressable>
+    </Tappable>
   );
 }

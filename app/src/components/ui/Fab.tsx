@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Tappable } from '@/platform/Tappable';
 import { Icon, type IconName } from './Icon';
 
 interface Props {
@@ -11,13 +11,13 @@ interface Props {
 /** Floats over a screen's content. A list beneath it needs 88 points of padding at its end. */
 export function Fab({ label, onPress, icon = 'add' }: Props): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       onPress={() => onPress()}
       className="absolute bottom-4 right-4 h-14 w-14 items-center justify-center rounded-full bg-accent active:opacity-80"
     >
       <Icon name={icon} size={28} color="white" />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,7 +1,7 @@
 import { cva } from 'class-variance-authority';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { classes } from '@/lib/classes';
+import { Tappable } from '@/platform/Tappable';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconColor, type IconName } from './Icon';
 
@@ -35,7 +35,7 @@ export function IconButton({
   className,
 }: Props): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={unread > 0 ? `${label}, ${unread} unread` : label}
       disabled={disabled}
@@ -44,6 +44,6 @@ export function IconButton({
     >
       <Icon name={icon} color={color} size={quiet ? 16 : undefined} />
       <CountBadge count={unread} className="absolute right-0 top-0" />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { classes } from '@/lib/classes';
+import { Tappable } from '@/platform/Tappable';
 import { Caption } from './Caption';
 import { Icon, type IconName } from './Icon';
 
@@ -24,7 +24,7 @@ export function OptionCard({
 }: Props): ReactElement {
   const color = selected ? 'accent' : 'secondary';
   return (
-    <Pressable
+    <Tappable
       role="radio"
       aria-checked={selected}
       disabled={disabled}
@@ -40,6 +40,6 @@ export function OptionCard({
         name={disabled ? 'lock-outline' : selected ? 'radio-button-checked' : 'radio-button-unchecked'}
         color={color}
       />
-    </Pressable>
+    </Tappable>
   );
 }

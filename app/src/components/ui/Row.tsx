@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { classes } from '@/lib/classes';
+import { Tappable } from '@/platform/Tappable';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -59,13 +60,13 @@ export function Row({
   return (
     <View className={classes('flex-row flex-wrap items-center gap-x-2 px-4', className)}>
       {onPress ? (
-        <Pressable
+        <Tappable
           role="button"
           onPress={() => onPress()}
           className={classes(bodyClasses, 'active:opacity-60')}
         >
           {body}
-        </Pressable>
+        </Tappable>
       ) : (
         <View className={bodyClasses}>{body}</View>
       )}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { plural } from '@/lib/plural';
+import { Tappable } from '@/platform/Tappable';
 import { Icon, type IconName } from './Icon';
 
 interface Props {
@@ -35,7 +36,7 @@ export function StarRating({ value, onChange, size = onChange ? 36 : 16 }: Props
   return (
     <View role="radiogroup" aria-label="Rating" className="flex-row">
       {STARS.map((star) => (
-        <Pressable
+        <Tappable
           key={star}
           role="radio"
           aria-label={plural(star, 'star')}
@@ -44,7 +45,7 @@ export function StarRating({ value, onChange, size = onChange ? 36 : 16 }: Props
           className="h-12 w-12 items-center justify-center active:opacity-60"
         >
           <Icon name={starIcon(value - star + 1)} size={size} color="star" />
-        </Pressable>
+        </Tappable>
       ))}
     </View>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import { classes } from '@/lib/classes';
+import { Tappable } from '@/platform/Tappable';
 
 export interface ToggleProps {
   label: string;
@@ -26,7 +26,7 @@ export function Toggle({
   children,
 }: Props): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role={role}
       aria-checked={value}
       disabled={disabled}
@@ -34,6 +34,6 @@ export function Toggle({
       className={classes('min-h-11 flex-row items-center gap-3 py-1 active:opacity-70', className)}
     >
       {children}
-    </Pressable>
+    </Tappable>
   );
 }

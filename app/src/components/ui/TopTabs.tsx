@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Pressable, ScrollView, View, type LayoutRectangle } from 'react-native';
+import { ScrollView, View, type LayoutRectangle } from 'react-native';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { classes } from '@/lib/classes';
+import { Tappable } from '@/platform/Tappable';
 import { Text } from './Text';
 
 interface Props<Value extends string> {
@@ -34,7 +35,7 @@ export function TopTabs<Value extends string>({
   const row = (
     <View role="tablist" className="grow flex-row">
       {tabs.map((tab) => (
-        <Pressable
+        <Tappable
           key={tab.value}
           role="tab"
           aria-selected={tab.value === value}
@@ -55,7 +56,7 @@ export function TopTabs<Value extends string>({
           </Text>
           {tab.waiting && <View className="absolute right-1.5 top-2.5 h-2 w-2 rounded-full bg-danger" />}
           <View className={classes('h-1 w-8 rounded-full', tab.value === value && 'bg-accent')} />
-        </Pressable>
+        </Tappable>
       ))}
     </View>
   );

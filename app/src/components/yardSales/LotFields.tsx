@@ -1,6 +1,6 @@
 import { readTypedAmount } from '@social-commerce/domain/money/typed-amount';
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AddPhotoTile } from '@/components/media/AddPhotoTile';
 import { PhotoPreview } from '@/components/media/PhotoPreview';
@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useConfirm } from '@/hooks/useConfirm';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
+import { Tappable } from '@/platform/Tappable';
 import type { DraftLot } from '@/redux/yardSaleDraftSlice';
 
 interface Props {
@@ -70,7 +71,7 @@ export const LotFields = memo(function LotFields({
       </View>
       <View className="flex-row items-start gap-3">
         {lot.photo ? (
-          <Pressable
+          <Tappable
             role="button"
             aria-label="Change photo"
             disabled={picking}
@@ -78,7 +79,7 @@ export const LotFields = memo(function LotFields({
             className="active:opacity-70"
           >
             <PhotoPreview photo={lot.photo} className="h-24 w-24 rounded-xl" />
-          </Pressable>
+          </Tappable>
         ) : (
           <AddPhotoTile
             icon="add-photo-alternate"
