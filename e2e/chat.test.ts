@@ -123,7 +123,8 @@ test('a teen shares a listing, and thinks again before sending a phone number', 
   await button(page, 'New message').click();
   await page.getByRole('searchbox', { name: 'Search people' }).fill('dottin');
   await button(page, /Dee Dottin.*@/).click();
-  await expect(page.getByRole('link', { name: /Mahogany chair/ })).toBeVisible();
+  const shared = button(page, /Mahogany chair/);
+  await expect(shared).toBeVisible();
   await write(page, 'Call me on 555 0123');
   await expect(page.getByRole('dialog', { name: 'Think again before you send' })).toBeVisible();
   await screenshot(page, 'think-again');
@@ -135,6 +136,8 @@ test('a teen shares a listing, and thinks again before sending a phone number', 
   await expect
     .poll(async () => textsIn(seller, (await inboxOf(seller))[0]!.id))
     .toEqual([null, 'Can we meet at the library?']);
+  await shared.press('Enter');
+  await expect(page).toHaveURL(/\/listings\//);
 });
 
 test('a notification reaches the device and the list, and opens its screen', async ({ server, openAs }) => {

@@ -15,7 +15,7 @@ test('offline, a message is queued and later delivered, and the Bid button is di
   const page = await openAs(ann, `/chats/${id}`);
   const bid = page.getByRole('button', { name: 'Bid', exact: true });
   const back = page.getByRole('button', { name: 'Back' });
-  await page.getByRole('link', { name: /Mahogany chair/ }).click();
+  await page.getByRole('button', { name: /Mahogany chair/ }).click();
   await expect(bid).toBeEnabled();
 
   await page.context().setOffline(true);

@@ -40,7 +40,7 @@ export function SharedItemCard({
   const { screen, icon } = LOOKS[type];
   return (
     <Tappable
-      role="link"
+      role="button"
       onPress={() => navigation.dispatch(StackActions.push(screen, { id: card.id }))}
       className={`${FRAME} active:opacity-70`}
     >
