@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { accountEndpoints } from '@social-commerce/domain/accounts/endpoints';
 
 import { expect, expectAccessible, test } from './support/test';
 
@@ -9,6 +10,17 @@ async function reloadedAs(page: Page) {
   await page.reload();
   await answered;
   return page.evaluate(() => sessionStorage.getItem('member'));
+}
+
+function isCached(page: Page, url: string) {
+  return page.evaluate(
+    (url) =>
+      fetch(url, { cache: 'only-if-cached', mode: 'same-origin' }).then(
+        ({ ok }) => ok,
+        () => false,
+      ),
+    url,
+  );
 }
 
 test('a sign-in survives a typo, an expired token and a second tab', async ({ server, openAs }) => {
@@ -42,29 +54,26 @@ test('a member who is already signed in opens straight into the app', async ({ s
   await expect(page.getByRole('button', { name: 'Sign in' })).toHaveCount(0);
 });
 
-test("the browser's cache never holds a member's answers, and loses their photos at sign-out", async ({
+test("a browser's cache holds none of a member's answers, and loses their photos when the sign-in ends", async ({
   server,
   openAs,
 }) => {
   const ann = await server.member();
   const photo = (await ann.upload()).url;
-  const page = await openAs(ann, '/settings');
-  const isCached = (url: string) =>
-    page.evaluate(
-      (url) =>
-        fetch(url, { cache: 'only-if-cached', mode: 'same-origin' }).then(
-          ({ ok }) => ok,
-          () => false,
-        ),
-      url,
-    );
+  const [leaving, lapsing] = await Promise.all([openAs(ann, '/settings'), openAs(ann)]);
+  for (const page of [leaving, lapsing]) {
+    await reloadedAs(page);
+    await page.evaluate(async (url) => void (await (await fetch(url)).blob()), photo);
+    expect(await isCached(page, photo)).toBe(true);
+    expect(await isCached(page, '/api/v1/me')).toBe(false);
+  }
 
-  await reloadedAs(page);
-  await page.evaluate(async (url) => void (await (await fetch(url)).blob()), photo);
-  expect(await isCached(photo)).toBe(true);
-  expect.soft(await isCached('/api/v1/me')).toBe(false);
+  await leaving.getByRole('button', { name: 'Sign out' }).click();
+  await leaving.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect.poll(() => isCached(leaving, photo)).toBe(false);
 
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-  await expect.poll(() => isCached(photo)).toBe(false);
+  await ann.call(accountEndpoints.changePassword, {
+    body: { currentPassword: ann.password, newPassword: 'flying fish and cou-cou' },
+  });
+  await expect.poll(() => isCached(lapsing, photo)).toBe(false);
 });

@@ -57,7 +57,7 @@ afterEach(async () => {
 
 test('after a lapsed sign-in, drafts wait for their author and nobody else sees them', async () => {
   await leaveDraftAndCache('ann');
-  endSession();
+  await endSession();
 
   await signIn('ben');
   expect(draft()).toBe('');

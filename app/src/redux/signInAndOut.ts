@@ -23,26 +23,24 @@ export async function beginSession({ user, accessToken, refreshToken }: SignedIn
   store.dispatch(signedIn(user));
 }
 
-/** Returns to sign-in. Drafts and queues stay on the device for the same member's next sign-in. */
-export function endSession(): void {
+/** Returns to sign-in at once. Drafts and queues stay on the device for the same member's next sign-in. */
+export async function endSession(): Promise<void> {
   if (!store.getState().session.me) return;
+  const credentials = readCredentials();
   void memberStorage.removeItem(cachePersistence.key);
   saveCredentials(null);
   store.dispatch(signedOut());
   store.dispatch(api.util.resetApiState());
-  // Photos from chats and private groups are cached apart from the answers that name them.
-  void Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  // Photos from chats and private groups are cached apart from the answers that name them. A browser drops its own
+  // only on the server's answer. If the server can't be told, the token is gone from here and lapses there.
+  await Promise.allSettled([
+    Image.clearMemoryCache(),
+    Image.clearDiskCache(),
+    credentials && call(accountEndpoints.signOut, { body: { refreshToken: credentials.refreshToken } }),
+  ]);
 }
 
-/** Signs out and leaves nothing of the member on the device. It works offline too. */
+/** Ends the sign-in, and discards the member's drafts and queues too. It works offline. */
 export async function signOut(): Promise<void> {
-  const credentials = readCredentials();
-  const cleared = Promise.all([memberStorage.removeItem(memberPersistence.key), discardAllFiles()]);
-  endSession();
-  await cleared;
-  if (!credentials) return;
-  // If the server can't be told, the token is gone from here and lapses there.
-  await call(accountEndpoints.signOut, { body: { refreshToken: credentials.refreshToken } }).catch(
-    () => undefined,
-  );
+  await Promise.all([memberStorage.removeItem(memberPersistence.key), discardAllFiles(), endSession()]);
 }
