@@ -1,26 +1,23 @@
-import type { KeyboardEvent, ReactElement } from 'react';
-import { TouchableWithoutFeedback, View } from 'react-native';
+import type { MouseEvent, ReactElement } from 'react';
 
 import type { TappableProps } from './Tappable';
+import './tappable.css';
 
-const CURSOR = { cursor: 'pointer', touchAction: 'manipulation' } as const;
-// React Native for the web answers Space on buttons alone.
-const CHOSEN_BY_SPACE: TappableProps['role'][] = ['checkbox', 'switch', 'radio', 'tab'];
-
-/** `Pressable` renders again at each press, release, hover and change of focus, which a browser's CSS shows by itself. */
-export function Tappable({ onPress, disabled, style, ...view }: TappableProps): ReactElement {
-  function onKeyDownCapture(event: KeyboardEvent): void {
-    if (event.key !== ' ' || event.target !== event.currentTarget) return;
-    event.preventDefault();
-    if (!event.repeat && !disabled) onPress?.();
+/**
+ * `Pressable` follows each press, hover and change of focus in script, and answers Space for one role only.
+ * A browser's own button does all of that by itself.
+ */
+export function Tappable({
+  onPress,
+  className,
+  accessibilityHint,
+  hitSlop,
+  ...button
+}: TappableProps): ReactElement {
+  function press(event: MouseEvent): void {
+    // Whatever lies around the button, such as a map, was not pressed.
+    event.stopPropagation();
+    onPress?.();
   }
-  return (
-    <TouchableWithoutFeedback onPress={onPress} disabled={disabled}>
-      <View
-        {...view}
-        {...(CHOSEN_BY_SPACE.includes(view.role) && { onKeyDownCapture })}
-        style={disabled ? style : [CURSOR, style]}
-      />
-    </TouchableWithoutFeedback>
-  );
+  return <button {...button} type="button" onClick={press} className={`tappable ${className}`} />;
 }

@@ -1,12 +1,13 @@
 import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { navigationRef } from '@/navigation/navigationRef';
 
 /**
  * Lets a browser paint its answer to a tap before it builds something large, and then builds that in slices.
- * A phone paints on a thread of its own, so it has no need to wait.
+ * A phone paints on a thread of its own, and the screen that the app opens on has no tap to answer, so neither waits.
  */
 export function AfterFirstFrame({ children }: { children: ReactNode }): ReactNode {
-  const [painted, setPainted] = useState(Platform.OS !== 'web');
+  const [painted, setPainted] = useState(() => Platform.OS !== 'web' || !navigationRef.isReady());
   useEffect(() => {
     const frame = requestAnimationFrame(() => startTransition(() => setPainted(true)));
     return () => cancelAnimationFrame(frame);

@@ -35,28 +35,32 @@ export function TopTabs<Value extends string>({
   const row = (
     <View role="tablist" className="grow flex-row">
       {tabs.map((tab) => (
-        <Tappable
+        <View
           key={tab.value}
-          role="tab"
-          aria-selected={tab.value === value}
-          aria-label={tab.waiting ? `${tab.label}, work waiting` : undefined}
-          onPress={() => onChange(tab.value)}
           onLayout={scrollable ? (event) => measure(tab.value, event.nativeEvent.layout) : undefined}
-          className={classes(
-            'min-h-12 items-center justify-end gap-2 pt-3 active:opacity-60',
-            scrollable ? 'grow px-4' : 'flex-1 px-1',
-          )}
+          className={scrollable ? 'grow' : 'flex-1'}
         >
-          <Text
-            tone={tab.value === value ? 'primary' : 'secondary'}
-            maxFontSizeMultiplier={1.4}
-            className="text-center text-[15px]"
+          <Tappable
+            role="tab"
+            aria-selected={tab.value === value}
+            aria-label={tab.waiting ? `${tab.label}, work waiting` : undefined}
+            onPress={() => onChange(tab.value)}
+            className={classes(
+              'min-h-12 grow items-center justify-end gap-2 pt-3 active:opacity-60',
+              scrollable ? 'px-4' : 'px-1',
+            )}
           >
-            {tab.label}
-          </Text>
-          {tab.waiting && <View className="absolute right-1.5 top-2.5 h-2 w-2 rounded-full bg-danger" />}
-          <View className={classes('h-1 w-8 rounded-full', tab.value === value && 'bg-accent')} />
-        </Tappable>
+            <Text
+              tone={tab.value === value ? 'primary' : 'secondary'}
+              maxFontSizeMultiplier={1.4}
+              className="text-center text-[15px]"
+            >
+              {tab.label}
+            </Text>
+            {tab.waiting && <View className="absolute right-1.5 top-2.5 h-2 w-2 rounded-full bg-danger" />}
+            <View className={classes('h-1 w-8 rounded-full', tab.value === value && 'bg-accent')} />
+          </Tappable>
+        </View>
       ))}
     </View>
   );
