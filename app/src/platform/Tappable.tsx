@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
 export interface TappableProps {
@@ -20,4 +20,7 @@ export interface TappableProps {
 }
 
 /** Anything that can be pressed. An `active:` class shows the press. */
-export const Tappable: ComponentType<TappableProps> = Pressable;
+export function Tappable({ onPress, ...pressable }: TappableProps): ReactElement {
+  // A handler with an optional parameter must not be given the event.
+  return <Pressable {...pressable} onPress={onPress && (() => onPress())} />;
+}

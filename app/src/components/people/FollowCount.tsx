@@ -11,7 +11,7 @@ interface Props {
 
 export function FollowCount({ count, noun, onPress }: Props): ReactElement {
   return (
-    <Tappable role="button" onPress={() => onPress()} className="min-h-11 justify-center active:opacity-60">
+    <Tappable role="button" onPress={onPress} className="min-h-11 justify-center active:opacity-60">
       <Text variant="small" tone="secondary">
         <Text variant="small" tabular className="font-bold">
           {count.toLocaleString()}

@@ -21,7 +21,7 @@ export function CountButton({ icon, label, caption, color, overVideo, onPress }:
     <Tappable
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={classes(
         'min-h-11 min-w-11 items-center justify-center active:opacity-60',
         overVideo ? 'rounded-full bg-black/60 py-2' : 'flex-1 flex-row gap-1.5',

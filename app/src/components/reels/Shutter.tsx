@@ -16,7 +16,7 @@ export function Shutter({ recording, disabled, onPress }: Props): ReactElement {
       role="button"
       aria-label={recording ? 'Stop recording' : 'Start recording'}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={classes(
         'h-20 w-20 items-center justify-center rounded-full border-4 border-white bg-black/40 active:opacity-70',
         disabled && 'opacity-40',

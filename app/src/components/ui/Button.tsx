@@ -63,7 +63,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={loading}
       disabled={disabled || loading}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={classes(buttonClasses({ variant, size }), disabled && 'opacity-50', className)}
     >
       {loading && <ActivityIndicator aria-hidden color={tone === 'white' ? tone : colors[tone]} />}

@@ -15,11 +15,7 @@ const CARD = 'gap-2 overflow-hidden rounded-xl border border-divider bg-card p-4
 export function Card({ onPress, className, children }: Props): ReactElement {
   if (!onPress) return <View className={classes(CARD, className)}>{children}</View>;
   return (
-    <Tappable
-      role="button"
-      onPress={() => onPress()}
-      className={classes(CARD, 'active:opacity-70', className)}
-    >
+    <Tappable role="button" onPress={onPress} className={classes(CARD, 'active:opacity-70', className)}>
       {children}
     </Tappable>
   );

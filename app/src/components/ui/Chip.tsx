@@ -28,7 +28,7 @@ export function Chip({
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={classes(
         'min-h-11 min-w-11 max-w-full justify-center py-1 active:opacity-70',
         disabled && 'opacity-50',

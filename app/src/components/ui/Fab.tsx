@@ -14,7 +14,7 @@ export function Fab({ label, onPress, icon = 'add' }: Props): ReactElement {
     <Tappable
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       className="absolute bottom-4 right-4 h-14 w-14 items-center justify-center rounded-full bg-accent active:opacity-80"
     >
       <Icon name={icon} size={28} color="white" />

@@ -39,7 +39,7 @@ export function IconButton({
       role="button"
       aria-label={unread > 0 ? `${label}, ${unread} unread` : label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={classes(discClasses({ variant }), disabled && 'opacity-40', className)}
     >
       <Icon name={icon} color={color} size={quiet ? 16 : undefined} />

@@ -28,7 +28,7 @@ export function OptionCard({
       role="radio"
       aria-checked={selected}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={classes(
         'min-h-14 flex-row items-center gap-3 rounded-xl border p-3 active:opacity-70',
         selected ? 'border-accent bg-accent-soft' : 'border-outline bg-field',

@@ -60,11 +60,7 @@ export function Row({
   return (
     <View className={classes('flex-row flex-wrap items-center gap-x-2 px-4', className)}>
       {onPress ? (
-        <Tappable
-          role="button"
-          onPress={() => onPress()}
-          className={classes(bodyClasses, 'active:opacity-60')}
-        >
+        <Tappable role="button" onPress={onPress} className={classes(bodyClasses, 'active:opacity-60')}>
           {body}
         </Tappable>
       ) : (
