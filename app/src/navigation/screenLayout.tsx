@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { AfterFirstFrame } from '@/components/ui/AfterFirstFrame';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
+import { AfterFirstFrame } from './AfterFirstFrame';
 
 /** What a navigator puts around each of its screens. */
 export function screenLayout({ children }: { children: ReactElement }): ReactElement {
