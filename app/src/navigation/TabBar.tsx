@@ -1,20 +1,24 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useContext, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { tabRoutes } from './routes';
+import { ShowAheadContext } from './showAhead';
 import { TabBarItem } from './TabBarItem';
 
 export function TabBar({ state, navigation }: Pick<BottomTabBarProps, 'state' | 'navigation'>): ReactElement {
   const insets = useSafeAreaInsets();
+  const showAhead = useContext(ShowAheadContext);
   const open = useCallback(
     (name: string): void => {
-      // Lists listen for this, and scroll to the top when their own tab is pressed again.
       const target = navigation.getState().routes.find((route) => route.name === name)?.key;
-      navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-      navigation.navigate(name);
+      showAhead(target, () => {
+        // Lists listen for this, and scroll to the top when their own tab is pressed again.
+        navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+        navigation.navigate(name);
+      });
     },
-    [navigation],
+    [navigation, showAhead],
   );
 
   return (

@@ -2,27 +2,37 @@ import { BottomTabBarHeightContext, type BottomTabBarProps } from '@react-naviga
 import type { ReactElement } from 'react';
 
 import { Scenes, type ScenesProps } from './Scenes';
+import { ShowAheadContext, useShownAhead } from './showAhead';
 import { TabBar } from './TabBar';
 
 // The library's views for a browser draw a frame around every scene again at each tap, and restyle whole screens.
 // They also leave the other tabs painted and within the keyboard's reach.
 
-export function stackLayout({ state, descriptors }: ScenesProps): ReactElement {
-  return <Scenes state={state} descriptors={descriptors} />;
+type TabsProps = Omit<BottomTabBarProps, 'insets'>;
+
+function StackView({ state, descriptors }: ScenesProps): ReactElement {
+  const [shown, showAhead] = useShownAhead(state);
+  return (
+    <ShowAheadContext value={showAhead}>
+      <Scenes state={shown} descriptors={descriptors} />
+    </ShowAheadContext>
+  );
 }
 
-export function tabLayout({
-  state,
-  descriptors,
-  navigation,
-}: Omit<BottomTabBarProps, 'insets'>): ReactElement {
+function TabsView({ state, descriptors, navigation }: TabsProps): ReactElement {
+  const [shown, showAhead] = useShownAhead(state);
   return (
     <>
       {/* The bar lies below the scenes and covers none of them. */}
       <BottomTabBarHeightContext value={0}>
-        <Scenes state={state} descriptors={descriptors} />
+        <Scenes state={shown} descriptors={descriptors} />
       </BottomTabBarHeightContext>
-      <TabBar state={state} navigation={navigation} />
+      <ShowAheadContext value={showAhead}>
+        <TabBar state={shown} navigation={navigation} />
+      </ShowAheadContext>
     </>
   );
 }
+
+export const stackLayout = (props: ScenesProps): ReactElement => <StackView {...props} />;
+export const tabLayout = (props: TabsProps): ReactElement => <TabsView {...props} />;
