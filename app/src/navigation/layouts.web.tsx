@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Scenes, type ScenesProps } from './Scenes';
 import { ShowAheadContext, useShownAhead } from './showAhead';
 import { TabBar } from './TabBar';
+import { TapRehearsal } from './TapRehearsal';
 
 // The library's views for a browser draw a frame around every scene again at each tap, and restyle whole screens.
 // They also leave the other tabs painted and within the keyboard's reach.
@@ -15,6 +16,7 @@ function StackView({ state, descriptors }: ScenesProps): ReactElement {
   return (
     <ShowAheadContext value={showAhead}>
       <Scenes state={shown} descriptors={descriptors} />
+      <TapRehearsal />
     </ShowAheadContext>
   );
 }
