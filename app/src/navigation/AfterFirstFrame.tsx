@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState, type ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { navigationRef } from './navigationRef';
 
@@ -7,10 +7,6 @@ import { navigationRef } from './navigationRef';
  * A phone paints on a thread of its own, and the screen that the app opens on has no tap to answer, so neither waits.
  */
 export function AfterFirstFrame({ children }: { children: ReactNode }): ReactNode {
-  const [painted, setPainted] = useState(() => Platform.OS !== 'web' || !navigationRef.isReady());
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => startTransition(() => setPainted(true)));
-    return () => cancelAnimationFrame(frame);
-  }, []);
-  return painted ? children : null;
+  const built = useDeferredValue(true, Platform.OS !== 'web' || !navigationRef.isReady());
+  return built ? children : null;
 }

@@ -16,7 +16,7 @@ export function Scenes({ state, descriptors }: ScenesProps): ReactElement {
   const scenes = Object.entries({ ...useDeferredValue(descriptors), ...descriptors }).filter(
     ([key, { route }]) => (key === chosen || opened.includes(key)) && state.routeNames.includes(route.name),
   );
-  if (!opened.includes(chosen)) setOpened(scenes.map(([key]) => key));
+  if (chosen && !opened.includes(chosen)) setOpened(scenes.map(([key]) => key));
   return (
     <div className="relative isolate flex-1 overflow-hidden bg-page">
       {scenes.map(([key, scene]) => (

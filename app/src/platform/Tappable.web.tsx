@@ -1,6 +1,7 @@
 import type { MouseEvent, ReactElement } from 'react';
 
 import type { TappableProps } from './Tappable';
+import './quietTouches';
 import './tappable.css';
 
 /**
