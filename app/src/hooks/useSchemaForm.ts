@@ -3,12 +3,12 @@ import { useRef, useState } from 'react';
 import type { z } from 'zod';
 
 import { newClientId } from '@/api/clientId';
-import { toApiError, type ApiError } from '@/api/errors';
+import { toApiError, wasAlreadyRemoved, type ApiError } from '@/api/errors';
 import { checkValues, problemAt, type FormRules } from '@/components/forms/checkValues';
 
 interface FormOptions<Values, Schema extends z.ZodType> extends FormRules<Values, Schema> {
   initialValues: Values;
-  /** Throw, as `.unwrap()` does, to show the failure. `clientId` stays the same until a submit succeeds. */
+  /** Throw, as `.unwrap()` does, to show the failure. `clientId` stays the same until a submit has gone through. */
   onSubmit: (output: z.output<Schema>, extra: { clientId: string; values: Values }) => Promise<unknown>;
 }
 
@@ -46,6 +46,7 @@ export function useSchemaForm<Values extends object, Schema extends z.ZodType>(
         await options.onSubmit(checked.output, { clientId: clientId.current, values });
         clientId.current = undefined;
       } catch (thrown) {
+        if (wasAlreadyRemoved(thrown)) clientId.current = undefined;
         setRefused({ error: toApiError(thrown), values });
       }
     },

@@ -1,11 +1,17 @@
+import { commentEndpoints } from '@social-commerce/domain/comments/endpoints';
+import { groupEndpoints } from '@social-commerce/domain/groups/endpoints';
 import { listingEndpoints } from '@social-commerce/domain/listings/endpoints';
 import { postEndpoints } from '@social-commerce/domain/posts/endpoints';
+import { reelEndpoints } from '@social-commerce/domain/reels/endpoints';
+import { savedSearchEndpoints } from '@social-commerce/domain/saved-searches/endpoints';
 import { yardSaleEndpoints } from '@social-commerce/domain/yard-sales/endpoints';
 import { afterAll, expect, test } from 'vitest';
 
 import { lister } from '../../testing/finding';
 import { startTestServer } from '../../testing/harness';
 import { about } from '../../testing/people';
+import { publish } from '../../testing/posts';
+import { makeVideo } from '../../testing/video';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -29,4 +35,20 @@ test('a draft that is sent again after its removal is told so, and nothing comes
   expect((await ann.call(postEndpoints.feed, { query: {} })).items).toEqual([]);
   const lost = await ann.attempt(postEndpoints.create, { body: { text: 'Hello', groupId: ann.id } });
   expect(lost.error.code).toBe('not_found');
+});
+
+test('so is a reel, a comment, a group and a saved search', async () => {
+  const ann = await server.member();
+  const { params } = about(await publish(ann, 'Hello'));
+  const video = await ann.upload(await makeVideo({ seconds: 1 }), 'video');
+  for (const [create, remove, details] of [
+    [reelEndpoints.create, reelEndpoints.remove, { videoUrl: video.url }],
+    [commentEndpoints.addToPost, commentEndpoints.remove, { text: 'Nice' }],
+    [groupEndpoints.create, groupEndpoints.close, { name: 'Anglers', topic: 'community', privacy: 'public' }],
+    [savedSearchEndpoints.save, savedSearchEndpoints.remove, { q: 'lamp' }],
+  ]) {
+    const request = { params, body: { ...details, clientId: 'draft' } };
+    await ann.call(remove, about(await ann.call(create, request)));
+    expect((await ann.attempt(create, request)).error.code, create.path).toBe('already_removed');
+  }
 });

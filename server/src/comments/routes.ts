@@ -1,5 +1,6 @@
 import { commentEndpoints as endpoints } from '@social-commerce/domain/comments/endpoints';
 
+import { answerCreated } from '../access/created';
 import type { Context } from '../platform/context';
 import type { Feature } from '../platform/feature';
 import { route } from '../platform/http/route';
@@ -25,7 +26,7 @@ export function commentsFeature(context: Context): Feature {
           add,
           async ({ viewer, params, body }) => {
             const id = await transact(context, (tx) => addComment(tx, viewer, { type, id: params.id }, body));
-            return loadComment(context.db, viewer, id);
+            return answerCreated(loadComment(context.db, viewer, id));
           },
           { perMinute: COMMENTS_A_MINUTE },
         ),

@@ -2,6 +2,7 @@ import type { InputOf } from '@social-commerce/domain/api/endpoint';
 import type { groupEndpoints } from '@social-commerce/domain/groups/endpoints';
 import type { Group } from '@social-commerce/domain/groups/schemas';
 
+import { answerCreated } from '../access/created';
 import type { Viewer } from '../access/viewer';
 import { requireOwnUploads } from '../media/uploads';
 import { createOnce } from '../platform/create-once';
@@ -30,5 +31,5 @@ export async function createGroup(
       .execute();
     tx.emit({ type: 'data.changed', userId: viewer.id, topics: ['groups'] });
   });
-  return loadGroup(tx.db, viewer, groupId);
+  return answerCreated(loadGroup(tx.db, viewer, groupId));
 }

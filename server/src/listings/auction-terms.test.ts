@@ -124,6 +124,9 @@ test('an unsold auction relists once, on its own terms and in its own currency',
   expect(Date.parse(first.body.auctionEndsAt) - Date.parse(first.body.createdAt)).toBe(DAY);
   expect((await relist(old.id, 'b')).error.code).toBe('already_relisted');
   expect((await read(old.id)).body).toMatchObject({ canRelist: false, relistedAsId: first.body.id });
+
+  await seller.call(endpoints.remove, { params: { id: first.body.id } });
+  expect((await relist(old.id, 'a')).error.code).toBe('already_removed');
 });
 
 test('a lot is never both relisted and promised to a bidder', async () => {

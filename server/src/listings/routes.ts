@@ -49,7 +49,9 @@ export function listingsFeature(context: Context): Feature {
       ),
 
       route(endpoints.relist, async ({ viewer, params, body }) =>
-        load(viewer, await transact(context, (tx) => relist(tx, viewer, params.id, body?.clientId))),
+        answerCreated(
+          load(viewer, await transact(context, (tx) => relist(tx, viewer, params.id, body?.clientId))),
+        ),
       ),
 
       route(endpoints.remove, ({ viewer, params: { id } }) =>

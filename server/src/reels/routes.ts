@@ -1,5 +1,6 @@
 import { reelEndpoints as endpoints } from '@social-commerce/domain/reels/endpoints';
 
+import { answerCreated } from '../access/created';
 import { loadPerson } from '../people/queries';
 import type { Context } from '../platform/context';
 import type { Feature } from '../platform/feature';
@@ -19,7 +20,7 @@ export function reelsFeature(context: Context): Feature {
       route(
         endpoints.create,
         async ({ viewer, body }) =>
-          loadReel(db, viewer, await transact(context, (tx) => publishReel(tx, viewer, body))),
+          answerCreated(loadReel(db, viewer, await transact(context, (tx) => publishReel(tx, viewer, body)))),
         { perMinute: REELS_A_MINUTE },
       ),
       route(endpoints.browse, ({ viewer, query }) =>

@@ -3,6 +3,7 @@ import {
   type SavedSearch,
 } from '@social-commerce/domain/saved-searches/endpoints';
 
+import { answerCreated } from '../access/created';
 import type { Context } from '../platform/context';
 import type { Tables } from '../platform/database/tables';
 import type { Feature } from '../platform/feature';
@@ -29,9 +30,8 @@ export function savedSearchesFeature(context: Context): Feature {
     routes: [
       route(endpoints.save, async ({ viewer, body }) => {
         const id = await transact(context, (tx) => saveSearch(tx, viewer, body));
-        return present(
-          await searches.where('id', '=', id).executeTakeFirstOrThrow(() => notFound('saved search')),
-        );
+        const saved = searches.where('id', '=', id).executeTakeFirstOrThrow(() => notFound('saved search'));
+        return present(await answerCreated(saved));
       }),
       route(endpoints.list, ({ viewer, query }) =>
         pageByTime(

@@ -80,3 +80,13 @@ test('a failed save keeps what was typed, and its retry is the same request', as
   expect(retried).toEqual(failed);
   expect(next.clientId).not.toBe(failed.clientId);
 });
+
+test('a retry is a new request once the server has said that the first one was removed', async () => {
+  save.mockRejectedValueOnce(new Failure(404, { code: 'already_removed', message: 'Removed.' }));
+  await type('$45');
+  await submit();
+  await submit();
+
+  const [refused, retried] = save.mock.calls.map(([body]) => body);
+  expect(retried.clientId).not.toBe(refused.clientId);
+});
