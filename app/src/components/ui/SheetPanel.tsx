@@ -34,15 +34,16 @@ export function SheetPanel({ onClose, title, className, children }: SheetPanelPr
     if (Platform.OS !== 'web') Keyboard.dismiss();
   }, []);
 
+  // A browser clicks after the touch has ended, on whatever is there by then, so the sheet waits for that click.
+  const closesOnTap =
+    Platform.OS === 'web'
+      ? { onClick: (): void => onClose() }
+      : { onStartShouldSetResponder: (): boolean => true, onResponderRelease: onClose };
+
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <ThemeScope scheme={scheme} className="flex-1 overflow-hidden">
-        <View
-          aria-hidden
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-          className="absolute inset-0 bg-black/60"
-        />
+        <View aria-hidden {...closesOnTap} className="absolute inset-0 bg-black/60" />
         <View pointerEvents="box-none" className="w-full max-w-column flex-1 self-center">
           <BottomSheet
             accessible={false}
