@@ -24,4 +24,17 @@ test('a keyboard reaches tabs, buttons and switches, and works them with Space a
   const approval = page.getByRole('switch', { name: 'Approve followers' });
   await approval.press('Space');
   await expect(approval).toBeChecked();
+  await expect(approval).toBeEnabled();
+  await expect(approval, 'saving leaves the focus where it was').toBeFocused();
+});
+
+test('Escape closes a sheet that is still being built', async ({ server, openAs }) => {
+  const page = await openAs(await server.member(), '/market');
+  await page.getByRole('button', { name: 'Category' }).evaluate(async (opener: HTMLElement) => {
+    opener.click();
+    await Promise.resolve();
+    opener.dispatchEvent(new KeyboardEvent('keyup', { key: 'Escape', bubbles: true }));
+  });
+  await page.getByRole('button', { name: 'Price' }).click({ timeout: 5000 });
+  await expect(page.getByRole('dialog').getByRole('heading')).toHaveText(['Price']);
 });

@@ -53,6 +53,14 @@ test('a finger works tabs, cards and sheets', async ({ server, openAs }) => {
     await expect(page).toHaveURL('/market');
     expect(warnings).toEqual([]);
   });
+
+  await test.step('its own tab takes a list back to the top', async () => {
+    // A tap during the drag's momentum only stops that.
+    await expect(async () => {
+      await page.getByRole('tab', { name: 'Market' }).tap();
+      await expect(card).toBeInViewport({ timeout: 2000 });
+    }).toPass({ timeout: 15_000 });
+  });
 });
 
 test('Back never takes unsaved words out of sight before it asks', async ({ server, openAs }) => {

@@ -1,10 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useContext } from 'react';
+
+import { ShowAheadContext } from '@/navigation/showAhead';
 
 export function useGoBack(): () => void {
   const navigation = useNavigation();
+  const showAhead = useContext(ShowAheadContext);
   return useCallback(() => {
-    if (navigation.canGoBack()) navigation.goBack();
-    else navigation.reset({ routes: [{ name: navigation.getState()?.routeNames[0] as never }] });
-  }, [navigation]);
+    const state = navigation.getState();
+    if (navigation.canGoBack()) showAhead(state?.routes.at(-2)?.key, () => navigation.goBack());
+    else navigation.reset({ routes: [{ name: state?.routeNames[0] as never }] });
+  }, [navigation, showAhead]);
 }

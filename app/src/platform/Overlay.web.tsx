@@ -5,11 +5,21 @@ import { classes } from '@/lib/classes';
 
 import type { OverlayProps } from './Overlay';
 
-// A portal would leave React listening on the body, at a cost to every later tap.
-function dimThePage(): () => void {
+/** Stands in for the Modal until that is built. */
+function dimThePage(onEscape: () => void): () => void {
+  // A portal would leave React listening on the body, at a cost to every later tap.
   const shade = document.body.appendChild(document.createElement('div'));
   shade.className = 'fixed inset-0 z-[9999] bg-black/60';
-  return () => shade.remove();
+  function hearKey(event: KeyboardEvent): void {
+    if (event.key !== 'Escape') return;
+    event.stopPropagation();
+    onEscape();
+  }
+  addEventListener('keyup', hearKey, true);
+  return () => {
+    removeEventListener('keyup', hearKey, true);
+    shade.remove();
+  };
 }
 
 /**
@@ -19,7 +29,7 @@ function dimThePage(): () => void {
 export function Overlay({ label, onClose, children }: OverlayProps): ReactElement | null {
   const built = useDeferredValue(children, false);
   const opening = Boolean(children) && !built;
-  useLayoutEffect(() => (opening ? dimThePage() : undefined), [opening]);
+  useLayoutEffect(() => (opening ? dimThePage(onClose) : undefined), [opening, onClose]);
 
   if (!built) return null;
   return (

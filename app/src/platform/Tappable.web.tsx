@@ -10,6 +10,7 @@ import './tappable.css';
  */
 export function Tappable({
   onPress,
+  disabled,
   className,
   accessibilityHint,
   hitSlop,
@@ -18,7 +19,11 @@ export function Tappable({
   function press(event: MouseEvent): void {
     // Whatever lies around the button, such as a map, was not pressed.
     event.stopPropagation();
-    onPress?.();
+    if (!disabled) onPress?.();
   }
-  return <button {...button} type="button" onClick={press} className={`tappable ${className}`} />;
+  // A browser's own `disabled` would take the focus from a button that is only busy.
+  const unavailable = disabled && { 'aria-disabled': true, tabIndex: -1 };
+  return (
+    <button {...button} {...unavailable} type="button" onClick={press} className={`tappable ${className}`} />
+  );
 }

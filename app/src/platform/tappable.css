@@ -11,3 +11,7 @@
   min-height: 0;
   touch-action: manipulation;
 }
+
+.tappable[aria-disabled='true'] {
+  cursor: default;
+}

@@ -1,12 +1,14 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import {
   useCallback,
   useEffect,
   useMemo,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
-  type Ref,
+  type RefObject,
 } from 'react';
 import { RefreshControl, View } from 'react-native';
 
@@ -39,7 +41,7 @@ interface Props<Item> extends Omit<
   columns?: number;
   /** Leaves room under the last item. */
   floatingButton?: boolean;
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: RefObject<FlashListRef<Item> | null>;
 }
 
 export function PagedList<Item>({
@@ -53,9 +55,13 @@ export function PagedList<Item>({
   header,
   floatingButton = false,
   contentContainerStyle,
+  ref,
   ...list
 }: Props<Item>): ReactElement {
   const { colors } = useTheme();
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? ownRef;
+  useScrollToTop(listRef);
   const [refreshing, setRefreshing] = useState(false);
   const [lastSeenCursor, setLastSeenCursor] = useState<string | null>();
 
@@ -93,6 +99,7 @@ export function PagedList<Item>({
     <View className="flex-1">
       {data && <StaleBanner failed={isError && !query.isFetchNextPageError} onRetry={query.refetch} />}
       <FlashList
+        ref={listRef}
         data={items}
         keyExtractor={keyOf}
         renderItem={renderRow}

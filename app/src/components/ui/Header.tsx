@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useGoBack } from '@/hooks/useGoBack';
 import { classes } from '@/lib/classes';
-import { BackButton } from './BackButton';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 interface Props {
@@ -12,6 +13,7 @@ interface Props {
 }
 
 export function Header({ title, subtitle, back = true, right }: Props): ReactElement {
+  const goBack = useGoBack();
   return (
     <View
       className={classes(
@@ -19,7 +21,7 @@ export function Header({ title, subtitle, back = true, right }: Props): ReactEle
         back ? 'pl-1' : 'pl-4',
       )}
     >
-      {back && <BackButton />}
+      {back && <IconButton icon="arrow-back" label="Back" onPress={goBack} className="mr-1" />}
       <View className="flex-1 py-1">
         <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {title}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { accountEndpoints } from '@social-commerce/domain/accounts/endpoints';
 import type { ReactElement } from 'react';
 
@@ -9,10 +10,10 @@ import { FormPassword } from '@/components/forms/FormPassword';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import type { ScreenProps } from '@/navigation/types';
 import { beginSession } from '@/redux/signInAndOut';
 
-export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+export function SignInScreen(): ReactElement {
+  const navigation = useNavigation();
   const form = useSchemaForm({
     schema: accountEndpoints.signIn.body,
     initialValues: { email: '', password: '' },

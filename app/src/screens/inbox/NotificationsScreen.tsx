@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { MemberNotification } from '@social-commerce/domain/notifications/schemas';
 import type { ReactElement } from 'react';
 
@@ -16,9 +17,9 @@ import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useAction } from '@/hooks/useAction';
-import type { ScreenProps } from '@/navigation/types';
 
-export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>): ReactElement {
+export function NotificationsScreen(): ReactElement {
+  const navigation = useNavigation();
   const query = useInboxNotificationsInfiniteQuery();
   const hasUnread = Boolean(useUnreadNotificationsQuery().currentData?.count);
   const [read] = useReadNotificationMutation();

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { ProtectionList } from '@/components/protections/ProtectionList';
@@ -8,9 +9,9 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useMe } from '@/hooks/useSession';
-import type { ScreenProps } from '@/navigation/types';
 
-export function ProtectionsScreen({ navigation }: ScreenProps<'Protections'>): ReactElement {
+export function ProtectionsScreen(): ReactElement {
+  const navigation = useNavigation();
   const { isTeen } = useMe();
   return (
     <Screen scroll header={<Header title={isTeen ? 'Your protections' : 'What changed at 18'} />}>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { Person } from '@social-commerce/domain/people/schemas';
 import type { ReactElement } from 'react';
@@ -20,7 +21,8 @@ const TABS = [
   { value: 'following', label: 'Following' },
 ] as const;
 
-export function FollowListScreen({ route, navigation }: ScreenProps<'FollowList'>): ReactElement {
+export function FollowListScreen({ route }: ScreenProps<'FollowList'>): ReactElement {
+  const navigation = useNavigation<ScreenProps<'FollowList'>['navigation']>();
   const params = { id: route.params.id };
   const isOwn = params.id === useMe().id;
   const ofFollowers = route.params.list !== 'following';

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useProfileQuery } from '@/api/people';
@@ -11,7 +12,8 @@ import { Screen } from '@/components/ui/Screen';
 import { useMe } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/types';
 
-export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): ReactElement {
+export function ProfileScreen({ route }: ScreenProps<'Profile'>): ReactElement {
+  const navigation = useNavigation();
   const me = useMe();
   const id = route.params?.id ?? me.id;
   const query = useProfileQuery({ params: { id } });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -21,7 +22,8 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import type { ScreenProps } from '@/navigation/types';
 import { useAppDispatch } from '@/redux/hooks';
 
-export function PromotionScreen({ route, navigation }: ScreenProps<'Promotion'>): ReactElement {
+export function PromotionScreen({ route }: ScreenProps<'Promotion'>): ReactElement {
+  const navigation = useNavigation();
   const { id } = route.params;
   const dispatch = useAppDispatch();
   const query = usePromotionQuery({ params: { id } });

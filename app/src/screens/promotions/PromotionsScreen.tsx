@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { promotionStatusSchema, type PromotionStatus } from '@social-commerce/domain/promotions/schemas';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -12,14 +13,14 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Fab } from '@/components/ui/Fab';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import type { ScreenProps } from '@/navigation/types';
 
 const FILTERS = [
   { value: 'all' as const, label: 'All' },
   ...promotionStatusSchema.options.map((value) => ({ value, label: STATUS_TAGS[value].label })),
 ];
 
-export function PromotionsScreen({ navigation }: ScreenProps<'Promotions'>): ReactElement {
+export function PromotionsScreen(): ReactElement {
+  const navigation = useNavigation();
   const [status, setStatus] = useState<PromotionStatus>();
   const promotions = useOwnPromotionsInfiniteQuery({ query: { status } });
   const promote = (): void => navigation.navigate('Promote');

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { InfoLinks } from '@/components/info/InfoLinks';
@@ -10,9 +11,9 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useMe } from '@/hooks/useSession';
-import type { ScreenProps } from '@/navigation/types';
 
-export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+export function SettingsScreen(): ReactElement {
+  const navigation = useNavigation();
   const me = useMe();
   return (
     <Screen scroll header={<Header title="Settings" />}>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useMeQuery } from '@/api/me';
@@ -14,10 +15,10 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useTask } from '@/hooks/useAction';
 import { useToast } from '@/hooks/useToast';
-import type { ScreenProps } from '@/navigation/types';
 
 /** Stands in for the whole app while a member is suspended. */
-export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>): ReactElement {
+export function SuspendedScreen(): ReactElement {
+  const navigation = useNavigation();
   const me = useMeQuery(undefined);
   const toast = useToast();
   const [checkAgain, checking] = useTask(async () => {

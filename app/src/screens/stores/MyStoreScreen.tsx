@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Shelf } from '@social-commerce/domain/listings/shelves';
 import { useState, type ReactElement } from 'react';
 import { OwnListings } from '@/components/stores/OwnListings';
@@ -8,14 +9,14 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { TopTabs } from '@/components/ui/TopTabs';
-import type { ScreenProps } from '@/navigation/types';
 
 const TABS = [
   { value: 'overview', label: 'Overview' },
   { value: 'listings', label: 'Listings' },
 ] as const;
 
-export function MyStoreScreen({ navigation }: ScreenProps<'MyStore'>): ReactElement {
+export function MyStoreScreen(): ReactElement {
+  const navigation = useNavigation();
   const header = <Header title="My store" />;
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('overview');
   const [shelf, setShelf] = useState<Shelf>('active');
