@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useColumnWidth } from '@/hooks/useColumnWidth';
+import { useReducedMotion } from '@/platform/reducedMotion';
 import { useTheme } from '@/theme/useTheme';
 import { ContentLoader, Rect } from './contentLoader';
 import { skeletonShapes, type SkeletonShape } from './skeletonShapes';
